@@ -1,0 +1,18 @@
+import { createMediaStore } from '../../server/media/mediaStore.js';
+import { createMemoryTaskQueue } from './memoryTaskQueue.js';
+import { createMemoryManualRepository } from './repositories/manualRepository.js';
+import { createMemoryRecordRepository } from './repositories/recordRepository.js';
+import { createMemoryUserRepository } from './repositories/userRepository.js';
+
+/** The in-memory counterpart of `openStorage`. Media files still go to `config.mediaDirectory`. */
+export const openMemoryStorage = (config, logger) => ({
+  repositories: {
+    checkConnection: async () => {},
+    users: createMemoryUserRepository(),
+    manuals: createMemoryManualRepository(),
+    records: createMemoryRecordRepository(),
+  },
+  mediaStore: createMediaStore(config.mediaDirectory),
+  taskQueue: createMemoryTaskQueue(logger),
+  closeStorage: async () => {},
+});

@@ -1,0 +1,12 @@
+import closeWithGrace from 'close-with-grace';
+import { createServices } from '../../server/services.js';
+import { startWorker } from '../../server/tasks/startWorker.js';
+import { createTaskList } from '../../server/tasks/taskList.js';
+import { createDevDependencies } from './createDevDependencies.js';
+
+const services = createServices(
+  createDevDependencies({ environment: process.env }),
+);
+const worker = await startWorker(services, createTaskList(services));
+const { close } = closeWithGrace(() => worker.stop());
+process.on('disconnect', close);

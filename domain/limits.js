@@ -1,0 +1,25 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Input limits that the app checks before it saves and the server enforces. */
+export const LIMITS = Object.freeze({
+  photoBytes: 25 * MEGABYTE,
+  photoPixels: 100_000_000,
+  photosPerMessage: 4,
+  manualBytes: 200 * MEGABYTE,
+  manualPages: 3000,
+  catalogBytes: 50 * MEGABYTE,
+  catalogRows: 500_000,
+  nameLength: 120,
+  addressLength: 500,
+  textLength: 8000,
+  searchLength: 200,
+  estimateLines: 200,
+  jsonBodyBytes: MEGABYTE,
+  socketMessageBytes: MEGABYTE,
+  publicRequestsPerMinute: 30,
+  aiRequestsPerMinute: 60,
+  aiTimeoutMs: 30_000,
+});
+
+export const formatMegabytes = byteCount =>
+  `${Math.round(byteCount / MEGABYTE)} MB`;

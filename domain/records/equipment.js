@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+} from '../schemas.js';
+import { defineRecordType } from './defineRecordType.js';
+
+export const equipmentFormSchema = z.object({
+  manufacturer: createTextSchema(LIMITS.nameLength),
+  model: createTextSchema(LIMITS.nameLength),
+  serial: createOptionalTextSchema(LIMITS.nameLength),
+});
+
+const fields = {
+  ...equipmentFormSchema.shape,
+  nameplatePhotoId: idSchema.nullish(),
+  manualId: idSchema.nullish(),
+};
+
+export const formatEquipmentName = unit =>
+  [unit.manufacturer, unit.model].filter(Boolean).join(' ') || 'Unnamed unit';
+
+/** A `manualId` in a write is the technician's choice (`isManualChosen`); without one the server matches a manual. */
+export const equipmentType = defineRecordType({
+  collection: 'equipment',
+  label: 'Equipment',
+  createFields: fields,
+  patchFields: fields,
+  buildRecord: input => ({
+    serial: null,
+    nameplatePhotoId: null,
+    manualId: null,
+    ...input,
+    isManualChosen: Boolean(input.manualId),
+  }),
+  applyPatch(unit, patch) {
+    const patched = { ...unit, ...patch };
+    if (patch.manualId !== undefined) {
+      return { ...patched, isManualChosen: patch.manualId !== null };
+    }
+    const isOtherModel =
+      patched.manufacturer !== unit.manufacturer ||
+      patched.model !== unit.model;
+    return isOtherModel
+      ? { ...patched, manualId: null, isManualChosen: false }
+      : patched;
+  },
+});

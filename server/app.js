@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@sightglass/domain/limits';
+import { API_RESPONSE_HEADER } from '@sightglass/domain/protocol';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { FEATURE_ROUTES } from './featureRoutes.js';
+import { registerAccessControl } from './http/accessControl.js';
+import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { registerRateLimits } from './http/rateLimits.js';
+import { createServices } from './services.js';
+
+/** Registers every feature's routes behind access control. Each receives `services` as its options. */
+async function registerFeatureRoutes(app, services) {
+  registerAccessControl(app, services);
+  await registerRateLimits(app);
+  FEATURE_ROUTES.forEach(registerRoutes =>
+    app.register(registerRoutes, services),
+  );
+}
+
+/**
+ * Builds the API without listening. Plugins load at `ready`, so the caller can still add hooks and routes.
+ *
+ * @param {{repositories, mediaStore, taskQueue, aiProvider, config, logger}} dependencies
+ */
+export function createApp(dependencies) {
+  const { config, logger } = dependencies;
+  const app = Fastify({
+    loggerInstance: logger,
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    routerOptions: { maxParamLength: 200 },
+    frameworkErrors: handleError,
+  });
+  app.decorate('services', createServices(dependencies));
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({
+      [API_RESPONSE_HEADER]: request.id,
+      'cache-control': 'private, no-store',
+    });
+  });
+  app.register(helmet);
+  app.register(multipart);
+  app.register(registerFeatureRoutes, app.services);
+  return app;
+}

@@ -1,0 +1,191 @@
+import { sql } from 'kysely';
+import { buildContainsPattern } from '../database/likePattern.js';
+
+/** Read operations on one owner's records, on the pool or inside a transaction. */
+function createReader(executor, ownerId) {
+  const selectRows = collection =>
+    executor
+      .selectFrom('records')
+      .select('data')
+      .where('ownerId', '=', ownerId)
+      .where('collection', '=', collection);
+
+  return {
+    /** Returns the record, null for a tombstone, or undefined for an unknown id. */
+    async find(collection, id) {
+      return (
+        await selectRows(collection).where('id', '=', id).executeTakeFirst()
+      )?.data;
+    },
+
+    async list(
+      collection,
+      {
+        jobId,
+        status,
+        searchTerms = [],
+        cursor,
+        limit,
+        isNewestFirst = false,
+      } = {},
+    ) {
+      const direction = isNewestFirst ? 'desc' : 'asc';
+      const rows = await selectRows(collection)
+        .where('data', 'is not', null)
+        .where(builder =>
+          builder.and(
+            searchTerms.map(term =>
+              builder('searchText', 'like', buildContainsPattern(term)),
+            ),
+          ),
+        )
+        .$if(Boolean(jobId), query => query.where('jobId', '=', jobId))
+        .$if(Boolean(status), query =>
+          query.where(sql`data ->> 'status'`, '=', status),
+        )
+        .$if(Boolean(cursor), query =>
+          query.where(
+            sql`(created_at, id)`,
+            isNewestFirst ? '<' : '>',
+            sql`(${cursor.createdAt}, ${cursor.id})`,
+          ),
+        )
+        .orderBy('createdAt', direction)
+        .orderBy('id', direction)
+        .$if(Boolean(limit), query => query.limit(limit))
+        .execute();
+      return rows.map(row => row.data);
+    },
+  };
+}
+
+function createWriter(transaction, ownerId, counter) {
+  return {
+    /** Inserts or replaces `record` under the next version, and returns it with that `version`. */
+    async put(collection, jobId, record) {
+      const version = ++counter.version;
+      const stored = { ...record, version };
+      const data = JSON.stringify(stored);
+      await transaction
+        .insertInto('records')
+        .values({
+          ownerId,
+          collection,
+          id: record.id,
+          jobId,
+          version,
+          createdAt: record.createdAt,
+          data,
+        })
+        .onConflict(conflict =>
+          conflict
+            .columns(['ownerId', 'collection', 'id'])
+            .doUpdateSet({ version, data: sql`excluded.data` }),
+        )
+        .execute();
+      return stored;
+    },
+
+    async putTombstone(collection, id) {
+      await transaction
+        .updateTable('records')
+        .set({ data: null, version: ++counter.version })
+        .where(builder => builder.and({ ownerId, collection, id }))
+        .execute();
+    },
+
+    async deleteJobContents(jobId) {
+      const isInJob = builder => builder.and({ ownerId, jobId });
+      await transaction
+        .deleteFrom('records')
+        .where(isInJob)
+        .where('collection', '!=', 'jobs')
+        .execute();
+      await transaction.deleteFrom('idempotencyKeys').where(isInJob).execute();
+    },
+
+    /** Stores `key`. Returns false when it was stored before. */
+    async claimIdempotencyKey(jobId, key) {
+      const result = await transaction
+        .insertInto('idempotencyKeys')
+        .values({ ownerId, jobId, key })
+        .onConflict(conflict => conflict.doNothing())
+        .executeTakeFirst();
+      return result.numInsertedOrUpdatedRows > 0;
+    },
+  };
+}
+
+export function createRecordRepository(database) {
+  return {
+    forOwner: ownerId => createReader(database, ownerId),
+
+    /**
+     * Runs `callback` in a transaction that holds the lock on the owner's change counter, so that versions are
+     * assigned in commit order.
+     */
+    transact: (ownerId, callback) =>
+      database.transaction().execute(async transaction => {
+        const counter = await transaction
+          .insertInto('changeCounters')
+          .values({ ownerId, version: 0 })
+          .onConflict(conflict =>
+            conflict
+              .column('ownerId')
+              .doUpdateSet({ version: sql`change_counters.version` }),
+          )
+          .returning('version')
+          .executeTakeFirst();
+        const result = await callback({
+          ...createReader(transaction, ownerId),
+          ...createWriter(transaction, ownerId, counter),
+        });
+        await transaction
+          .updateTable('changeCounters')
+          .set(counter)
+          .where('ownerId', '=', ownerId)
+          .execute();
+        return result;
+      }),
+
+    listChanges: (ownerId, afterVersion, limit) =>
+      database
+        .selectFrom('records')
+        .select(['collection', 'id', 'jobId', 'version', 'data as record'])
+        .where('ownerId', '=', ownerId)
+        .where('version', '>', afterVersion)
+        .orderBy('version')
+        .limit(limit)
+        .execute(),
+
+    /**
+     * Returns the owner's latest version and the database's epoch. Restoring a dump changes the table's OID or the
+     * cluster's identifier, and point-in-time recovery changes the timeline, so each starts a new epoch.
+     */
+    async getChangeState(ownerId) {
+      const { rows } = await sql`
+        select
+          left(md5(concat_ws('-', system_identifier, timeline_id, 'records'::regclass::oid)), 12) as epoch,
+          coalesce((select version from change_counters where owner_id = ${ownerId}), 0) as version
+        from pg_control_system(), pg_control_checkpoint()
+      `.execute(database);
+      return rows[0];
+    },
+
+    /** Returns `{ownerId, unit}` for the equipment of every owner's jobs that are not closed. */
+    listEquipmentInOpenJobs: () =>
+      database
+        .selectFrom('records as job')
+        .innerJoin('records as unit', join =>
+          join
+            .onRef('unit.ownerId', '=', 'job.ownerId')
+            .onRef('unit.jobId', '=', 'job.jobId'),
+        )
+        .select(['unit.ownerId', 'unit.data as unit'])
+        .where('job.collection', '=', 'jobs')
+        .where(sql`job.data ->> 'status'`, '!=', 'closed')
+        .where('unit.collection', '=', 'equipment')
+        .where('unit.data', 'is not', null)
+        .execute(),
+  };
+}

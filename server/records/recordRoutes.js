@@ -1,0 +1,88 @@
+import { jobType } from '@sightglass/domain/records/jobs';
+import { idSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
+import { buildPage, pageQueryFields } from '../http/pagination.js';
+import { requireRecord } from './recordWrites.js';
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+const idempotencyHeadersSchema = z.looseObject({
+  'idempotency-key': z.string().max(200).optional(),
+});
+
+export function registerCreateRoute(app, service) {
+  const { collection, label, createSchema } = service.type;
+  app.post(
+    `/${collection}`,
+    { schema: { summary: `${label}: create`, body: createSchema } },
+    async (request, reply) => {
+      const { record, isCreated } = await service.create(
+        request.user,
+        request.body,
+      );
+      return reply.code(isCreated ? 201 : 200).send(record);
+    },
+  );
+}
+
+export function registerChildListRoute(app, repository, { collection, label }) {
+  const querystring = z.object({ jobId: idSchema, ...pageQueryFields });
+  app.get(
+    `/${collection}`,
+    { schema: { summary: `${label}: list by job, oldest first`, querystring } },
+    async request => {
+      const { jobId, cursor, limit } = request.query;
+      const reader = repository.forOwner(request.user.id);
+      await requireRecord(reader, jobType, jobId);
+      return buildPage(
+        await reader.list(collection, { jobId, cursor, limit: limit + 1 }),
+        limit,
+      );
+    },
+  );
+}
+
+/** Registers GET, PATCH and DELETE on `/<collection>/:id`. */
+export function registerItemRoutes(app, repository, service) {
+  const { type } = service;
+  const url = `/${type.collection}/:id`;
+  const buildOptions = (action, schema) => ({
+    schema: {
+      summary: `${type.label}: ${action}`,
+      params: idParamsSchema,
+      ...schema,
+    },
+  });
+
+  app.get(url, buildOptions('get'), request =>
+    requireRecord(
+      repository.forOwner(request.user.id),
+      type,
+      request.params.id,
+    ),
+  );
+  app.patch(
+    url,
+    buildOptions('change fields', {
+      body: type.patchSchema,
+      headers: idempotencyHeadersSchema,
+    }),
+    request =>
+      service.patch(
+        request.user,
+        request.params.id,
+        request.body,
+        request.headers['idempotency-key'],
+      ),
+  );
+  app.delete(url, buildOptions('delete'), request =>
+    service.delete(request.user, request.params.id),
+  );
+}
+
+/** Registers the five REST routes of a job's child collection. */
+export function registerChildRoutes(app, repository, service) {
+  registerCreateRoute(app, service);
+  registerChildListRoute(app, repository, service.type);
+  registerItemRoutes(app, repository, service);
+}

@@ -1,0 +1,12 @@
+import { createAssistantService } from './assistant/assistantService.js';
+import { createSessionService } from './auth/sessions.js';
+import { createRetrievalService } from './manuals/retrievalService.js';
+
+/** Returns `dependencies` plus the services that several features use. Each service may use those before it. */
+export function createServices(dependencies) {
+  const services = { ...dependencies };
+  services.sessions = createSessionService(services);
+  services.retrieval = createRetrievalService(services);
+  services.assistant = createAssistantService(services);
+  return services;
+}

@@ -1,0 +1,2 @@
+/** Background tasks by name. */
+export const createTaskList = () => ({});
