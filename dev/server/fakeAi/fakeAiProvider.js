@@ -1,1 +1,25 @@
-export const createFakeAiProvider = () => ({});
+import { createAnswerReplies } from './answerReplies.js';
+import { createPartReplies } from './partReplies.js';
+import { createRepairReplies } from './repairReplies.js';
+import { createVoiceReplies } from './voiceReplies.js';
+
+const MODEL_NAME = 'development-fake';
+
+/** An AI provider without a model. It has no embedding or rerank role. */
+export const createFakeAiProvider = () => ({
+  models: {
+    chat: MODEL_NAME,
+    vision: MODEL_NAME,
+    embedding: null,
+    rerank: null,
+    transcription: MODEL_NAME,
+    speech: MODEL_NAME,
+  },
+  contextTokens: 16_384,
+  minRerankScore: -Infinity,
+  probeModel: async () => {},
+  ...createAnswerReplies(),
+  ...createRepairReplies(),
+  ...createPartReplies(),
+  ...createVoiceReplies(),
+});
