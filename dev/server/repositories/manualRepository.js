@@ -1,1 +1,112 @@
-export const createMemoryManualRepository = () => ({});
+import { computeCosineSimilarity } from '../../cosineSimilarity.js';
+
+const getSortKey = ({ createdAt, id }) => `${createdAt}${id}`;
+
+const hasFields = (row, fields) =>
+  Object.entries(fields).every(([name, value]) => row[name] === value);
+
+function createContentRepository(manuals) {
+  const pagesByManual = new Map();
+  const indexes = new Map();
+  const listPages = async manualId =>
+    [...(pagesByManual.get(manualId)?.values() ?? [])].sort(
+      (left, right) => left.page - right.page,
+    );
+  const getChunks = ({ id, indexVersion }) =>
+    manuals.get(id).indexVersion === indexVersion ? indexes.get(id).chunks : [];
+
+  return {
+    async savePages(manualId, pages) {
+      const stored = pagesByManual.get(manualId) ?? new Map();
+      pages.forEach(page => stored.set(page.page, page));
+      pagesByManual.set(manualId, stored);
+    },
+    listPageSummaries: listPages,
+    listPages,
+    async replaceIndex(manualId, { chunks, content, changes }) {
+      const manual = manuals.get(manualId);
+      indexes.set(manualId, { chunks, content });
+      manuals.set(manualId, {
+        ...manual,
+        ...changes,
+        indexVersion: manual.indexVersion + 1,
+      });
+      return manuals.get(manualId);
+    },
+    readIndex: async manualId => indexes.get(manualId).content,
+    listChunksWithoutEmbedding: async (manual, embeddingModel) =>
+      getChunks(manual).filter(
+        chunk => chunk.embeddingModel !== embeddingModel,
+      ),
+    async saveEmbeddings(manual, embeddingModel, chunks) {
+      chunks.forEach(({ id, embedding }) =>
+        Object.assign(getChunks(manual)[id] ?? {}, {
+          embedding,
+          embeddingModel,
+        }),
+      );
+    },
+    findNearestChunks: async (manual, embeddingModel, embedding, limit) =>
+      getChunks(manual)
+        .filter(chunk => chunk.embeddingModel === embeddingModel)
+        .map(chunk => ({
+          id: chunk.id,
+          similarity: computeCosineSimilarity(chunk.embedding, embedding),
+        }))
+        .sort((left, right) => right.similarity - left.similarity)
+        .slice(0, limit),
+  };
+}
+
+function createRequestRepository() {
+  const requests = new Map();
+  return {
+    async saveManualRequest(request) {
+      const stored = requests.get(request.modelKey) ?? request;
+      const requesterIds = [
+        ...new Set([...stored.requesterIds, ...request.requesterIds]),
+      ];
+      requests.set(request.modelKey, { ...stored, requesterIds });
+      return requests.get(request.modelKey);
+    },
+    listManualRequests: async () => [...requests.values()].reverse(),
+    async deleteManualRequest(id) {
+      const stored = [...requests.values()].find(request => request.id === id);
+      requests.delete(stored?.modelKey);
+      return stored;
+    },
+  };
+}
+
+export function createMemoryManualRepository() {
+  const manuals = new Map();
+  return {
+    ...createContentRepository(manuals),
+    ...createRequestRepository(),
+    async insertManual(manual) {
+      const stored =
+        [...manuals.values()].find(
+          ({ fileHash }) => fileHash === manual.fileHash,
+        ) ?? manual;
+      manuals.set(stored.id, stored);
+      return stored;
+    },
+    findManual: async id => manuals.get(id),
+    listManuals: async ({ filter = {}, cursor, limit } = {}) =>
+      [...manuals.values()]
+        .filter(
+          manual =>
+            hasFields(manual, filter) &&
+            (!cursor || getSortKey(manual) < getSortKey(cursor)),
+        )
+        .sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1))
+        .slice(0, limit),
+    async updateManual(id, changes, expected = {}) {
+      if (!manuals.has(id) || !hasFields(manuals.get(id), expected)) {
+        return undefined;
+      }
+      manuals.set(id, { ...manuals.get(id), ...changes });
+      return manuals.get(id);
+    },
+  };
+}

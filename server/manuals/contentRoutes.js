@@ -1,0 +1,86 @@
+import { createNotFoundError } from '@sightglass/domain/errors';
+import { LIMITS } from '@sightglass/domain/limits';
+import { createTextSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
+import { sendFile } from '../media/sendFile.js';
+import { idParamsSchema } from '../records/recordRoutes.js';
+import { requireReadyManual } from './manualRecords.js';
+import { createPageImageCache, PAGE_IMAGE_SIZES } from './pageImages.js';
+
+const MAX_SEARCH_LIMIT = 50;
+
+export function registerContentRoutes(
+  app,
+  { repositories: { manuals }, mediaStore, retrieval },
+) {
+  const getPageImagePath = createPageImageCache(mediaStore);
+
+  app.get(
+    '/manuals/:id/search',
+    {
+      schema: {
+        summary: 'Manual: find the best passage of each of the best pages',
+        params: idParamsSchema,
+        querystring: z.object({
+          q: createTextSchema(LIMITS.textLength),
+          limit: z.coerce
+            .number()
+            .int()
+            .min(1)
+            .max(MAX_SEARCH_LIMIT)
+            .default(10),
+        }),
+      },
+    },
+    async ({ params, query }) => {
+      const manual = await requireReadyManual(manuals, params.id);
+      const items = await retrieval.retrievePassages({
+        manualId: manual.id,
+        query: query.q,
+        limit: query.limit,
+      });
+      return { items, nextCursor: null };
+    },
+  );
+
+  app.get(
+    '/manuals/:id/index',
+    {
+      schema: {
+        summary: 'Manual: download the text and search index for offline use',
+        params: idParamsSchema,
+      },
+    },
+    async (request, reply) => {
+      const manual = await requireReadyManual(manuals, request.params.id);
+      return reply
+        .type('application/json')
+        .send(await manuals.readIndex(manual.id));
+    },
+  );
+
+  app.get(
+    '/manuals/:id/pages/:page/image',
+    {
+      schema: {
+        summary: 'Manual: get a page as a WebP image',
+        params: idParamsSchema.extend({ page: z.coerce.number().int() }),
+        querystring: z.object({
+          size: z.enum(Object.keys(PAGE_IMAGE_SIZES)).default('standard'),
+        }),
+      },
+    },
+    async (request, reply) => {
+      const { id, page } = request.params;
+      const manual = await requireReadyManual(manuals, id);
+      if (page < 1 || page > manual.pageCount) {
+        throw createNotFoundError('Page');
+      }
+      return sendFile(
+        request,
+        reply,
+        await getPageImagePath(manual, page, request.query.size),
+      );
+    },
+  );
+}

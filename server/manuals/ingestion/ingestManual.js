@@ -1,0 +1,107 @@
+import { CodedError, createInvalidInputError } from '@sightglass/domain/errors';
+import pLimit from 'p-limit';
+import { enqueueRematching } from '../manualTasks.js';
+import {
+  createDamagedPdfError,
+  EXTRACTION_THREAD_COUNT,
+  extractPdfPages,
+  readPdfStructure,
+} from '../pdf/readPdf.js';
+import { splitIntoBatches } from '../splitIntoBatches.js';
+import { publishIndex } from './publishIndex.js';
+
+const PAGES_PER_BATCH = 16;
+const MAX_ATTEMPT_COUNT = 5;
+const DAMAGED_PAGE = {
+  width: 612,
+  height: 792,
+  label: null,
+  lines: [],
+  textStatus: 'unreadable',
+};
+
+const buildPage = (page, extracted, outline) => ({
+  page,
+  bookmarks: outline.filter(entry => entry.page === page),
+  ...(extracted ? { ...extracted, textStatus: 'read' } : DAMAGED_PAGE),
+});
+
+async function extractAndSavePages(manuals, manualId, filePath) {
+  const { pageCount, outline } = await readPdfStructure(filePath);
+  await manuals.updateManual(manualId, { pageCount });
+  const pageNumbers = Array.from(
+    { length: pageCount },
+    (_, index) => index + 1,
+  );
+  const limitConcurrency = pLimit(EXTRACTION_THREAD_COUNT);
+  let processedPageCount = 0;
+
+  async function processBatch(batch) {
+    const extracted = await extractPdfPages(filePath, batch);
+    const pages = batch.map((page, index) =>
+      buildPage(page, extracted[index], outline),
+    );
+    await manuals.savePages(manualId, pages);
+    processedPageCount += pages.length;
+    await manuals.updateManual(manualId, { processedPageCount });
+    return pages;
+  }
+
+  const batches = await Promise.all(
+    splitIntoBatches(pageNumbers, PAGES_PER_BATCH).map(batch =>
+      limitConcurrency(processBatch, batch),
+    ),
+  ).finally(limitConcurrency.clearQueue);
+  const pages = batches.flat();
+  if (pages.every(page => page.textStatus === 'unreadable')) {
+    throw createDamagedPdfError();
+  }
+  return pages;
+}
+
+async function processManual(
+  { repositories: { manuals }, mediaStore },
+  { id, fileKey, attemptCount },
+) {
+  if (attemptCount >= MAX_ATTEMPT_COUNT) {
+    throw createInvalidInputError(
+      `Processing was interrupted ${attemptCount} times. Check the worker's log and memory, then retry.`,
+    );
+  }
+  await manuals.updateManual(id, {
+    status: 'processing',
+    attemptCount: attemptCount + 1,
+    processedPageCount: 0,
+  });
+  await publishIndex(
+    manuals,
+    id,
+    await extractAndSavePages(manuals, id, mediaStore.getPath(fileKey)),
+  );
+}
+
+/**
+ * Stage 1: extracts the text layer and builds the lexical index. A defect of the file fails the manual; any other
+ * error is thrown, so that the queue retries the task.
+ */
+export async function ingestManual(services, { manualId }) {
+  const {
+    repositories: { manuals },
+    taskQueue,
+  } = services;
+  const manual = await manuals.findManual(manualId);
+  try {
+    if (['queued', 'processing'].includes(manual.status)) {
+      await processManual(services, manual);
+    }
+    await enqueueRematching(taskQueue);
+  } catch (error) {
+    if (!(error instanceof CodedError)) {
+      throw error;
+    }
+    await manuals.updateManual(manualId, {
+      status: 'failed',
+      failureReason: error.message,
+    });
+  }
+}

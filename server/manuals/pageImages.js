@@ -1,0 +1,45 @@
+import fs from 'node:fs/promises';
+import pLimit from 'p-limit';
+import { createSharedMediaKey } from '../media/mediaKeys.js';
+import { renderPageImage } from './pdf/renderPageImage.js';
+
+/** Pixels on the long side of a page, by size name. */
+export const PAGE_IMAGE_SIZES = { thumbnail: 480, standard: 2200, large: 4096 };
+
+// Bounds the memory of bitmaps that wait for encoding.
+const MAX_CONCURRENT_RENDERS = 3;
+
+/** Returns `getPageImagePath(manual, page, size)`, which renders a page once and keeps the image in the media store. */
+export function createPageImageCache(mediaStore) {
+  const pendingRenders = new Map();
+  const limitConcurrency = pLimit(MAX_CONCURRENT_RENDERS);
+
+  async function renderToStore(key, manual, page, size) {
+    const image = await renderPageImage(
+      mediaStore.getPath(manual.fileKey),
+      page,
+      PAGE_IMAGE_SIZES[size],
+    );
+    await mediaStore.write(
+      key,
+      await image.webp({ quality: 80, effort: 1 }).toBuffer(),
+    );
+  }
+
+  return async function getPageImagePath(manual, page, size) {
+    const key = createSharedMediaKey(manual.id, 'webp', `${page}-${size}`);
+    const imagePath = mediaStore.getPath(key);
+    await fs.access(imagePath).catch(() => {
+      if (!pendingRenders.has(key)) {
+        pendingRenders.set(
+          key,
+          limitConcurrency(renderToStore, key, manual, page, size).finally(() =>
+            pendingRenders.delete(key),
+          ),
+        );
+      }
+      return pendingRenders.get(key);
+    });
+    return imagePath;
+  };
+}

@@ -1,0 +1,70 @@
+import { createNotFoundError } from '@sightglass/domain/errors';
+import { normalizeSearchText } from '@sightglass/domain/jobSearch';
+import {
+  getManufacturerKey,
+  listMatchingManuals,
+} from '@sightglass/domain/manuals/manualMatching';
+import { manualRequestSchema } from '@sightglass/domain/manuals/manualSchemas';
+import { nanoid } from 'nanoid';
+import { idParamsSchema } from '../records/recordRoutes.js';
+import { AVAILABLE_MANUALS } from './manualRecords.js';
+
+const formatRequest = ({ modelKey, requesterIds, ...request }) => ({
+  ...request,
+  requestCount: requesterIds.length,
+});
+
+export function registerRequestRoutes(app, { repositories: { manuals } }) {
+  app.post(
+    '/manual-requests',
+    {
+      schema: {
+        summary: 'Manual request: ask for the manual of a model',
+        body: manualRequestSchema,
+      },
+    },
+    async ({ user, body }, reply) => {
+      const stored = await manuals.saveManualRequest({
+        ...body,
+        id: nanoid(),
+        modelKey: `${getManufacturerKey(body.manufacturer)}\n${normalizeSearchText(body.model)}`,
+        requesterIds: [user.id],
+        createdAt: new Date().toISOString(),
+      });
+      return reply.code(201).send(formatRequest(stored));
+    },
+  );
+
+  app.get(
+    '/manual-requests',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          'Manual request: list those that no manual matches, newest first',
+      },
+    },
+    async () => {
+      const library = await manuals.listManuals({ filter: AVAILABLE_MANUALS });
+      const items = (await manuals.listManualRequests())
+        .filter(request => listMatchingManuals(library, request).length === 0)
+        .map(formatRequest);
+      return { items, nextCursor: null };
+    },
+  );
+
+  app.delete(
+    '/manual-requests/:id',
+    {
+      config: { access: 'admin' },
+      schema: { summary: 'Manual request: dismiss', params: idParamsSchema },
+    },
+    async request => {
+      const deleted = await manuals.deleteManualRequest(request.params.id);
+      if (!deleted) {
+        throw createNotFoundError('Manual request');
+      }
+      return formatRequest(deleted);
+    },
+  );
+}
