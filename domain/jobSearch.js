@@ -30,19 +30,26 @@ export const normalizeSearchText = text =>
     .replace(SPACES_HYPHENS_APOSTROPHES, '')
     .replace(FOLDED_LETTERS, letter => LETTER_FOLDS[letter]);
 
+const SEARCHED_FIELDS = {
+  jobs: ['customerName', 'siteLabel', 'address'],
+  equipment: ['manufacturer', 'model', 'serial'],
+  findings: ['summary'],
+};
+
 /** Child collections whose fields are part of `Job.searchText`. */
 export const SEARCHED_COLLECTIONS = ['equipment', 'findings'];
 
-export const buildJobSearchText = (job, { equipment, findings }) =>
-  [
-    job.customerName,
-    job.siteLabel,
-    job.address,
-    ...equipment.flatMap(unit => [unit.manufacturer, unit.model, unit.serial]),
-    ...findings.map(finding => finding.summary),
-  ]
-    .filter(Boolean)
-    .map(normalizeSearchText)
+/** Returns the searchable text of one record, or null for a collection that is not searched. */
+export const buildRecordSearchText = (collection, record) =>
+  SEARCHED_FIELDS[collection]
+    ?.map(field => normalizeSearchText(record[field] ?? ''))
+    .join(FIELD_SEPARATOR) ?? null;
+
+export const buildJobSearchText = (job, childrenByCollection) =>
+  Object.entries({ jobs: [job], ...childrenByCollection })
+    .flatMap(([collection, records]) =>
+      records.map(record => buildRecordSearchText(collection, record)),
+    )
     .join(FIELD_SEPARATOR);
 
 /**

@@ -12,6 +12,9 @@ import { idSchema, timestampSchema } from '../schemas.js';
  * @param {(input) => object} [definition.buildRecord] adds defaults and derived fields to a parsed create body
  * @param {(record, patch) => object} [definition.applyPatch] returns the patched record or throws a CodedError
  * @param {(record, previous) => string | null} [definition.getJobEvent] job status event that a write causes
+ * @param {(record) => object[]} [definition.getRestoreWrites] the create body, then the patches, that rebuild a record
+ *   which the server no longer has; empty when a client cannot rebuild it
+ * @param {boolean} [definition.isCreatedByUpload] the create request is multipart, with the file at `localPath`
  */
 export function defineRecordType({
   collection,
@@ -21,6 +24,8 @@ export function defineRecordType({
   buildRecord = input => input,
   applyPatch = (record, patch) => ({ ...record, ...patch }),
   getJobEvent = () => null,
+  getRestoreWrites = record => [record],
+  isCreatedByUpload = false,
 }) {
   const isJob = collection === 'jobs';
   return {
@@ -37,5 +42,7 @@ export function defineRecordType({
     buildRecord,
     applyPatch,
     getJobEvent,
+    getRestoreWrites,
+    isCreatedByUpload,
   };
 }

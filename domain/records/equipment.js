@@ -47,4 +47,7 @@ export const equipmentType = defineRecordType({
       ? { ...patched, manualId: null, isManualChosen: false }
       : patched;
   },
+  getRestoreWrites: unit => [
+    { ...unit, manualId: unit.isManualChosen ? unit.manualId : null },
+  ],
 });

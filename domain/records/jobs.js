@@ -35,4 +35,6 @@ export const jobType = defineRecordType({
       ? resolveRequestedStatus(job.status, patch.status)
       : job.status,
   }),
+  getRestoreWrites: job =>
+    job.status === 'closed' ? [job, { status: 'closed' }] : [job],
 });
