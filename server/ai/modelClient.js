@@ -8,6 +8,7 @@ class ModelStatusError extends Error {
   constructor(path, status, body) {
     super(`POST ${path} returned status ${status}`);
     this.name = 'ModelStatusError';
+    this.status = status;
     this.isInputTooLong = status === 413 || INPUT_TOO_LONG_PATTERN.test(body);
   }
 }
@@ -40,7 +41,10 @@ export function createModelClient({ roles, timeoutMs }) {
     const timer = setTimeout(
       () =>
         controller.abort(
-          new Error(`Model server exceeded timeoutMs=${timeoutMs}`),
+          new DOMException(
+            `Model server exceeded timeoutMs=${timeoutMs}`,
+            'TimeoutError',
+          ),
         ),
       timeoutMs,
     );

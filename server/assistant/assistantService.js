@@ -1,1 +1,107 @@
-export const createAssistantService = () => ({});
+import { formatNameplate } from '../ai/promptData.js';
+import { createMessageStore } from '../messages/messageStore.js';
+import { buildCitation } from './citations.js';
+import { composeReply } from './composeReply.js';
+import { buildAnswerRequest } from './contextBudget.js';
+import {
+  formatPhotoDescription,
+  loadQuestionContext,
+} from './questionContext.js';
+import { createValueCheck } from './valueCheck/valueCheck.js';
+
+const PHOTO_ONLY_QUESTION =
+  'What does this show, and what should I check next?';
+
+/** The answer pipeline of text, photo, voice and live turns. Generating a reply stores nothing. */
+export function createAssistantService(services) {
+  const { aiProvider, repositories, retrieval } = services;
+
+  /** Returns no passages when the reranker scores all of them below the configured minimum. */
+  async function retrieveRelevantPassages(query) {
+    const passages = await retrieval.retrievePassages(query);
+    return passages.every(
+      passage => passage.rerankScore < aiProvider.minRerankScore,
+    )
+      ? []
+      : passages;
+  }
+
+  /**
+   * Yields, in order:
+   * - `{type: 'passages', items}`: the pages that the model reads, as Citations
+   * - `{type: 'delta', text, citations, grounded}` per checked sentence, mixed with `{type: 'progress'}`
+   * - `{type: 'reply', reply}`: the argument for `storeReply`
+   *
+   * @param {{jobId, equipmentId, channel, text, photoIds}} question a stored Message, or these fields of a future one
+   * @param {Buffer[]} [frames] JPEG camera frames, which are read like attached photos
+   */
+  async function* generateReply({ user, question, frames = [], signal }) {
+    const { unit, previousQueries, suppliedTexts, ...history } =
+      await loadQuestionContext(
+        repositories.records.forOwner(user.id),
+        question,
+      );
+    const photos = await Promise.all(
+      (question.photoIds ?? []).map(id =>
+        services.photos.loadModelImage(user, id),
+      ),
+    );
+    const images = [...photos, ...frames];
+    const photoDescription =
+      images.length > 0
+        ? await aiProvider.describePhotos({
+            images,
+            question: question.text,
+            signal,
+          })
+        : null;
+    const photoText = formatPhotoDescription(photoDescription);
+
+    const hasManual = Boolean(unit?.manualId);
+    const passages = hasManual
+      ? await retrieveRelevantPassages({
+          manualId: unit.manualId,
+          query: `${question.text}\n${photoText}`.trim(),
+          previousQueries,
+          signal,
+        })
+      : [];
+    const nameplate = formatNameplate(unit);
+    const request = buildAnswerRequest(
+      {
+        ...history,
+        channel: question.channel,
+        question: question.text || PHOTO_ONLY_QUESTION,
+        nameplate,
+        photoDescription: photoText,
+        images:
+          aiProvider.models.vision === aiProvider.models.chat ? images : [],
+        passages,
+        signal,
+      },
+      aiProvider.contextTokens,
+    );
+    yield { type: 'passages', items: request.passages.map(buildCitation) };
+
+    const valueCheck = createValueCheck({
+      nameplate,
+      suppliedTexts: [
+        ...suppliedTexts,
+        question.text,
+        photoDescription?.readings ?? '',
+      ],
+    });
+    const reply = yield* composeReply({
+      aiProvider,
+      request,
+      valueCheck,
+      hasManual,
+    });
+    yield {
+      type: 'reply',
+      reply: { ...reply, equipmentId: unit?.id ?? null, photoDescription },
+    };
+  }
+
+  return { generateReply, ...createMessageStore(repositories.records) };
+}

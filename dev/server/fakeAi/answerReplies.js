@@ -5,6 +5,8 @@ const MAX_CHECK_COUNT = 3;
 const VAGUE_QUESTION_PATTERN =
   /^(help|(it'?s |it is |it |the unit is )?(broken|not working|does ?n[o']t work))\W*$/i;
 
+const LOOKUP_QUESTION_PATTERN = /^(what|which|where|how)\b|part number/i;
+
 const CLARIFICATION =
   'What does the unit do when it is called to run: nothing at all, start and stop, or show a fault code?';
 
@@ -38,7 +40,8 @@ function composeGroundedAnswer(passages, query) {
     .slice(0, MAX_CHECK_COUNT)
     .map((check, index) => `${index + 1}. ${check}`);
   return [
-    cause && `**Likely cause:** ${cause}`,
+    cause &&
+      `**${LOOKUP_QUESTION_PATTERN.test(query) ? 'From the manual' : 'Likely cause'}:** ${cause}`,
     steps.length > 0 && ['**Check next**', ...steps].join('\n'),
     related && `**Also in the manual:** ${related}`,
     warning && `**Warning:** ${warning.replace(/^\w+\W+/, '')} [1].`,

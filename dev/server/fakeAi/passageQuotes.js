@@ -12,27 +12,38 @@ const listStems = text =>
     word.slice(0, STEM_LENGTH),
   );
 
-/** Splits a passage into single-line sentences without list markers or final punctuation. */
+/** Headings and table headers neither end like a sentence nor hold a value. */
+const isStatement = words =>
+  words.length >= MIN_QUOTE_WORDS &&
+  /[.!?]$|(^| )[\d/.]+( |$)/.test(words.join(' '));
+
+/** Splits a passage into single-line statements without list markers or final punctuation. */
 export const listQuotes = passage =>
   passage.text
     .split(QUOTE_BOUNDARY)
     .map(quote => quote.trim().replace(LIST_MARKER, '').split(/\s+/))
-    .filter(words => words.length >= MIN_QUOTE_WORDS)
+    .filter(
+      (words, index, quotes) =>
+        isStatement(words) || (words[0] && !quotes.some(isStatement)),
+    )
     .map(words =>
       words
         .slice(0, MAX_QUOTE_WORDS)
         .join(' ')
         .replace(/\[(\d+)\]/g, '($1)')
         .replace(/[.:;,]+$/, ''),
-    )
-    .filter(quote => quote !== passage.sectionTitle);
+    );
 
-/** Returns the index of the first of `quotes` that shares the most words with `query`. */
+/** Returns the index of the first of `quotes` that shares the most words with `query`. A code counts as three. */
 export function findBestQuoteIndex(quotes, query) {
   const queryStems = [...new Set(listStems(query))];
   const scores = quotes
     .map(listStems)
-    .map(stems => queryStems.filter(stem => stems.includes(stem)).length);
+    .map(stems =>
+      queryStems
+        .filter(stem => stems.includes(stem))
+        .reduce((score, stem) => score + (/\d/.test(stem) ? 3 : 1), 0),
+    );
   return scores.indexOf(Math.max(...scores));
 }
 

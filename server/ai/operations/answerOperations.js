@@ -1,7 +1,12 @@
 import { createTextSchema } from '@sightglass/domain/schemas';
 import { z } from 'zod';
 import { buildAnswerMessages, MAX_ANSWER_TOKENS } from '../answerPrompt.js';
-import { DATA_RULE, formatData, joinSections } from '../promptData.js';
+import {
+  DATA_RULE,
+  formatData,
+  joinSections,
+  truncateToTokens,
+} from '../promptData.js';
 
 // The declaration is in capitals, or in any case when a colon or line break follows. Models decorate it with Markdown.
 const KIND_PATTERNS = [
@@ -9,6 +14,7 @@ const KIND_PATTERNS = [
   /^[\s*#`[]*(answer|not[_ ]covered|clarification)[*`\]]*(?:[:.]\**| *\n| *$)\s*/i,
 ];
 const MAX_DECLARATION_LENGTH = 24;
+const MAX_PHOTO_QUESTION_TOKENS = 150;
 
 const PHOTO_INSTRUCTIONS = `You describe a field service technician's photos of equipment.
 "observation": one or two sentences that name the components in view and any visible damage, wear, leak, ice or lit indicator.
@@ -28,7 +34,7 @@ function splitDeclaration(text) {
   ];
 }
 
-export const createAnswerOperations = ({ chatClient, config }) => ({
+export const createAnswerOperations = ({ chatClient }) => ({
   /**
    * Yields `{kind}` ('answer', 'not_covered' or 'clarification'), then `{text}` chunks that cite passages as `[1]`, then
    * `{isTruncated: true}` if the reply was cut off.
@@ -37,13 +43,9 @@ export const createAnswerOperations = ({ chatClient, config }) => ({
    *   `channel`, `passages`, `images` and `signal`
    * @param {{acceptedText, rejectedText, unverifiedValues}} [request.correction] asks for the rest of a rejected reply
    */
-  async *streamAnswer({ signal, images, ...request }) {
-    const canChatModelSee = config.roles.vision === config.roles.chat;
+  async *streamAnswer({ signal, ...request }) {
     const chunks = chatClient.streamChat({
-      messages: buildAnswerMessages({
-        ...request,
-        images: canChatModelSee ? images : [],
-      }),
+      messages: buildAnswerMessages(request),
       maxTokens: MAX_ANSWER_TOKENS,
       signal,
     });
@@ -72,7 +74,10 @@ export const createAnswerOperations = ({ chatClient, config }) => ({
       schema: photoDescriptionSchema,
       instructions: PHOTO_INSTRUCTIONS,
       prompt: joinSections(
-        formatData('question', question),
+        formatData(
+          'question',
+          truncateToTokens(question, MAX_PHOTO_QUESTION_TOKENS),
+        ),
         'Describe what the photos show.',
       ),
       images,

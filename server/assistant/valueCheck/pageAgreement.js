@@ -1,0 +1,108 @@
+import { isSameKind, matchesValue } from './matchValues.js';
+
+const STEM_LENGTH = 4;
+const MIN_SHARED_TERM_FRACTION = 0.25;
+const MIN_ROW_TERM_FRACTION = 2 / 3;
+
+// Function words, and the words with which any reply is framed.
+const IGNORED_WORDS = new Set(
+  `the and for with that this these those from into its are was were has have had not but can may might will would could should
+  must then than when while also any all each your you they them there which what how per about between likely probably cause
+  caused check next expect expected value warning manual says states means indicates code fault error make sure verify
+  inspect ensure confirm first unit see read reads according passage`.split(
+    /\s+/,
+  ),
+);
+
+/** Returns the stems of the words in `text` that carry its subject. */
+export const listTerms = text =>
+  new Set(
+    (text.toLowerCase().match(/(?<![\p{L}\d])\p{L}{3,}(?![\p{L}\d])/gu) ?? [])
+      .filter(word => !IGNORED_WORDS.has(word))
+      .map(word => word.replace(/s$/, '').slice(0, STEM_LENGTH)),
+  );
+
+function listSharedTerms(terms, lines) {
+  const lineTerms = listTerms(lines.map(line => line.text).join('\n'));
+  return [...terms].filter(term => lineTerms.has(term));
+}
+
+/** True when `sentence` is about the text of `pages`: it takes a value or a share of its terms from them. */
+export function sharesSubject(sentence, pages) {
+  const sharedTerms = listSharedTerms(
+    sentence.terms,
+    pages.flatMap(page => page.lines),
+  );
+  return (
+    sharedTerms.length >= sentence.terms.size * MIN_SHARED_TERM_FRACTION ||
+    sentence.claims.some(claim =>
+      pages.some(page => page.values.some(value => matchesValue(claim, value))),
+    )
+  );
+}
+
+/** True when `claim` and its range partner are ends of two different ranges of the page. */
+export function isMixedRange(claim, pageValues) {
+  if (!claim.rangePartner) {
+    return false;
+  }
+  const [matches, partnerMatches] = [claim, claim.rangePartner].map(end =>
+    pageValues.filter(value => matchesValue(end, value)),
+  );
+  return (
+    partnerMatches.length > 0 &&
+    [...matches, ...partnerMatches].every(value => value.rangePartner) &&
+    !matches.some(value => partnerMatches.includes(value.rangePartner))
+  );
+}
+
+/** Returns the lines around each of `ownLines`, up to the nearest of `rivalLines` on either side. */
+function listSurroundingLines(lines, ownLines, rivalLines) {
+  const groups = [[]];
+  for (const line of lines) {
+    if (rivalLines.includes(line)) {
+      groups.push([]);
+    } else {
+      groups.at(-1).push(line);
+    }
+  }
+  return groups
+    .filter(group => group.some(line => ownLines.includes(line)))
+    .flat();
+}
+
+/**
+ * True when `claim` is on `page` but in the wrong row: a line with another value of its kind has most of the sentence's
+ * terms, among them all that the text around `claim` has, and more.
+ */
+export function isFromOtherRow(sentence, claim, page) {
+  const ownLines = page.values
+    .filter(value => matchesValue(claim, value))
+    .map(value => value.line);
+  const rivalLines = page.lines.filter(line => {
+    const rivals = line.values.filter(value => isSameKind(claim, value));
+    return (
+      rivals.length > 0 &&
+      !ownLines.includes(line) &&
+      !rivals.some(value =>
+        sentence.claims.some(other => matchesValue(other, value)),
+      )
+    );
+  });
+  const ownTerms = listSharedTerms(
+    sentence.terms,
+    listSurroundingLines(page.lines, ownLines, rivalLines),
+  );
+  const minTermCount = Math.max(
+    2,
+    ownTerms.length + 1,
+    sentence.terms.size * MIN_ROW_TERM_FRACTION,
+  );
+  return rivalLines
+    .map(line => listSharedTerms(sentence.terms, [line]))
+    .some(
+      rivalTerms =>
+        rivalTerms.length >= minTermCount &&
+        ownTerms.every(term => rivalTerms.includes(term)),
+    );
+}

@@ -1,0 +1,125 @@
+import { extractValues, getIdentifierKey } from './extractValues.js';
+import { normalizeNotation } from './normalizeNotation.js';
+import { matchUnit } from './units.js';
+
+const UNIT_START_PATTERN = /(?<![\p{L}\d°])[\p{L}°%]/gu;
+
+// Spellings that are also ordinary words or letters. They name a column's unit only inside brackets.
+const AMBIGUOUS_UNIT_PATTERN =
+  /^(?:[a-z]|in|min|second|turns?|times|met(?:er|re)|foot|day|week|month|year)$/i;
+
+const LETTER_CODE_PATTERN = /\b[A-Za-z][A-Z]{1,2}\b/g;
+const SPACED_CODE_PATTERN = /\b[B-Z] \d{1,3}\b(?![.,]\d)/g;
+const SPACED_THOUSANDS_PATTERN = /^\d{1,3} \d{3}(?![\d.,])/;
+
+/** Returns the units in `line` that follow no number, such as those of "Pressure (psig)". */
+function listHeaderUnits(text, line) {
+  const headerUnits = [];
+  let endIndex = 0;
+  for (const match of line.text.matchAll(UNIT_START_PATTERN)) {
+    const index = line.startIndex + match.index;
+    const isConsumed =
+      index < endIndex ||
+      line.values.some(
+        value => value.startIndex <= index && index < value.endIndex,
+      );
+    const unit = !isConsumed && matchUnit(text, index);
+    if (!unit) {
+      continue;
+    }
+    const [before, spelling, after] = [
+      line.text.slice(Math.max(0, match.index - 2), match.index),
+      text.slice(index, unit.endIndex),
+      text.slice(unit.endIndex, unit.endIndex + 3),
+    ];
+    const isDelimited =
+      (/(?:[([|,/-] ?|^)$/.test(before) &&
+        /^\.? ?(?:[)\]|/:\n]|$)/.test(after)) ||
+      /^\.? ?[([]/.test(after);
+    if (isDelimited || !AMBIGUOUS_UNIT_PATTERN.test(spelling)) {
+      headerUnits.push(unit.units);
+      endIndex = unit.endIndex;
+    }
+  }
+  return headerUnits;
+}
+
+/**
+ * Sets `headerUnits` on each number without a unit: the units named in its own line, otherwise those of the last header.
+ * A row with one number per unit is matched by position.
+ */
+function assignHeaderUnits(text, lines) {
+  let tableUnits = [];
+  let isHeaderOpen = false;
+  for (const line of lines) {
+    const lineUnits = listHeaderUnits(text, line);
+    const numbers = line.values.filter(
+      value =>
+        !value.key &&
+        value.units.length === 0 &&
+        !value.isListMarker &&
+        !value.isCode,
+    );
+    if (numbers.length === 0 && lineUnits.length > 0) {
+      tableUnits = isHeaderOpen ? [...tableUnits, ...lineUnits] : lineUnits;
+      isHeaderOpen = true;
+    }
+    const rowUnits = lineUnits.length > 0 ? lineUnits : tableUnits;
+    numbers.forEach((number, index) => {
+      number.headerUnits =
+        numbers.length === rowUnits.length ? [rowUnits[index]] : rowUnits;
+      isHeaderOpen = false;
+    });
+    if (numbers.length > 0) {
+      tableUnits = [
+        ...tableUnits,
+        ...lineUnits.filter(units => !tableUnits.includes(units)),
+      ];
+    }
+  }
+}
+
+/** Returns second readings of ambiguous text: "dF" and "E 01" as codes, and "1 450 rpm" as one number. */
+function listAlternativeValues(text, line) {
+  const codes = [LETTER_CODE_PATTERN, SPACED_CODE_PATTERN]
+    .flatMap(pattern => line.text.match(pattern) ?? [])
+    .map(code => ({ key: getIdentifierKey(code), units: [] }));
+  const numbers = line.values.flatMap((value, index) => {
+    const previous = line.values[index - 1];
+    return previous &&
+      value.units.length > 0 &&
+      SPACED_THOUSANDS_PATTERN.test(
+        text.slice(previous.startIndex, value.endIndex),
+      )
+      ? [{ ...value, magnitude: previous.magnitude * 1000 + value.magnitude }]
+      : [];
+  });
+  return [...codes, ...numbers];
+}
+
+/** Parses text that can verify a reply into `lines` and `values`. Each value names its `line`. */
+export function parseSource(sourceText) {
+  // A line that starts in lower case continues the one before it, which may end between a number and its unit.
+  const text = normalizeNotation(sourceText).replace(
+    / ?\n ?(?=[a-z°]{2})/g,
+    ' ',
+  );
+  const values = extractValues(text);
+  let valueIndex = 0;
+  const lines = [...text.matchAll(/[^\n]+/g)].map(match => {
+    const line = { text: match[0], startIndex: match.index, values: [] };
+    while (values[valueIndex]?.startIndex < match.index + match[0].length) {
+      line.values.push(values[valueIndex++]);
+    }
+    return line;
+  });
+  assignHeaderUnits(text, lines);
+  return {
+    lines,
+    values: lines.flatMap(line =>
+      [...line.values, ...listAlternativeValues(text, line)].map(value =>
+        Object.assign(value, { line }),
+      ),
+    ),
+  };
+}

@@ -1,0 +1,170 @@
+import {
+  isDefined,
+  isPrescribed,
+  isReportedAsObservation,
+  isWordedAsDifference,
+} from './claimWording.js';
+import { extractValues, isClaim } from './extractValues.js';
+import { isDifferenceOf, isSameKind, matchesValue } from './matchValues.js';
+import { normalizeNotation } from './normalizeNotation.js';
+import {
+  isFromOtherRow,
+  isMixedRange,
+  listTerms,
+  sharesSubject,
+} from './pageAgreement.js';
+import { parseSource } from './parseSource.js';
+
+const DIFFERENCE_NOUN_PATTERN = /\b(?:difference|differential|apart|spread)\b/i;
+
+const includesMatch = (values, claim) =>
+  values.some(value => matchesValue(claim, value));
+
+function parseSentence(sentenceText) {
+  const text = normalizeNotation(sentenceText).trim();
+  const claims = extractValues(text).filter(isClaim);
+  const textBetweenClaims = [...claims, {}].map((claim, index) =>
+    text.slice(claims[index - 1]?.endIndex, claim.startIndex),
+  );
+  return { text, claims, terms: listTerms(textBetweenClaims.join(' ')) };
+}
+
+const isStatedByPage = (sentence, claim, page) =>
+  includesMatch(page.values, claim) &&
+  !isMixedRange(claim, page.values) &&
+  !isFromOtherRow(sentence, claim, page);
+
+/** A supplied value may be repeated, but not as what the manual specifies or defines. */
+function isSupplied(
+  sentence,
+  claim,
+  { pageValues, nameplateValues, suppliedValues, isCiting },
+) {
+  const hasRivalOnPage = pageValues.some(value => isSameKind(claim, value));
+  const isOnNameplate = includesMatch(nameplateValues, claim);
+  if (isOnNameplate && (claim.key || !hasRivalOnPage)) {
+    return true;
+  }
+  if (!isOnNameplate && !includesMatch(suppliedValues, claim)) {
+    return false;
+  }
+  if (
+    claim.key ||
+    claim.isCode ||
+    claim.units[0]?.dimension === 'repetitionCount'
+  ) {
+    return !isDefined(sentence, claim) && !(isCiting && hasRivalOnPage);
+  }
+  const isComparedWithPage = sentence.claims.some(
+    other =>
+      other !== claim &&
+      other !== claim.rangePartner &&
+      isSameKind(claim, other) &&
+      includesMatch(pageValues, other),
+  );
+  return (
+    !isPrescribed(sentence, claim) &&
+    (!isCiting ||
+      isReportedAsObservation(sentence, claim) ||
+      (isComparedWithPage &&
+        /\b(?:your?|but|below|above)\b/i.test(sentence.text)))
+  );
+}
+
+/** Two of a page's many values differ by almost any number, so both must be in the sentence or be the only two. */
+function isDerivedDifference(
+  sentence,
+  claim,
+  { pageValues, nameplateValues, suppliedValues },
+) {
+  if (!isWordedAsDifference(sentence, claim)) {
+    return false;
+  }
+  const sourceValues = [...pageValues, ...nameplateValues, ...suppliedValues];
+  const statedValues = sentence.claims.filter(
+    other => other !== claim && includesMatch(sourceValues, other),
+  );
+  const rivals = pageValues.filter(value => isSameKind(claim, value));
+  return (
+    isDifferenceOf(claim, suppliedValues, sourceValues) ||
+    isDifferenceOf(claim, statedValues, statedValues) ||
+    ((rivals.length === 2 || DIFFERENCE_NOUN_PATTERN.test(sentence.text)) &&
+      rivals
+        .slice(1)
+        .some((value, index) =>
+          isDifferenceOf(claim, [rivals[index]], [value]),
+        ))
+  );
+}
+
+/**
+ * Creates the check that keeps a model's invented or altered values out of grounded text.
+ *
+ * @param {string} [sources.nameplate] the unit's confirmed nameplate fields
+ * @param {string[]} [sources.suppliedTexts] the technician's messages and what was read from their photos
+ */
+export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
+  const nameplateValues = parseSource(
+    nameplate.replace(/^voltage:/m, 'volts:'),
+  ).values;
+  const suppliedValues = suppliedTexts.flatMap(
+    text => parseSource(text).values,
+  );
+  const pageByPassage = new Map();
+
+  function getPage(passage) {
+    if (!pageByPassage.has(passage)) {
+      pageByPassage.set(
+        passage,
+        parseSource(`${passage.sectionTitle ?? ''}\n\n${passage.text}`),
+      );
+    }
+    return pageByPassage.get(passage);
+  }
+
+  /** Technicians omit units ("suction is 95"), so such a number takes the unit that the reply gives it. */
+  const listSuppliedValues = claim =>
+    suppliedValues.map(value =>
+      value.key || value.units.length > 0 || value.isCode || !isClaim(value)
+        ? value
+        : { ...value, units: claim.units },
+    );
+
+  return {
+    /**
+     * @param {string} text one sentence or step, without citation markers
+     * @param {{text: string, sectionTitle?: string}[]} passages the passages that `text` cites
+     * @param {boolean} [options.isCiting] false when `text` cites nothing and `passages` are those that its reply cites
+     * @returns {{isVerified: boolean, unverifiedValues: string[]}} text that has nothing in common with the passages
+     *   that it cites is not verified, although `unverifiedValues` may be empty
+     */
+    checkText(text, passages, { isCiting = passages.length > 0 } = {}) {
+      const sentence = parseSentence(text);
+      const pages = passages.map(getPage);
+      const pageValues = pages.flatMap(page => page.values);
+      const unverifiedValues = sentence.claims
+        .filter(
+          claim => !pages.some(page => isStatedByPage(sentence, claim, page)),
+        )
+        .filter(claim => {
+          const sources = {
+            pageValues,
+            nameplateValues,
+            suppliedValues: listSuppliedValues(claim),
+            isCiting,
+          };
+          return (
+            !isSupplied(sentence, claim, sources) &&
+            !isDerivedDifference(sentence, claim, sources)
+          );
+        })
+        .map(claim => sentence.text.slice(claim.startIndex, claim.endIndex));
+      return {
+        isVerified:
+          unverifiedValues.length === 0 &&
+          (!isCiting || sharesSubject(sentence, pages)),
+        unverifiedValues,
+      };
+    },
+  };
+}

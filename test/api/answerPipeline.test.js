@@ -1,0 +1,260 @@
+import assert from 'node:assert/strict';
+import { after, it } from 'node:test';
+import { seedManual } from '../../dev/seed/seedManual.js';
+import { estimateTokenCount } from '../../server/ai/promptData.js';
+import { createAssistantService } from '../../server/assistant/assistantService.js';
+import {
+  buildContentChunk,
+  respondWithCompletion,
+  respondWithEvents,
+  respondWithStream,
+  startMockModelServer,
+} from '../support/mockModelServer.js';
+import {
+  createEquipment,
+  createJob,
+  createMessage,
+} from '../support/recordFactories.js';
+import { startTestBackend } from '../support/testBackend.js';
+
+const PASSAGES = [
+  'A dirty filter opens the limit switch at 180°F.',
+  'Set the manifold pressure to 3.5 in. w.c.\n1. Use a *digital* manometer.',
+  'The igniter gap is 1/8 in.',
+].map((text, index) => ({
+  page: 11 + index,
+  text,
+  excerpt: text,
+  rectangles: [],
+  rerankScore: -index,
+}));
+
+const FIRST_QUOTE = `Here is the manual's own wording:\n\n> ${PASSAGES[0].text} [1]`;
+
+const mock = await startMockModelServer();
+const backend = await startTestBackend({ isInMemory: true });
+const { technician } = backend;
+await seedManual(backend.admin);
+after(() => Promise.all([mock.close(), backend.close()]));
+
+/** Runs the pipeline on fixed passages. Each of `outputs` is the model's text, or a handler, for one request. */
+async function generateReply(
+  outputs,
+  { unit, text = 'no heat', frames, passages = PASSAGES, config } = {},
+) {
+  mock.setResponses(
+    ...outputs.map(output =>
+      typeof output === 'string' ? respondWithStream(output) : output,
+    ),
+  );
+  const queries = [];
+  const assistant = createAssistantService({
+    ...backend.services,
+    aiProvider: mock.createProvider(config),
+    retrieval: {
+      retrievePassages: async query => queries.push(query) && passages,
+    },
+  });
+  const { id: equipmentId, jobId } =
+    unit ?? (await createEquipment(technician, await createJob(technician)));
+  const question = { jobId, equipmentId, channel: 'text', text };
+  const events = [];
+  for await (const event of assistant.generateReply({
+    user: technician.user,
+    question,
+    frames,
+  })) {
+    events.push(event);
+  }
+  const { reply } = events.at(-1);
+  const deltas = events.filter(event => event.type === 'delta');
+  assert.equal(deltas.map(delta => delta.text).join(''), reply.text);
+  assert.deepEqual(
+    deltas.flatMap(delta => delta.citations),
+    reply.citations,
+  );
+  assert.ok(deltas.every(delta => delta.grounded === reply.grounded));
+  return {
+    ...reply,
+    deltas,
+    query: queries[0],
+    pages: reply.citations.map(citation => citation.page),
+  };
+}
+
+const getLastPrompt = () => mock.requests.at(-1).body.messages[1].content;
+
+it('releases whole sentences and numbers only the passages that are cited', async () => {
+  const reply = await generateReply([
+    'ANSWER\n**Check next**\n1. The igniter gap is 0.125 in. [3]\n2. Look for a dirty filter. It opens the limit at 82°C [1, 3].',
+  ]);
+  assert.deepEqual(
+    reply.deltas.map(delta => delta.text),
+    [
+      '**Check next**',
+      '\n1. The igniter gap is 0.125 in. [1]',
+      '\n2. Look for a dirty filter.',
+      ' It opens the limit at 82°C [2][1].',
+    ],
+  );
+  assert.deepEqual(reply.pages, [13, 11]);
+});
+
+it('accepts a value whose passage a later sentence cites', async () => {
+  await generateReply([
+    'Check the filter [1]. Expect 3.5" w.c. Use a manometer [2].',
+  ]);
+  assert.equal(mock.requests.length, 1);
+});
+
+it('regenerates once from the sentence with an altered value', async () => {
+  const reply = await generateReply([
+    'ANSWER\nCheck the filter [1]. Set the manifold to 5.3 in. w.c. [2]. Done.',
+    'ANSWER\nCheck the filter [1]. Set the manifold to 3.5 in. w.c. [2].',
+  ]);
+  assert.equal(
+    reply.text,
+    'Check the filter [1]. Set the manifold to 3.5 in. w.c. [2].',
+  );
+  assert.match(getLastPrompt(), /does not state 5\.3 in\. w\.c/);
+});
+
+it('quotes the cited passage as plain text after a second altered value', async () => {
+  const reply = await generateReply([
+    'Check the filter [1]. Set the manifold to 5.3 in. w.c. [2].',
+  ]);
+  assert.equal(
+    reply.text,
+    "Check the filter [1].\n\nHere is the manual's own wording:\n\n> Set the manifold pressure to 3.5 in. w.c.\n> 1\\. Use a \\*digital\\* manometer. [2]",
+  );
+  assert.deepEqual([reply.pages, mock.requests.length], [[11, 12], 2]);
+});
+
+for (const [name, output] of Object.entries({
+  'cites nothing': 'ANSWER\nCheck the filter.',
+  'cites a passage that does not exist': 'Check the filter [9].',
+  'cites an unrelated passage': 'Replace the reversing valve [3].',
+  "cites one page for another page's value": 'The gap is 1/8 in. [1]',
+  'is empty': 'ANSWER',
+})) {
+  it(`quotes the best passage for an answer that ${name}`, async () => {
+    const reply = await generateReply([output]);
+    assert.deepEqual(
+      [reply.text, reply.pages, mock.requests.length],
+      [FIRST_QUOTE, [11], 2],
+    );
+  });
+}
+
+it('drops the unfinished sentence of a truncated reply', async () => {
+  const chunk = buildContentChunk(
+    'Check the filter [1]. It is safe to bypass',
+    'length',
+  );
+  assert.equal(
+    (await generateReply([respondWithEvents([chunk])])).text,
+    'Check the filter [1].',
+  );
+});
+
+it('says that the manual does not cover a question, without citations or invented values', async () => {
+  const reply = await generateReply([
+    'NOT_COVERED\nAsk the maker [1]. It is usually 40 ft-lb.',
+  ]);
+  assert.deepEqual(
+    [reply.kind, reply.grounded, reply.text],
+    [
+      'not_covered',
+      false,
+      "This unit's manual doesn't cover that. Ask the maker.",
+    ],
+  );
+});
+
+it('withholds passages that the reranker scores below the minimum', async () => {
+  const reply = await generateReply(['ANSWER\nCheck the filter [1].'], {
+    config: { minRerankScore: 1 },
+  });
+  assert.deepEqual([reply.kind, reply.pages], ['not_covered', []]);
+  assert.doesNotMatch(getLastPrompt(), /<manual>/);
+});
+
+it('asks one question back, and checks its values too', async () => {
+  const reply = await generateReply(['CLARIFICATION\nDoes the fan run?']);
+  assert.deepEqual(
+    [reply.kind, reply.text],
+    ['clarification', 'Does the fan run?'],
+  );
+  assert.match(
+    (await generateReply(['CLARIFICATION\nIs it set to 9 psi?'])).text,
+    /^\D+\?$/,
+  );
+});
+
+it("uses the unit's nameplate and its own conversation as context", async () => {
+  const job = await createJob(technician);
+  const unit = await createEquipment(technician, job, { serial: 'S-77' });
+  const otherUnit = await createEquipment(technician, job);
+  await createMessage(technician, job, {
+    equipmentId: unit.id,
+    text: 'manifold is at 2.9 inches',
+  });
+  await createMessage(technician, job, {
+    equipmentId: otherUnit.id,
+    text: 'belt squeals',
+  });
+
+  const text =
+    'You measured 2.9 in. w.c., so raise the manifold pressure by 0.6 in. w.c. [2].';
+  const { query } = await generateReply([text], {
+    unit,
+    text: 'is that right?',
+  });
+  assert.equal(mock.requests.length, 1);
+  assert.deepEqual(query.previousQueries, ['manifold is at 2.9 inches']);
+  assert.match(
+    getLastPrompt(),
+    /serial: S-77[^]*Technician: manifold is at 2\.9/,
+  );
+  assert.doesNotMatch(getLastPrompt(), /belt/);
+});
+
+it('retrieves with what the model reads from images', async () => {
+  const description = {
+    observation: 'A thermometer in the duct.',
+    readings: '195°F',
+  };
+  const text =
+    'The photo shows 195°F, and the limit switch opens at 180°F [1].';
+  const reply = await generateReply(
+    [respondWithCompletion(description), text],
+    { text: '', frames: [Buffer.from('jpeg')] },
+  );
+  assert.equal(reply.query.query, '195°F\nA thermometer in the duct.');
+  assert.deepEqual([reply.text, reply.photoDescription], [text, description]);
+});
+
+it('keeps a long question, conversation and passages within the context', async () => {
+  const job = await createJob(technician);
+  const unit = await createEquipment(technician, job);
+  const text = `no heat ${'and 12 more readings '.repeat(370)} what next?`;
+  await Promise.all(
+    Array.from({ length: 15 }, () => createMessage(technician, job, { text })),
+  );
+  const passages = Array(10).fill({
+    ...PASSAGES[0],
+    text: PASSAGES[0].text.repeat(25),
+  });
+
+  await generateReply(['Check the filter [10].'], { unit, text, passages });
+  const { messages, max_tokens: maxTokens } = mock.requests[1].body;
+  assert.ok(
+    estimateTokenCount(messages.map(message => message.content).join()) +
+      maxTokens <=
+      4096,
+  );
+  assert.match(
+    getLastPrompt(),
+    /\[2\] A dirty[^]*<question>\nno heat [^]* what next\?/,
+  );
+});

@@ -1,0 +1,102 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { readAiConfig } from '../../server/ai/aiConfig.js';
+import { createHttpAiProvider } from '../../server/ai/httpAiProvider.js';
+
+const ROLES = ['CHAT', 'EMBEDDING', 'RERANK', 'TRANSCRIPTION', 'SPEECH'];
+
+export const buildContentChunk = (content, finishReason = null) => ({
+  choices: [{ delta: { content }, finish_reason: finishReason }],
+});
+
+export const respondWithJson =
+  (body, status = 200) =>
+  response =>
+    response
+      .writeHead(status, { 'content-type': 'application/json' })
+      .end(JSON.stringify(body));
+
+/** A completion that is not streamed. An object is sent as its JSON text. */
+export const respondWithCompletion = content =>
+  respondWithJson({
+    choices: [
+      {
+        message: {
+          content:
+            typeof content === 'string' ? content : JSON.stringify(content),
+        },
+      },
+    ],
+  });
+
+/** Sends each object of `events` as a data line and each string as it is. */
+export const respondWithEvents =
+  (events, { isStalling = false } = {}) =>
+  response => {
+    response.writeHead(200, { 'content-type': 'text/event-stream' });
+    events.forEach(event =>
+      response.write(
+        typeof event === 'string'
+          ? event
+          : `data: ${JSON.stringify(event)}\n\n`,
+      ),
+    );
+    if (!isStalling) {
+      response.end();
+    }
+  };
+
+/** Streams `text` in chunks that split words and numbers. */
+export const respondWithStream = text =>
+  respondWithEvents([
+    ...(text.match(/[^]{1,3}/g) ?? []).map(content =>
+      buildContentChunk(content),
+    ),
+    buildContentChunk(null, 'stop'),
+    'data: [DONE]\n\n',
+  ]);
+
+/**
+ * Starts an OpenAI-compatible server on loopback. Each request is recorded in `requests` and answered by the next handler
+ * given to `setResponses`; the last handler repeats.
+ */
+export async function startMockModelServer() {
+  const requests = [];
+  let handlers = [];
+  const server = http.createServer(async (incoming, response) => {
+    const { headers, url: path } = incoming;
+    const content = new Response(await buffer(incoming), { headers });
+    const body = headers['content-type'].includes('json')
+      ? await content.json()
+      : Object.fromEntries(await content.formData());
+    const request = { path, headers, body, closed: once(response, 'close') };
+    requests.push(request);
+    (handlers.length > 1 ? handlers.shift() : handlers[0])(response, request);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const environment = {
+    AI_BASE_URL: `http://127.0.0.1:${server.address().port}/v1`,
+    ...Object.fromEntries(
+      ROLES.map(role => [`AI_${role}_MODEL`, `mock-${role.toLowerCase()}`]),
+    ),
+  };
+  return {
+    requests,
+    /** Replaces the handlers, `(response, request) => void`, and clears `requests`. */
+    setResponses(...nextHandlers) {
+      handlers = nextHandlers;
+      requests.length = 0;
+    },
+    createProvider: (configOverrides, environmentOverrides) =>
+      createHttpAiProvider({
+        ...readAiConfig({ ...environment, ...environmentOverrides }),
+        ...configOverrides,
+      }),
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
