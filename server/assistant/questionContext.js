@@ -2,6 +2,7 @@ import { removeCitationMarkers } from '@sightglass/domain/assistant/citationMark
 import { equipmentType } from '@sightglass/domain/records/equipment';
 import { jobType } from '@sightglass/domain/records/jobs';
 import { messageType } from '@sightglass/domain/records/messages';
+import { listUnitHistory } from '@sightglass/domain/unitHistory';
 import {
   findReferencedRecord,
   requireRecord,
@@ -41,11 +42,29 @@ async function listEarlierMessages(reader, question, unit) {
 const formatMessage = ({ role, text }) =>
   `${role === 'tech' ? 'Technician' : 'Assistant'}: ${removeCitationMarkers(text).replace(/\s+/g, ' ')}`;
 
+const formatVisitMonth = ({ job }) =>
+  new Date(job.createdAt).toLocaleDateString('en-US', {
+    month: 'long',
+    year: 'numeric',
+  });
+
+const formatVisit = visit =>
+  `${formatVisitMonth(visit)}: ${
+    visit.findings
+      .map(finding =>
+        [finding.summary, finding.probableCause]
+          .filter(Boolean)
+          .join(' Cause: '),
+      )
+      .join(' ') || 'no findings'
+  }`;
+
 /** Reads what the owner's records say about `question`. Throws 404 unless they own its job. */
 export async function loadQuestionContext(reader, question) {
   await requireRecord(reader, jobType, question.jobId);
   const unit = await findUnit(reader, question);
   const messages = await listEarlierMessages(reader, question, unit);
+  const visits = unit ? await listUnitHistory(reader, unit) : [];
   const listTechnicianInput = formatPhotos =>
     messages
       .map(message =>
@@ -60,8 +79,12 @@ export async function loadQuestionContext(reader, question) {
     conversationLines: messages
       .filter(message => message.text)
       .map(formatMessage),
-    unitHistoryLines: [],
+    unitHistoryLines: visits.map(formatVisit),
     previousQueries: listTechnicianInput(formatPhotoDescription),
-    suppliedTexts: listTechnicianInput(description => description?.readings),
+    // Findings verify no value, because one can be saved from an ungrounded reply.
+    suppliedTexts: [
+      ...listTechnicianInput(description => description?.readings),
+      ...visits.map(formatVisitMonth),
+    ],
   };
 }

@@ -219,6 +219,34 @@ it("uses the unit's nameplate and its own conversation as context", async () => 
   assert.doesNotMatch(getLastPrompt(), /belt/);
 });
 
+it("gives the model the findings of the unit's earlier visits", async () => {
+  const earlierJob = await createJob(technician, {
+    createdAt: '2026-03-15T12:00:00Z',
+  });
+  await createEquipment(technician, earlierJob, { serial: 'H-1001' });
+  await backend.services.repositories.records.transact(
+    technician.user.id,
+    transaction =>
+      transaction.put('findings', earlierJob.id, {
+        id: 'finding',
+        createdAt: earlierJob.createdAt,
+        summary: 'Limit trips.',
+        probableCause: 'Dirty filter',
+      }),
+  );
+  const unit = await createEquipment(technician, await createJob(technician), {
+    serial: 'h1001',
+    refrigerant: 'R-410A',
+  });
+
+  const text = 'As on the visit in March 2026, check for a dirty filter [1].';
+  assert.equal((await generateReply([text], { unit })).text, text);
+  assert.match(
+    getLastPrompt(),
+    /refrigerant: R-410A[^]*March 2026: Limit trips\. Cause: Dirty filter/,
+  );
+});
+
 it('retrieves with what the model reads from images', async () => {
   const description = {
     observation: 'A thermometer in the duct.',
