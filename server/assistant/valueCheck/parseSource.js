@@ -60,22 +60,17 @@ function assignHeaderUnits(text, lines) {
         !value.isListMarker &&
         !value.isCode,
     );
-    if (numbers.length === 0 && lineUnits.length > 0) {
-      tableUnits = isHeaderOpen ? [...tableUnits, ...lineUnits] : lineUnits;
-      isHeaderOpen = true;
-    }
     const rowUnits = lineUnits.length > 0 ? lineUnits : tableUnits;
     numbers.forEach((number, index) => {
       number.headerUnits =
         numbers.length === rowUnits.length ? [rowUnits[index]] : rowUnits;
-      isHeaderOpen = false;
     });
-    if (numbers.length > 0) {
-      tableUnits = [
-        ...tableUnits,
-        ...lineUnits.filter(units => !tableUnits.includes(units)),
-      ];
+    if (lineUnits.length > 0) {
+      const isNewTable = !isHeaderOpen && numbers.length === 0;
+      tableUnits = isNewTable ? lineUnits : [...tableUnits, ...lineUnits];
     }
+    // A header spans lines until the first row of several numbers.
+    isHeaderOpen = numbers.length < 2 && (isHeaderOpen || lineUnits.length > 0);
   }
 }
 

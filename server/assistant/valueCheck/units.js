@@ -13,6 +13,7 @@ const CELSIUS = defineUnit('temperature');
 const PSI = defineUnit('pressure', PASCALS_PER_PSI);
 const INCH_OF_WATER = defineUnit('pressure', 249.089);
 const INCH_OF_MERCURY = defineUnit('pressure', 3386.389);
+const KILOHM = defineUnit('resistance', 1e3);
 const POUND = defineUnit('mass', 453.59237);
 const FLUID_OUNCE = defineUnit('volume', 0.0295735);
 
@@ -31,12 +32,14 @@ const PER_HOUR = '(?:/hr?| per hour)';
 const SPELLINGS = [
   [`${DEGREE} ?f(?:ahrenheit)?|fahrenheit|f`, FAHRENHEIT],
   [`${DEGREE} ?c(?:elsius|entigrade)?|celsius|c`, CELSIUS],
+  ['k|kelvin', defineUnit('temperature', 1, { offset: -273.15 }), KILOHM],
   [DEGREE, defineUnit('angle'), FAHRENHEIT, CELSIUS],
-  ['psi|pounds per square inch', PSI],
-  ['psig', { ...PSI, variant: 'gauge' }],
+  ['p\\.?s\\.?i|pounds per square inch', PSI],
+  ['p\\.?s\\.?i\\.?g', { ...PSI, variant: 'gauge' }],
   ['psia', { ...PSI, variant: 'absolute' }],
   ['bar[sg]?', defineUnit('pressure', 1e5)],
   ['mbar|millibars?|hpa', defineUnit('pressure', 100)],
+  ['kgf?/cm2g?', defineUnit('pressure', 98_066.5)],
   ['pa|pascals?', defineUnit('pressure')],
   ['kpag?|kilopascals?', defineUnit('pressure', 1e3)],
   ['mpag?|megapascals?', defineUnit('pressure', 1e6)],
@@ -58,7 +61,7 @@ const SPELLINGS = [
   ['[μu]a|micro-?amp(?:ere)?s?', defineUnit('current', 1e-6)],
   ['ka|kiloamps?', defineUnit('current', 1e3)],
   [OHM, defineUnit('resistance')],
-  [`(?:k|kilo?)[ -]?${OHM}`, defineUnit('resistance', 1e3)],
+  [`(?:k|kilo?)[ -]?${OHM}`, KILOHM],
   [/M ?(?:Ω|[Oo]hms?)|[Mm]ega?[ -]?ohms?/, defineUnit('resistance', 1e6)],
   [/m(?:Ω|[Oo]hms?)|milliohms?/, defineUnit('resistance', 1e-3)],
   ['[μu]f|mfd|microfarads?', defineUnit('capacitance')],
