@@ -1,12 +1,23 @@
+import registerAccessRequestRoutes from './access-requests/routes.js';
 import registerAssistantRoutes from './assistant/routes.js';
 import registerAuthRoutes from './auth/routes.js';
+import registerCatalogRoutes from './catalog/routes.js';
 import registerEquipmentRoutes from './equipment/routes.js';
+import registerEstimateRoutes from './estimates/routes.js';
+import registerFindingRoutes from './findings/routes.js';
 import registerHealthRoutes from './health/routes.js';
 import registerJobRoutes from './jobs/routes.js';
 import registerManualRoutes from './manuals/routes.js';
 import registerMediaRoutes from './media/routes.js';
 import registerMessageRoutes from './messages/routes.js';
+import registerNameplateRoutes from './nameplates/routes.js';
+import registerPartRoutes from './parts/routes.js';
+import registerPhotoRoutes from './photos/routes.js';
+import registerPlanRoutes from './plans/routes.js';
+import registerRealtimeRoutes from './realtime/routes.js';
+import registerSettingsRoutes from './settings/routes.js';
 import registerSyncRoutes from './sync/routes.js';
+import registerUserRoutes from './users/routes.js';
 
 export const FEATURE_ROUTES = [
   registerHealthRoutes,
@@ -18,4 +29,15 @@ export const FEATURE_ROUTES = [
   registerMediaRoutes,
   registerManualRoutes,
   registerAssistantRoutes,
+  registerAccessRequestRoutes,
+  registerUserRoutes,
+  registerSettingsRoutes,
+  registerPhotoRoutes,
+  registerNameplateRoutes,
+  registerFindingRoutes,
+  registerPlanRoutes,
+  registerPartRoutes,
+  registerCatalogRoutes,
+  registerEstimateRoutes,
+  registerRealtimeRoutes,
 ];

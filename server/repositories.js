@@ -1,11 +1,17 @@
 import { sql } from 'kysely';
 import { createUserRepository } from './auth/userRepository.js';
+import { createCatalogRepository } from './catalog/catalogRepository.js';
+import { createEstimateNumberRepository } from './estimates/estimateNumberRepository.js';
 import { createManualRepository } from './manuals/manualRepository.js';
+import { createConnectionRepository } from './realtime/connectionRepository.js';
 import { createRecordRepository } from './records/recordRepository.js';
 
 export const createRepositories = database => ({
   checkConnection: () => sql`select 1`.execute(database),
   users: createUserRepository(database),
   manuals: createManualRepository(database),
+  catalog: createCatalogRepository(database),
+  estimateNumbers: createEstimateNumberRepository(database),
+  connections: createConnectionRepository(database),
   records: createRecordRepository(database),
 });

@@ -1,11 +1,13 @@
 import { createAssistantService } from './assistant/assistantService.js';
 import { createSessionService } from './auth/sessions.js';
 import { createRetrievalService } from './manuals/retrievalService.js';
+import { createPhotoService } from './photos/photoService.js';
 
 /** Returns `dependencies` plus the services that several features use. Each service may use those before it. */
 export function createServices(dependencies) {
   const services = { ...dependencies };
   services.sessions = createSessionService(services);
+  services.photos = createPhotoService(services);
   services.retrieval = createRetrievalService(services);
   services.assistant = createAssistantService(services);
   return services;

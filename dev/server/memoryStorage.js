@@ -1,5 +1,8 @@
 import { createMediaStore } from '../../server/media/mediaStore.js';
 import { createMemoryTaskQueue } from './memoryTaskQueue.js';
+import { createMemoryCatalogRepository } from './repositories/catalogRepository.js';
+import { createMemoryConnectionRepository } from './repositories/connectionRepository.js';
+import { createMemoryEstimateNumberRepository } from './repositories/estimateNumberRepository.js';
 import { createMemoryManualRepository } from './repositories/manualRepository.js';
 import { createMemoryRecordRepository } from './repositories/recordRepository.js';
 import { createMemoryUserRepository } from './repositories/userRepository.js';
@@ -10,6 +13,9 @@ export const openMemoryStorage = (config, logger) => ({
     checkConnection: async () => {},
     users: createMemoryUserRepository(),
     manuals: createMemoryManualRepository(),
+    catalog: createMemoryCatalogRepository(),
+    estimateNumbers: createMemoryEstimateNumberRepository(),
+    connections: createMemoryConnectionRepository(),
     records: createMemoryRecordRepository(),
   },
   mediaStore: createMediaStore(config.mediaDirectory),

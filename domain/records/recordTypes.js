@@ -1,8 +1,22 @@
 import { equipmentType } from './equipment.js';
+import { estimateType } from './estimates.js';
+import { findingType } from './findings.js';
 import { jobType } from './jobs.js';
 import { messageType } from './messages.js';
+import { partType } from './parts.js';
+import { photoType } from './photos.js';
+import { planType } from './plans.js';
 
 /** Record types by collection name. A type follows the types that it references. */
 export const RECORD_TYPES = Object.fromEntries(
-  [jobType, equipmentType, messageType].map(type => [type.collection, type]),
+  [
+    jobType,
+    equipmentType,
+    photoType,
+    messageType,
+    findingType,
+    planType,
+    partType,
+    estimateType,
+  ].map(type => [type.collection, type]),
 );

@@ -1,0 +1,3 @@
+const DatePicker = () => null;
+
+export default DatePicker;

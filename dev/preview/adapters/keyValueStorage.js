@@ -1,0 +1,6 @@
+export const keyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(localStorage),
+};

@@ -1,0 +1,1 @@
+export const createPdfRendererPlugin = () => ({ name: 'pdf-renderer' });

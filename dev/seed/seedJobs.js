@@ -1,0 +1,107 @@
+import dayjs from 'dayjs';
+
+const SAMPLE_JOBS = [
+  {
+    ageHours: 1,
+    job: {
+      customerName: 'Harbor Street Bakery',
+      siteLabel: 'Roof, RTU-1',
+      address: '212 Harbor Street',
+      notes:
+        'Front of house is warm by noon. Roof hatch is in the dry store; ask for Elena.',
+    },
+    equipment: [
+      { manufacturer: 'Acme', model: 'RT-48C', serial: 'A2209-48113' },
+    ],
+    question: 'Compressor is short cycling, about two minutes on and then off',
+  },
+  {
+    ageHours: 3,
+    job: {
+      customerName: 'Maple Court Apartments',
+      siteLabel: 'Basement pump room',
+      address: '48 Maple Court',
+      notes:
+        'Low water pressure on the top two floors. No signal in the basement.',
+    },
+    equipment: [
+      { manufacturer: 'Northline', model: 'BP-5-12', serial: 'NL-771204' },
+      { manufacturer: 'Voltaris', model: 'VD-220', serial: 'V220-09931' },
+    ],
+  },
+  {
+    ageHours: 26,
+    job: {
+      customerName: 'Fairway Market',
+      siteLabel: 'Walk-in cooler',
+      address: '9 Fairway Plaza',
+      notes: 'Box at 46 °F in the morning, evaporator iced over.',
+    },
+    equipment: [
+      { manufacturer: 'Polarcrest', model: 'WC-300', serial: 'PC-300-55127' },
+    ],
+  },
+  {
+    ageHours: 75,
+    job: {
+      customerName: 'Brightwell Dental',
+      siteLabel: 'Electrical room, panel B',
+      address: '1500 Alder Avenue, Suite 4',
+    },
+    equipment: [
+      { manufacturer: 'Voltaris', model: 'LP-225', serial: 'LP-40488' },
+    ],
+    isClosed: true,
+  },
+  {
+    ageHours: 24 * 96,
+    job: {
+      customerName: 'Harbor Street Bakery',
+      siteLabel: 'Roof, RTU-1',
+      address: '212 Harbor Street',
+      notes: 'Autumn maintenance.',
+    },
+    equipment: [
+      { manufacturer: 'Acme', model: 'RT-48C', serial: 'A2209-48113' },
+    ],
+    isClosed: true,
+  },
+];
+
+/** Creates the sample jobs through the API, unless the account already has records. */
+export async function seedJobs(client) {
+  if ((await client.get('/sync/changes?limit=1')).items.length > 0) {
+    return;
+  }
+  for (const [
+    index,
+    { ageHours, job, equipment, question, isClosed },
+  ] of SAMPLE_JOBS.entries()) {
+    const jobId = `sample-job-${index}`;
+    const createdAt = dayjs().subtract(ageHours, 'hour').toISOString();
+    const createChild = (collection, name, fields) =>
+      client.post(`/${collection}`, {
+        id: `${jobId}-${name}`,
+        jobId,
+        createdAt,
+        ...fields,
+      });
+    await client.post('/jobs', { id: jobId, createdAt, ...job });
+    const [unit] = await Promise.all(
+      equipment.map((fields, unitIndex) =>
+        createChild('equipment', `unit-${unitIndex}`, fields),
+      ),
+    );
+    if (question) {
+      const message = await createChild('messages', 'question', {
+        equipmentId: unit.id,
+        channel: 'text',
+        text: question,
+      });
+      await client.post('/ai/chat', { messageId: message.id });
+    }
+    if (isClosed) {
+      await client.patch(`/jobs/${jobId}`, { status: 'closed' });
+    }
+  }
+}

@@ -1,0 +1,3 @@
+const CameraView = () => null;
+
+export default CameraView;

@@ -1,0 +1,3 @@
+const PdfView = () => null;
+
+export default PdfView;

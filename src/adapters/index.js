@@ -1,0 +1,18 @@
+export { audioPlayer } from './audioPlayer.js';
+export { default as CameraView } from './CameraView.jsx';
+export { connectivity } from './connectivity.js';
+export { default as DatePicker } from './DatePicker.jsx';
+export { documentPicker } from './documentPicker.js';
+export { fileSystem } from './fileSystem.js';
+export { geolocation } from './geolocation.js';
+export { default as Gradient } from './Gradient.jsx';
+export { keepAwake } from './keepAwake.js';
+export { keychain } from './keychain.js';
+export { keyValueStorage } from './keyValueStorage.js';
+export { microphone } from './microphone.js';
+export { passkeys } from './passkeys.js';
+export { pdfExporter } from './pdfExporter.js';
+export { default as PdfView } from './PdfView.jsx';
+export { permissions } from './permissions.js';
+export { shareSheet } from './shareSheet.js';
+export { sqlite } from './sqlite.js';

@@ -1,0 +1,22 @@
+import { open } from 'react-native-nitro-sqlite';
+
+export const sqlite = {
+  async openDatabase(name) {
+    const connection = open({ name });
+    return {
+      query: async (statement, parameters = []) =>
+        (await connection.executeAsync(statement, parameters)).rows._array,
+      /** Runs `[statement, parameters]` pairs in one transaction. */
+      async runBatch(statements) {
+        await connection.executeBatchAsync(
+          statements.map(([query, params]) => ({ query, params })),
+        );
+      },
+      async close() {
+        // `close` throws while an operation is queued, so wait for the end of the queue.
+        await connection.executeAsync('select 1');
+        connection.close();
+      },
+    };
+  },
+};

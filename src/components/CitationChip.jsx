@@ -1,0 +1,3 @@
+const CitationChip = () => null;
+
+export default CitationChip;

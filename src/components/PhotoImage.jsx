@@ -1,0 +1,3 @@
+const PhotoImage = () => null;
+
+export default PhotoImage;

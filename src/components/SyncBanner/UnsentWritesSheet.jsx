@@ -1,0 +1,46 @@
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useListUnsentWritesQuery } from '../../store/localApi.js';
+import { formatCount } from '../../utils/formatting.js';
+import AppText from '../AppText.jsx';
+import EmptyState from '../EmptyState.jsx';
+import Notice from '../Notice.jsx';
+import Sheet from '../Sheet.jsx';
+import UnsentJobCard from './UnsentJobCard.jsx';
+
+const UnsentWritesSheet = ({ pendingCount, onClose }) => {
+  const { syncEngine } = useWorkspace();
+  const isOnline = useIsOnline();
+  const { data: groups } = useListUnsentWritesQuery();
+  const unlistedCount = groups
+    ? pendingCount - groups.flatMap(group => group.writes).length
+    : 0;
+  return (
+    <Sheet title="Pending changes" onClose={onClose}>
+      {!isOnline && (
+        <Notice
+          icon="cloud-off-outline"
+          message="The server cannot be reached. Keep working: everything is saved on this tablet and is sent when you reconnect."
+          action={{ label: 'Reconnect', onPress: syncEngine.syncOnce }}
+        />
+      )}
+      {groups?.map(group => (
+        <UnsentJobCard key={group.jobId} group={group} />
+      ))}
+      {groups?.length === 0 && (
+        <EmptyState
+          icon="cloud-check-outline"
+          title="Nothing is waiting"
+          hint="The server has all of your work."
+        />
+      )}
+      {unlistedCount > 0 && (
+        <AppText color="muted">
+          and {formatCount(unlistedCount, 'more change')}
+        </AppText>
+      )}
+    </Sheet>
+  );
+};
+
+export default UnsentWritesSheet;

@@ -1,0 +1,3 @@
+const UnitManual = () => null;
+
+export default UnitManual;

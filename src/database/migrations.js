@@ -1,0 +1,72 @@
+// MIGRATIONS[n] upgrades schema version n to n + 1. A released migration never changes.
+const MIGRATIONS = [
+  [
+    // server_data is the server's copy; data is that copy with the unsent writes applied, or null once deleted.
+    `create table records (
+      collection text not null,
+      id text not null,
+      job_id text not null,
+      version integer not null,
+      server_data text,
+      is_deleted_on_server integer not null,
+      data text,
+      created_at text,
+      status text,
+      search_text text,
+      primary key (collection, id)
+    )`,
+    'create index records_by_job on records (job_id, collection, created_at, id)',
+    'create index records_by_age on records (collection, created_at, id, status)',
+    'create index records_search on records (search_text, job_id) where search_text is not null',
+    `create table outbox (
+      sequence integer primary key autoincrement,
+      idempotency_key text not null unique,
+      queue text not null,
+      collection text not null,
+      record_id text not null,
+      job_id text not null,
+      operation text not null,
+      body text not null,
+      file_path text,
+      job_event text,
+      error_message text,
+      is_rejected integer not null default 0
+    )`,
+    'create index outbox_by_queue on outbox (queue)',
+    'create index outbox_by_record on outbox (collection, record_id)',
+    'create index outbox_by_job on outbox (job_id, job_event)',
+    `create table attachments (
+      collection text not null,
+      record_id text not null,
+      field text not null,
+      path text not null,
+      primary key (collection, record_id, field)
+    )`,
+    'create table orphaned_files (path text primary key)',
+    `create trigger release_attachments after delete on records begin
+      insert or ignore into orphaned_files
+        select path from attachments where collection = old.collection and record_id = old.id;
+      delete from attachments where collection = old.collection and record_id = old.id;
+    end`,
+    'create table stored_values (key text primary key, value text not null)',
+  ],
+];
+
+export async function migrateSchema(connection) {
+  await connection.query('pragma synchronous = full');
+  const [{ user_version: storedVersion }] = await connection.query(
+    'pragma user_version',
+  );
+  if (storedVersion > MIGRATIONS.length) {
+    throw new Error(
+      'The work on this tablet was saved by a newer version of Sightglass. Update the app to open it.',
+    );
+  }
+  for (let version = storedVersion; version < MIGRATIONS.length; version++) {
+    await connection.runBatch(
+      [...MIGRATIONS[version], `pragma user_version = ${version + 1}`].map(
+        statement => [statement],
+      ),
+    );
+  }
+}

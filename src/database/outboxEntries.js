@@ -1,0 +1,101 @@
+import { RECORD_TYPES } from '@sightglass/domain/records/recordTypes';
+import { nanoid } from 'nanoid';
+import { OUTBOX_TOPIC } from './topics.js';
+
+/**
+ * Builds an outbox entry. Entries of one queue replay in order. A job's queue is named by its id; a record's files
+ * have their own queue, so that a slow upload delays no other write.
+ *
+ * @param {'create' | 'patch' | 'delete' | 'upload'} operation
+ */
+export function buildEntry(
+  { collection, id, jobId },
+  operation,
+  { body = {}, filePath = null, jobEvent = null } = {},
+) {
+  const isFileQueue =
+    filePath !== null || RECORD_TYPES[collection].isCreatedByUpload;
+  const queue = isFileQueue ? `${collection}/${id}` : jobId;
+  return {
+    idempotencyKey: nanoid(),
+    queue,
+    collection,
+    recordId: id,
+    jobId,
+    operation,
+    body,
+    filePath,
+    jobEvent,
+  };
+}
+
+export const insertEntry = (batch, entry) =>
+  batch.add(
+    OUTBOX_TOPIC,
+    `insert into outbox (idempotency_key, queue, collection, record_id, job_id, operation, body, file_path, job_event)
+      values (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      entry.idempotencyKey,
+      entry.queue,
+      entry.collection,
+      entry.recordId,
+      entry.jobId,
+      entry.operation,
+      JSON.stringify(entry.body),
+      entry.filePath,
+      entry.jobEvent,
+    ],
+  );
+
+/** Reads entries in replay order. A negative `limit` reads all. */
+export async function selectEntries(
+  database,
+  condition,
+  parameters,
+  limit = -1,
+) {
+  const rows = await database.query(
+    `select * from outbox where ${condition} order by sequence limit ?`,
+    [...parameters, limit],
+  );
+  return rows.map(row => ({
+    sequence: row.sequence,
+    idempotencyKey: row.idempotency_key,
+    queue: row.queue,
+    collection: row.collection,
+    recordId: row.record_id,
+    jobId: row.job_id,
+    operation: row.operation,
+    body: JSON.parse(row.body),
+    filePath: row.file_path ?? null,
+    jobEvent: row.job_event ?? null,
+    errorMessage: row.error_message ?? null,
+    isRejected: Boolean(row.is_rejected),
+  }));
+}
+
+export const selectRecordEntries = (database, { collection, id }, limit) =>
+  selectEntries(
+    database,
+    'collection = ? and record_id = ?',
+    [collection, id],
+    limit,
+  );
+
+export const deleteEntry = (batch, entry) =>
+  batch.add(OUTBOX_TOPIC, 'delete from outbox where sequence = ?', [
+    entry.sequence,
+  ]);
+
+export const setEntryBody = (batch, entry, body) =>
+  batch.add(OUTBOX_TOPIC, 'update outbox set body = ? where sequence = ?', [
+    JSON.stringify(body),
+    entry.sequence,
+  ]);
+
+export const setEntryError = (batch, entry, message, isRejected) =>
+  batch.add(
+    OUTBOX_TOPIC,
+    'update outbox set error_message = ?, is_rejected = ? where sequence = ?',
+    [message, Number(isRejected), entry.sequence],
+  );

@@ -1,0 +1,40 @@
+const MAX_LISTED_WRITES = 100;
+
+export async function countUnsentWrites(database) {
+  const [row] = await database.query(
+    'select count(*) as pendingCount, coalesce(sum(is_rejected), 0) as rejectedCount from outbox',
+  );
+  return row;
+}
+
+/** Lists unsent writes for display, grouped by job. Rejected writes come first. */
+export async function listUnsentWrites(database) {
+  const rows = await database.query(
+    `select sequence, outbox.collection, outbox.job_id, operation, error_message, is_rejected, job.is_deleted_on_server,
+        coalesce(job.data, job.server_data, '{}') as job
+      from outbox left join records as job on job.collection = 'jobs' and job.id = outbox.job_id
+      order by is_rejected desc, sequence limit ?`,
+    [MAX_LISTED_WRITES],
+  );
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row.job_id)) {
+      const { customerName, siteLabel } = JSON.parse(row.job);
+      groups.set(row.job_id, {
+        jobId: row.job_id,
+        customerName,
+        siteLabel,
+        isDeletedOnServer: Boolean(row.is_deleted_on_server),
+        writes: [],
+      });
+    }
+    groups.get(row.job_id).writes.push({
+      sequence: row.sequence,
+      collection: row.collection,
+      operation: row.operation,
+      errorMessage: row.error_message,
+      isRejected: Boolean(row.is_rejected),
+    });
+  }
+  return [...groups.values()];
+}

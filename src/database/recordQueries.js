@@ -1,0 +1,109 @@
+import { resolveSearchTerms } from '@sightglass/domain/jobSearch';
+
+const IS_SAME_RECORD =
+  'collection = record.collection and record_id = record.id';
+
+const RECORD_COLUMNS = `data,
+  (select json_group_object(field, path) from attachments where ${IS_SAME_RECORD}) as attachments,
+  (select coalesce(error_message, '') from outbox where ${IS_SAME_RECORD} order by sequence limit 1) as sync_error`;
+
+/** Adds the local-only fields: attachment paths, `isPending` and `syncError`. */
+const parseRecord = row => ({
+  ...JSON.parse(row.data),
+  ...JSON.parse(row.attachments),
+  isPending: typeof row.sync_error === 'string',
+  syncError: row.sync_error || null,
+});
+
+// created_at is null exactly when data is, and unlike data it is in the indexes.
+function selectRecords(
+  database,
+  columns,
+  collection,
+  {
+    jobId,
+    status,
+    searchTerms = [],
+    cursor,
+    limit = -1,
+    isNewestFirst = false,
+  } = {},
+) {
+  const filters = [
+    ['collection = ? and created_at is not null', collection],
+    jobId && ['job_id = ?', jobId],
+    status && ['status = ?', status],
+    cursor && [
+      `(created_at, id) ${isNewestFirst ? '<' : '>'} (?, ?)`,
+      cursor.createdAt,
+      cursor.id,
+    ],
+    ...searchTerms.map(term => [
+      '+id in (select job_id from records indexed by records_search where search_text is not null and instr(search_text, ?))',
+      term,
+    ]),
+  ].filter(Boolean);
+  const direction = isNewestFirst ? 'desc' : 'asc';
+  return database.query(
+    `select ${columns} from records as record where ${filters.map(([condition]) => condition).join(' and ')}
+      order by created_at ${direction}, id ${direction} limit ?`,
+    [...filters.flatMap(filter => filter.slice(1)), limit],
+  );
+}
+
+/** Reads records with the same `find` and `list` interface as the server's repository. */
+export const createRecordReader = database => ({
+  async find(collection, id) {
+    const [row] = await database.query(
+      `select ${RECORD_COLUMNS} from records as record where collection = ? and id = ? and data is not null`,
+      [collection, id],
+    );
+    return row ? parseRecord(row) : null;
+  },
+  list: async (collection, options) =>
+    (await selectRecords(database, RECORD_COLUMNS, collection, options)).map(
+      parseRecord,
+    ),
+});
+
+const JOB_LIST_COLUMNS = `data,
+  (select json_group_array(json(data)) from records where job_id = record.id and collection = 'equipment' and data is not null) as equipment,
+  exists (select 1 from outbox where job_id = record.id) as is_pending`;
+
+/** Lists jobs newest first, each with its `equipment`. `isPending` covers the job's child records too. */
+export async function searchJobs(database, { query, status, limit }) {
+  const selectJobs = (columns, options) =>
+    selectRecords(database, columns, 'jobs', {
+      isNewestFirst: true,
+      ...options,
+    });
+  const searchTerms = await resolveSearchTerms(
+    query,
+    async terms =>
+      (await selectJobs('id', { searchTerms: terms, limit: 1 })).length > 0,
+  );
+  const rows = await selectJobs(JOB_LIST_COLUMNS, {
+    searchTerms,
+    status,
+    limit,
+  });
+  return rows.map(row => ({
+    ...JSON.parse(row.data),
+    equipment: JSON.parse(row.equipment),
+    isPending: Boolean(row.is_pending),
+  }));
+}
+
+async function countRecords(database, groupColumn, condition, parameters) {
+  const rows = await database.query(
+    `select ${groupColumn} as name, count(*) as count from records where ${condition} and created_at is not null group by 1`,
+    parameters,
+  );
+  return Object.fromEntries(rows.map(row => [row.name, row.count]));
+}
+
+export const countJobsByStatus = database =>
+  countRecords(database, 'status', "collection = 'jobs'", []);
+
+export const countJobRecords = (database, jobId) =>
+  countRecords(database, 'collection', 'job_id = ?', [jobId]);

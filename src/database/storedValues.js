@@ -1,0 +1,28 @@
+import { getValueTopic } from './topics.js';
+
+/** Returns the JSON value stored under `key`, or null. */
+export async function readStoredValue(database, key) {
+  const [row] = await database.query(
+    'select value from stored_values where key = ?',
+    [key],
+  );
+  return row ? JSON.parse(row.value) : null;
+}
+
+export const putStoredValue = (batch, key, value) =>
+  batch.add(
+    getValueTopic(key),
+    'insert or replace into stored_values values (?, ?)',
+    [key, JSON.stringify(value)],
+  );
+
+/** Atomically replaces the value under `key` with `getNextValue(previousValue)`. Resolves the previous value. */
+export const updateStoredValue = (database, key, getNextValue) =>
+  database.write(async batch => {
+    const previousValue = await readStoredValue(database, key);
+    const nextValue = getNextValue(previousValue);
+    if (JSON.stringify(nextValue) !== JSON.stringify(previousValue)) {
+      putStoredValue(batch, key, nextValue);
+    }
+    return previousValue;
+  });

@@ -1,0 +1,4 @@
+// Change notification topics. A collection name is also a topic.
+export const ALL_RECORDS_TOPIC = 'allRecords';
+export const OUTBOX_TOPIC = 'outbox';
+export const getValueTopic = key => `value:${key}`;

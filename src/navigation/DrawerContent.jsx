@@ -1,0 +1,104 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import tw from 'twrnc';
+import AppText from '../components/AppText.jsx';
+import Avatar from '../components/Avatar.jsx';
+import Icon from '../components/Icon.jsx';
+import IconTile from '../components/IconTile.jsx';
+import SignOutButton from '../components/SignOutButton.jsx';
+import Touchable from '../components/Touchable.jsx';
+import { useAuth } from '../context/AuthContext.jsx';
+import { useTheme } from '../context/ThemeContext.jsx';
+
+const DrawerRow = ({
+  item: { title, subtitle, icon, tone, Badge },
+  isActive,
+  onPress,
+}) => {
+  const { styles, tones } = useTheme();
+  return (
+    <Touchable
+      aria-label={title}
+      aria-current={isActive ? 'page' : undefined}
+      onPress={onPress}
+      style={[
+        styles.card,
+        tw`flex-row items-center gap-3 p-3 mb-2`,
+        isActive && [
+          tw`border-2 p-[11px]`,
+          { borderColor: tones.primary.accent },
+        ],
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View style={tw`flex-1`}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption" color="muted">
+          {subtitle}
+        </AppText>
+      </View>
+      {Badge && <Badge />}
+      <Icon name="chevron-right" size={20} color="muted" />
+    </Touchable>
+  );
+};
+
+const DrawerContent = ({ sections, state, navigation }) => {
+  const { user } = useAuth();
+  const { styles } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      style={[
+        tw`flex-1`,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        },
+      ]}
+    >
+      <View style={tw`flex-row items-center gap-3 p-4`}>
+        <Avatar name={user.name} />
+        <View style={tw`flex-1`}>
+          <AppText variant="heading" numberOfLines={1}>
+            {user.name}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {user.email}
+          </AppText>
+        </View>
+      </View>
+      <ScrollView contentContainerStyle={tw`px-3`}>
+        {sections.map(section => (
+          <View key={section.title}>
+            <AppText
+              variant="badge"
+              color="muted"
+              style={tw`uppercase tracking-wide px-2 py-2`}
+            >
+              {section.title}
+            </AppText>
+            {section.items.map(item => (
+              <DrawerRow
+                key={item.name}
+                item={item}
+                isActive={state.routes[state.index].name === item.name}
+                onPress={() => {
+                  navigation.navigate(item.name);
+                  navigation.closeDrawer();
+                }}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[styles.border, tw`p-3 border-t`]}>
+        <SignOutButton />
+      </View>
+    </View>
+  );
+};
+
+export default DrawerContent;

@@ -1,0 +1,34 @@
+import EquipmentScreen from '../screens/Equipment/EquipmentScreen.jsx';
+import { ESTIMATE_SCREENS } from '../screens/Estimates/screens.js';
+import { FINDING_SCREENS } from '../screens/Findings/screens.js';
+import JobDetailScreen from '../screens/JobDetail/JobDetailScreen.jsx';
+import JobFormScreen from '../screens/JobForm/JobFormScreen.jsx';
+import LiveScreen from '../screens/Live/LiveScreen.jsx';
+import ManualViewerScreen from '../screens/ManualViewer/ManualViewerScreen.jsx';
+import { PART_SCREENS } from '../screens/Parts/screens.js';
+import { PHOTO_SCREENS } from '../screens/Photos/screens.js';
+import RepairPlanScreen from '../screens/RepairPlans/RepairPlanScreen.jsx';
+import RequestAccessScreen from '../screens/RequestAccess/RequestAccessScreen.jsx';
+import SignInScreen from '../screens/SignIn/SignInScreen.jsx';
+import VoiceScreen from '../screens/Voice/VoiceScreen.jsx';
+import HomeDrawer from './HomeDrawer.jsx';
+
+export const SIGNED_OUT_SCREENS = [
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'RequestAccess', component: RequestAccessScreen },
+];
+
+export const SIGNED_IN_SCREENS = [
+  { name: 'Home', component: HomeDrawer },
+  { name: 'JobForm', component: JobFormScreen },
+  { name: 'JobDetail', component: JobDetailScreen },
+  { name: 'Equipment', component: EquipmentScreen },
+  { name: 'ManualViewer', component: ManualViewerScreen },
+  { name: 'RepairPlan', component: RepairPlanScreen },
+  { name: 'Voice', component: VoiceScreen },
+  { name: 'Live', component: LiveScreen },
+  ...PHOTO_SCREENS,
+  ...FINDING_SCREENS,
+  ...PART_SCREENS,
+  ...ESTIMATE_SCREENS,
+];

@@ -1,0 +1,3 @@
+const AdminCatalogScreen = () => null;
+
+export default AdminCatalogScreen;

@@ -1,0 +1,3 @@
+const AdminCompanyScreen = () => null;
+
+export default AdminCompanyScreen;

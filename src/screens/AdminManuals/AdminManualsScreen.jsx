@@ -1,0 +1,3 @@
+const AdminManualsScreen = () => null;
+
+export default AdminManualsScreen;

@@ -1,0 +1,3 @@
+const AdminRequestsScreen = () => null;
+
+export default AdminRequestsScreen;

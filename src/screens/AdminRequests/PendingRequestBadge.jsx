@@ -1,0 +1,3 @@
+const PendingRequestBadge = () => null;
+
+export default PendingRequestBadge;

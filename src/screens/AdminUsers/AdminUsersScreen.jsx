@@ -1,0 +1,3 @@
+const AdminUsersScreen = () => null;
+
+export default AdminUsersScreen;

@@ -1,0 +1,3 @@
+const AiStatusScreen = () => null;
+
+export default AiStatusScreen;

@@ -1,0 +1,3 @@
+const ChatTab = () => null;
+
+export default ChatTab;

@@ -1,0 +1,3 @@
+const EquipmentScreen = () => null;
+
+export default EquipmentScreen;

@@ -1,0 +1,3 @@
+const AddToEstimateButton = () => null;
+
+export default AddToEstimateButton;

@@ -1,0 +1,3 @@
+const DraftEstimateButton = () => null;
+
+export default DraftEstimateButton;

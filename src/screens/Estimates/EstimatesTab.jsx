@@ -1,0 +1,3 @@
+const EstimatesTab = () => null;
+
+export default EstimatesTab;

@@ -1,0 +1,3 @@
+const FindingsTab = () => null;
+
+export default FindingsTab;

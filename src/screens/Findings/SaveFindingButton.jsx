@@ -1,0 +1,3 @@
+const SaveFindingButton = () => null;
+
+export default SaveFindingButton;

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatEquipmentName } from '@sightglass/domain/records/equipment';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import PendingChip from '../../components/PendingChip.jsx';
+import UnitManual from '../../components/UnitManual/UnitManual.jsx';
+import { useJob } from '../../context/JobContext.js';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import UnitHistory from './UnitHistory.jsx';
+
+const EquipmentSection = ({ onStartDiagnosis }) => {
+  const navigation = useNavigation();
+  const { tones } = useTheme();
+  const { job, equipment, selectedUnit } = useJob();
+  const openEquipment = equipmentId =>
+    navigation.navigate('Equipment', { jobId: job.id, equipmentId });
+  const isEmpty = equipment.length === 0;
+
+  return (
+    <View style={tw`gap-3`}>
+      <AppText
+        role="heading"
+        variant="badge"
+        color="muted"
+        style={tw`uppercase tracking-wide`}
+      >
+        Equipment
+      </AppText>
+      {isEmpty && (
+        <AppText color="muted">
+          Add the unit, and answers will cite its manual.
+        </AppText>
+      )}
+      {equipment.map(unit => {
+        const name = formatEquipmentName(unit);
+        const isSelected = unit === selectedUnit;
+        return (
+          <Card
+            key={unit.id}
+            role="group"
+            aria-label={name}
+            style={[
+              tw`p-3 gap-2`,
+              isSelected &&
+                equipment.length > 1 && { borderColor: tones.primary.accent },
+            ]}
+          >
+            <View style={tw`flex-row items-center`}>
+              <View style={tw`flex-1 pl-1`}>
+                <AppText selectable variant="heading">
+                  {name}
+                </AppText>
+                {unit.serial && (
+                  <AppText selectable variant="caption" color="muted">
+                    Serial {unit.serial}
+                  </AppText>
+                )}
+              </View>
+              <IconButton
+                icon="pencil-outline"
+                label={`Edit ${name}`}
+                color="muted"
+                size={22}
+                onPress={() => openEquipment(unit.id)}
+              />
+            </View>
+            <UnitManual unit={unit} />
+            <UnitHistory unit={unit} />
+            <Button
+              label="Start diagnosis"
+              icon="creation"
+              variant={isSelected ? 'primary' : 'secondary'}
+              onPress={() => onStartDiagnosis(unit)}
+            />
+            <PendingChip record={unit} />
+          </Card>
+        );
+      })}
+      <Button
+        label="Add equipment"
+        icon="plus"
+        variant={isEmpty ? 'primary' : 'secondary'}
+        onPress={() => openEquipment()}
+      />
+    </View>
+  );
+};
+
+export default EquipmentSection;

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import Button from '../../components/Button.jsx';
+import { useConfirm } from '../../context/ConfirmContext.jsx';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { useRecordWrites } from '../../hooks/useRecords.js';
+import { showToast } from '../../utils/toasts.js';
+
+const JobActions = ({ job }) => {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+  const { patchRecord, deleteRecord } = useRecordWrites();
+  const isClosed = job.status === 'closed';
+
+  const toggleClosed = async () => {
+    await patchRecord('jobs', job.id, { status: isClosed ? 'open' : 'closed' });
+    showToast(isClosed ? 'Job reopened' : 'Job closed');
+  };
+
+  const deleteJob = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this job?',
+      message:
+        'Its photos, messages, findings, repair plans, parts and estimates are removed from the server and from all of your tablets.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord('jobs', job.id);
+      navigation.popToTop();
+      showToast('Job deleted');
+    }
+  };
+
+  return (
+    <View
+      style={[
+        useTheme().styles.border,
+        tw`flex-row flex-wrap gap-2 border-t pt-4`,
+      ]}
+    >
+      <Button
+        label={isClosed ? 'Reopen job' : 'Close job'}
+        icon={isClosed ? 'restore' : 'check-circle-outline'}
+        variant="secondary"
+        onPress={toggleClosed}
+        style={tw`grow basis-56`}
+      />
+      <Button
+        label="New job at this site"
+        icon="content-copy"
+        variant="secondary"
+        onPress={() => navigation.navigate('JobForm', { sourceJobId: job.id })}
+        style={tw`grow basis-56`}
+      />
+      <Button
+        label="Delete job"
+        icon="trash-can-outline"
+        variant="destructiveText"
+        onPress={deleteJob}
+        style={tw`grow basis-56`}
+      />
+    </View>
+  );
+};
+
+export default JobActions;

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { equipmentType } from '@sightglass/domain/records/equipment';
+import { jobFormSchema } from '@sightglass/domain/records/jobs';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import DraftNotice from '../../components/DraftNotice.jsx';
+import FieldRow from '../../components/FieldRow.jsx';
+import FormField from '../../components/FormField.jsx';
+import Notice from '../../components/Notice.jsx';
+import ScrollColumn from '../../components/ScrollColumn.jsx';
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useRecordWrites } from '../../hooks/useRecords.js';
+
+const JobForm = ({ jobId, sourceJobId, initialValues }) => {
+  const navigation = useNavigation();
+  const { reader } = useWorkspace();
+  const { createRecord, patchRecord } = useRecordWrites();
+  const form = useDraftForm(
+    jobId ? `job:${jobId}` : `newJob:${sourceJobId ?? ''}`,
+    jobFormSchema,
+    initialValues,
+  );
+  const { control, setFocus } = form;
+
+  const copyEquipment = async targetJobId => {
+    for (const unit of await reader.list('equipment', { jobId: sourceJobId })) {
+      const [{ id, createdAt, nameplatePhotoId, ...fields }] =
+        equipmentType.getRestoreWrites(unit);
+      await createRecord('equipment', { ...fields, jobId: targetJobId });
+    }
+  };
+
+  const createJob = async values => {
+    const job = await createRecord('jobs', values);
+    if (sourceJobId) {
+      await copyEquipment(job.id);
+    }
+    const [homeRoute] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [homeRoute, { name: 'JobDetail', params: { jobId: job.id } }],
+    });
+  };
+
+  const updateJob = async (values, changedValues) => {
+    if (Object.keys(changedValues).length > 0) {
+      await patchRecord('jobs', jobId, changedValues);
+    }
+    navigation.goBack();
+  };
+
+  const getNextFieldProps = nextField => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextField),
+  });
+
+  return (
+    <ScrollColumn>
+      <DraftNotice form={form} />
+      {sourceJobId && (
+        <Notice
+          tone="primary"
+          icon="content-copy"
+          message="The equipment of the earlier job is copied when you save."
+        />
+      )}
+      <Card>
+        <FieldRow>
+          <FormField
+            control={control}
+            name="customerName"
+            label="Customer name"
+            isRequired
+            autoCapitalize="words"
+            autoFocus={!initialValues?.customerName}
+            {...getNextFieldProps('siteLabel')}
+          />
+          <FormField
+            control={control}
+            name="siteLabel"
+            label="Site label"
+            isRequired
+            hint="Where the unit is, such as Roof or RTU-2"
+            autoCorrect={false}
+            {...getNextFieldProps('address')}
+          />
+        </FieldRow>
+        <FormField
+          control={control}
+          name="address"
+          label="Address"
+          autoCapitalize="words"
+          {...getNextFieldProps('notes')}
+        />
+        <FormField
+          control={control}
+          name="notes"
+          label="Notes"
+          hint="The complaint, access codes, who to ask for"
+          multiline
+        />
+      </Card>
+      <Button
+        label="Save job"
+        icon="check"
+        onPress={form.submit(jobId ? updateJob : createJob)}
+      />
+    </ScrollColumn>
+  );
+};
+
+export default JobForm;

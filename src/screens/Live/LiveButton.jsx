@@ -1,0 +1,3 @@
+const LiveButton = () => null;
+
+export default LiveButton;

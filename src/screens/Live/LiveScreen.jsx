@@ -1,0 +1,3 @@
+const LiveScreen = () => null;
+
+export default LiveScreen;

@@ -1,0 +1,3 @@
+const ManualPane = () => null;
+
+export default ManualPane;

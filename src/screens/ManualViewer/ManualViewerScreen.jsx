@@ -1,0 +1,3 @@
+const ManualViewerScreen = () => null;
+
+export default ManualViewerScreen;

@@ -1,0 +1,3 @@
+const ManualsScreen = () => null;
+
+export default ManualsScreen;

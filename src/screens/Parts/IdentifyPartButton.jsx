@@ -1,0 +1,3 @@
+const IdentifyPartButton = () => null;
+
+export default IdentifyPartButton;

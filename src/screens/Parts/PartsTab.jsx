@@ -1,0 +1,3 @@
+const PartsTab = () => null;
+
+export default PartsTab;

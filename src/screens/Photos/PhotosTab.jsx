@@ -1,0 +1,3 @@
+const PhotosTab = () => null;
+
+export default PhotosTab;

@@ -1,0 +1,3 @@
+const MakePlanButton = () => null;
+
+export default MakePlanButton;

@@ -1,0 +1,3 @@
+const RepairPlanScreen = () => null;
+
+export default RepairPlanScreen;

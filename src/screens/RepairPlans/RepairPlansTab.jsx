@@ -1,0 +1,3 @@
+const RepairPlansTab = () => null;
+
+export default RepairPlansTab;

@@ -1,0 +1,3 @@
+const RequestAccessScreen = () => null;
+
+export default RequestAccessScreen;

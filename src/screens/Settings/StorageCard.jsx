@@ -1,0 +1,3 @@
+const StorageCard = () => null;
+
+export default StorageCard;

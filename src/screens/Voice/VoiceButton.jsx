@@ -1,0 +1,3 @@
+const VoiceButton = () => null;
+
+export default VoiceButton;

@@ -1,0 +1,3 @@
+const VoiceScreen = () => null;
+
+export default VoiceScreen;

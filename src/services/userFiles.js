@@ -1,0 +1,129 @@
+import { nanoid } from 'nanoid';
+import { createTimeoutError } from './apiError.js';
+
+const DEFAULT_IDLE_TIMEOUT_MS = 45_000;
+
+const serializeFields = fields =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, value]) => value !== null && value !== undefined)
+      .map(([name, value]) => [name, String(value)]),
+  );
+
+/** One user's files and their transfers. Every `path` is relative to that user's directory. */
+export function createUserFiles(fileSystem, userId, apiClient) {
+  const resolvePath = path => `users/${userId}/${path}`;
+  const downloadByPath = new Map();
+
+  /** Runs a transfer that fails after `idleTimeoutMs` without progress, however long it takes in total. */
+  async function runTransfer(
+    startTransfer,
+    url,
+    path,
+    {
+      headers,
+      signal,
+      onProgress,
+      idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
+      ...options
+    },
+  ) {
+    const controller = new AbortController();
+    const abortTransfer = () => controller.abort();
+    let timer = setTimeout(abortTransfer, idleTimeoutMs);
+    signal?.addEventListener('abort', abortTransfer);
+    try {
+      return await startTransfer({
+        ...options,
+        url: `${apiClient.serverUrl}${url}`,
+        path: resolvePath(path),
+        headers: { ...apiClient.authHeaders, ...headers },
+        signal: controller.signal,
+        onProgress(fraction) {
+          clearTimeout(timer);
+          timer = setTimeout(abortTransfer, idleTimeoutMs);
+          onProgress?.(fraction);
+        },
+      });
+    } catch (error) {
+      if (signal?.aborted) {
+        throw error;
+      }
+      throw controller.signal.aborted
+        ? createTimeoutError()
+        : apiClient.reportUnreachable();
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abortTransfer);
+    }
+  }
+
+  async function downloadAtomically(url, path, options) {
+    if (await fileSystem.exists(resolvePath(path))) {
+      return;
+    }
+    const temporaryPath = `temporary/${nanoid()}`;
+    try {
+      const response = await runTransfer(
+        fileSystem.download,
+        url,
+        temporaryPath,
+        options,
+      );
+      apiClient.readResponse({ ...response, readBody: () => null });
+      await fileSystem.move(resolvePath(temporaryPath), resolvePath(path));
+    } finally {
+      await fileSystem.remove(resolvePath(temporaryPath));
+    }
+  }
+
+  return {
+    exists: path => fileSystem.exists(resolvePath(path)),
+    /** Resolves a URI that `Image`, the PDF view and the share sheet can open. */
+    getUri: path => fileSystem.getUri(resolvePath(path)),
+    readText: path => fileSystem.readText(resolvePath(path)),
+    readBase64: path => fileSystem.readBase64(resolvePath(path)),
+    writeBase64: (path, base64) =>
+      fileSystem.writeBase64(resolvePath(path), base64),
+    /** Moves a temporary file from the camera, the document picker or the PDF exporter to `path`. */
+    importFile: (sourceUri, path) =>
+      fileSystem.importFile(sourceUri, resolvePath(path)),
+    /** Removes a file or directory, if it exists. */
+    remove: path => fileSystem.remove(resolvePath(path)),
+    /** Resolves the size in bytes of a file or directory; 0 when it does not exist. */
+    getSize: path => fileSystem.getSize(resolvePath(path)),
+
+    /** Downloads `url` unless `path` exists. The file appears only when it is complete. */
+    download(url, path, options = {}) {
+      if (!downloadByPath.has(path)) {
+        downloadByPath.set(
+          path,
+          downloadAtomically(url, path, options).finally(() =>
+            downloadByPath.delete(path),
+          ),
+        );
+      }
+      return downloadByPath.get(path);
+    },
+
+    /** Posts `fields` and the file as multipart, and resolves the response body. */
+    async upload(
+      url,
+      path,
+      { fields = {}, fileName = path.split('/').pop(), ...options } = {},
+    ) {
+      if (!(await fileSystem.exists(resolvePath(path)))) {
+        throw new Error('The file is no longer on this tablet.');
+      }
+      const response = await runTransfer(fileSystem.upload, url, path, {
+        ...options,
+        fileName,
+        fields: serializeFields(fields),
+      });
+      return apiClient.readResponse({
+        ...response,
+        readBody: () => JSON.parse(response.text),
+      });
+    },
+  };
+}

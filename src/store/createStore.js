@@ -1,0 +1,47 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { coalesceCalls } from '../utils/coalesceCalls.js';
+import { connectionSlice } from './connectionSlice.js';
+import { localApi, toTopicTags } from './localApi.js';
+import { serverApi } from './serverApi.js';
+import { userValuesSlice } from './userValuesSlice.js';
+
+const MIN_REFRESH_INTERVAL_MS = 60;
+
+/** Refreshes the queries that a write affects: at once for one write, in batches while a backlog drains. */
+function refreshQueriesOnWrite(store, database) {
+  const changedTopics = new Set();
+  const refreshQueries = coalesceCalls(() => {
+    store.dispatch(
+      localApi.util.invalidateTags(toTopicTags([...changedTopics])),
+    );
+    changedTopics.clear();
+    return new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+  });
+  database.subscribe(topics => {
+    topics.forEach(topic => changedTopics.add(topic));
+    refreshQueries();
+  });
+}
+
+/** Creates one user's store. Thunks and queries receive `workspace` as their extra argument. */
+export function createStore(workspace, userValues) {
+  const store = configureStore({
+    reducer: combineSlices(
+      connectionSlice,
+      userValuesSlice,
+      localApi,
+      serverApi,
+    ),
+    preloadedState: { userValues },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: workspace },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(localApi.middleware, serverApi.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+  refreshQueriesOnWrite(store, workspace.database);
+  return store;
+}

@@ -1,0 +1,97 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { SEARCHED_COLLECTIONS } from '@sightglass/domain/jobSearch';
+import { RECORD_TYPES } from '@sightglass/domain/records/recordTypes';
+import { listUnitHistory } from '@sightglass/domain/unitHistory';
+import {
+  countUnsentWrites,
+  listUnsentWrites,
+} from '../database/outboxQueries.js';
+import {
+  countJobRecords,
+  countJobsByStatus,
+  searchJobs,
+} from '../database/recordQueries.js';
+import { readStoredValue } from '../database/storedValues.js';
+import {
+  ALL_RECORDS_TOPIC,
+  getValueTopic,
+  OUTBOX_TOPIC,
+} from '../database/topics.js';
+
+export const toTopicTags = topics => topics.map(id => ({ type: 'Topic', id }));
+
+/** Defines a SQLite query that runs again when a write names one of `getTopics(argument)`. */
+export const defineLocalQuery = (builder, getTopics, readData) =>
+  builder.query({
+    queryFn: async (argument, { extra: workspace }) => ({
+      data: await readData(workspace, argument),
+    }),
+    providesTags: (result, error, argument) =>
+      toTopicTags([ALL_RECORDS_TOPIC, ...getTopics(argument)]),
+  });
+
+export const localApi = createApi({
+  reducerPath: 'local',
+  baseQuery: fakeBaseQuery(),
+  tagTypes: ['Topic'],
+  endpoints: builder => ({
+    findRecord: defineLocalQuery(
+      builder,
+      ({ collection }) => [collection, OUTBOX_TOPIC],
+      ({ reader }, { collection, id }) => reader.find(collection, id),
+    ),
+    listRecords: defineLocalQuery(
+      builder,
+      ({ collection }) => [collection, OUTBOX_TOPIC],
+      ({ reader }, { collection, ...options }) =>
+        reader.list(collection, options),
+    ),
+    searchJobs: defineLocalQuery(
+      builder,
+      () => ['jobs', ...SEARCHED_COLLECTIONS, OUTBOX_TOPIC],
+      ({ database }, options) => searchJobs(database, options),
+    ),
+    countJobsByStatus: defineLocalQuery(
+      builder,
+      () => ['jobs'],
+      ({ database }) => countJobsByStatus(database),
+    ),
+    countJobRecords: defineLocalQuery(
+      builder,
+      () => Object.keys(RECORD_TYPES),
+      ({ database }, jobId) => countJobRecords(database, jobId),
+    ),
+    listUnitHistory: defineLocalQuery(
+      builder,
+      () => ['jobs', ...SEARCHED_COLLECTIONS],
+      ({ reader }, unit) => listUnitHistory(reader, unit),
+    ),
+    countUnsentWrites: defineLocalQuery(
+      builder,
+      () => [OUTBOX_TOPIC],
+      ({ database }) => countUnsentWrites(database),
+    ),
+    listUnsentWrites: defineLocalQuery(
+      builder,
+      () => [OUTBOX_TOPIC, 'jobs'],
+      ({ database }) => listUnsentWrites(database),
+    ),
+    readStoredValue: defineLocalQuery(
+      builder,
+      key => [getValueTopic(key)],
+      ({ database }, key) => readStoredValue(database, key),
+    ),
+  }),
+});
+
+export const {
+  useFindRecordQuery,
+  useListRecordsQuery,
+  useSearchJobsQuery,
+  useCountJobsByStatusQuery,
+  useCountJobRecordsQuery,
+  useListUnitHistoryQuery,
+  useCountUnsentWritesQuery,
+  useListUnsentWritesQuery,
+  useReadStoredValueQuery,
+} = localApi;

@@ -1,0 +1,95 @@
+import { AppState } from 'react-native';
+import { openLocalDatabase } from '../database/localDatabase.js';
+import { createRecordReader } from '../database/recordQueries.js';
+import { createApiClient } from '../services/apiClient.js';
+import { createUserFiles } from '../services/userFiles.js';
+import { BACKGROUND_TASKS } from '../sync/backgroundTasks.js';
+import { createSyncEngine } from '../sync/syncEngine.js';
+import { coalesceCalls } from '../utils/coalesceCalls.js';
+import { selectIsOnline, setIsOnline } from './connectionSlice.js';
+import { createStore } from './createStore.js';
+import { refetchServerResources } from './serverApi.js';
+import { loadUserValues } from './userValuesSlice.js';
+
+// On a link where some requests fail and others succeed, reconnection must not defeat the retry backoff.
+const MIN_RECONNECT_INTERVAL_MS = 5000;
+
+/** Opens everything that belongs to one signed-in user: database, files, drafts, store and synchronization. */
+export async function openWorkspace({
+  adapters,
+  serverUrl,
+  userId,
+  token,
+  onUnauthorized,
+  onUserChange,
+}) {
+  const { sqlite, fileSystem, keyValueStorage, connectivity } = adapters;
+  let lastReconnectTime = 0;
+
+  function handleReachability(isReachable) {
+    if (isReachable === selectIsOnline(store.getState())) {
+      return;
+    }
+    store.dispatch(setIsOnline(isReachable));
+    if (Date.now() - lastReconnectTime > MIN_RECONNECT_INTERVAL_MS) {
+      syncEngine.requestSync();
+      if (isReachable) {
+        lastReconnectTime = Date.now();
+        store.dispatch(refetchServerResources());
+      }
+    }
+  }
+
+  const apiClient = createApiClient({
+    serverUrl,
+    token,
+    onUnauthorized,
+    onReachability: handleReachability,
+  });
+  const files = createUserFiles(fileSystem, userId, apiClient);
+  const [userValues] = await Promise.all([
+    loadUserValues(keyValueStorage, userId),
+    files.remove('temporary'),
+  ]);
+  const database = await openLocalDatabase(sqlite, `user-${userId}.sqlite`);
+  const taskRunners = BACKGROUND_TASKS.map(runTask =>
+    coalesceCalls(() => runTask(workspace)),
+  );
+  const syncEngine = createSyncEngine({
+    database,
+    apiClient,
+    files,
+    onPulled: () => Promise.allSettled(taskRunners.map(runTask => runTask())),
+  });
+
+  const workspace = {
+    userId,
+    apiClient,
+    database,
+    reader: createRecordReader(database),
+    files,
+    keyValueStorage,
+    syncEngine,
+    onUserChange,
+  };
+  const store = createStore(workspace, userValues);
+
+  const unsubscribeConnectivity = connectivity.subscribe(isConnected =>
+    isConnected ? syncEngine.requestSync() : handleReachability(false),
+  );
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    state => state === 'active' && syncEngine.requestSync(),
+  );
+  syncEngine.start();
+
+  return Object.assign(workspace, {
+    store,
+    close() {
+      unsubscribeConnectivity();
+      appStateSubscription.remove();
+      syncEngine.stop();
+      return database.close();
+    },
+  });
+}

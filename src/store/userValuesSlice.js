@@ -1,0 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Mirrors the user's drafts and settings in key-value storage, so that screens read them synchronously. */
+export const userValuesSlice = createSlice({
+  name: 'userValues',
+  initialState: {},
+  reducers: {
+    setValue(state, { payload: { key, value } }) {
+      state[key] = value;
+    },
+  },
+  selectors: { selectUserValue: (state, key) => state[key] ?? null },
+});
+
+export const { selectUserValue } = userValuesSlice.selectors;
+
+const getKeyPrefix = userId => `users/${userId}/`;
+
+export async function loadUserValues(keyValueStorage, userId) {
+  const prefix = getKeyPrefix(userId);
+  const keys = (await keyValueStorage.getAllKeys()).filter(key =>
+    key.startsWith(prefix),
+  );
+  const loadEntry = async key => [
+    key.slice(prefix.length),
+    JSON.parse(await keyValueStorage.getItem(key)),
+  ];
+  return Object.fromEntries(await Promise.all(keys.map(loadEntry)));
+}
+
+/** Stores `update`, or `update(currentValue)`, under `key`. A null value removes the key. */
+export const saveUserValue =
+  (key, update) =>
+  (dispatch, getState, { keyValueStorage, userId }) => {
+    const value =
+      typeof update === 'function'
+        ? update(selectUserValue(getState(), key))
+        : update;
+    const storageKey = `${getKeyPrefix(userId)}${key}`;
+    dispatch(userValuesSlice.actions.setValue({ key, value }));
+    return value === null
+      ? keyValueStorage.removeItem(storageKey)
+      : keyValueStorage.setItem(storageKey, JSON.stringify(value));
+  };

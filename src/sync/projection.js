@@ -1,0 +1,69 @@
+import { CodedError } from '@sightglass/domain/errors';
+import { getNextJobStatus } from '@sightglass/domain/jobStatus';
+import { RECORD_TYPES } from '@sightglass/domain/records/recordTypes';
+import {
+  selectEntries,
+  selectRecordEntries,
+} from '../database/outboxEntries.js';
+import { deleteRow, putRow } from '../database/recordRows.js';
+
+function applyEntry(type, record, { collection, operation, body, jobEvent }) {
+  if (collection !== type.collection) {
+    return (
+      record && { ...record, status: getNextJobStatus(record.status, jobEvent) }
+    );
+  }
+  switch (operation) {
+    case 'create':
+      return record ?? type.buildRecord(body);
+    case 'patch':
+      return record && type.applyPatch(record, body);
+    case 'delete':
+      return null;
+    default:
+      return record;
+  }
+}
+
+/** Applies unsent `entries` to the server's copy. An entry that no longer applies is left for the server to resolve. */
+const projectRecord = (row, entries) =>
+  entries.reduce((record, entry) => {
+    try {
+      return applyEntry(RECORD_TYPES[row.collection], record, entry);
+    } catch (error) {
+      if (error instanceof CodedError) {
+        return record;
+      }
+      throw error;
+    }
+  }, row.serverRecord);
+
+/** Reads the entries that affect `row`: its own and, for a job, those of its children that change its status. */
+export const selectAffectingEntries = (database, row) =>
+  row.collection === 'jobs'
+    ? selectEntries(
+        database,
+        "(collection = 'jobs' and record_id = ?) or (job_id = ? and job_event > '')",
+        [row.id, row.id],
+      )
+    : selectRecordEntries(database, row);
+
+/** Stores `row` with its local view recomputed from `entries`, or removes it when neither side has the record. */
+export function putProjectedRow(batch, row, entries) {
+  if (entries.length === 0 && (row.isDeletedOnServer || !row.serverRecord)) {
+    deleteRow(batch, row);
+  } else {
+    putRow(batch, { ...row, record: projectRecord(row, entries) });
+  }
+}
+
+/** Recomputes `row` as it will be once `removedEntries` have left the outbox. */
+export async function reprojectRow(database, batch, row, removedEntries) {
+  const removedSequences = new Set(removedEntries.map(entry => entry.sequence));
+  const entries = await selectAffectingEntries(database, row);
+  putProjectedRow(
+    batch,
+    row,
+    entries.filter(entry => !removedSequences.has(entry.sequence)),
+  );
+}

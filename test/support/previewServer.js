@@ -1,0 +1,20 @@
+import path from 'node:path';
+import { build, preview } from 'vite';
+
+const configFile = path.join(
+  import.meta.dirname,
+  '../../dev/preview/vite.config.js',
+);
+
+/** Builds the browser preview and serves it on a free port. */
+export async function startPreviewServer() {
+  await build({ configFile, logLevel: 'error' });
+  const server = await preview({
+    configFile,
+    preview: { host: '127.0.0.1', port: 0 },
+  });
+  return {
+    url: `http://localhost:${server.httpServer.address().port}`,
+    close: () => server.close(),
+  };
+}

@@ -1,0 +1,58 @@
+import { signInTestAccount } from '../../dev/apiClient.js';
+import { startNetworkProxy } from './networkProxy.js';
+
+export const VIEWPORTS = {
+  landscape: { width: 1180, height: 820 },
+  portrait: { width: 820, height: 1180 },
+  phone: { width: 390, height: 844 },
+};
+
+/** Turns a Playwright page into a tablet with its own network link to `backend`. */
+export async function createTablet(page, backend, previewUrl) {
+  const proxy = await startNetworkProxy(backend.url);
+  const pageErrors = [];
+  page.on('pageerror', error => pageErrors.push(error.stack));
+  await page.addInitScript(
+    serverUrl =>
+      Object.assign(globalThis, { SIGHTGLASS_SERVER_URL: serverUrl }),
+    proxy.url,
+  );
+
+  /** Starts the app, or restarts it with its stored data. */
+  const startApp = () => page.goto(previewUrl);
+
+  return {
+    page,
+    pageErrors,
+    startApp,
+
+    /** Starts the app with a stored session of a test account. */
+    async signIn(email = 'tech@example.com') {
+      const { token, user } = await signInTestAccount(backend.url, email);
+      const blankUrl = `${previewUrl}/blank`;
+      await page.route(
+        blankUrl,
+        route => route.fulfill({ contentType: 'text/html', body: '' }),
+        { times: 1 },
+      );
+      await page.goto(blankUrl);
+      await page.evaluate(
+        session => globalThis.localStorage.setItem('keychain', session),
+        JSON.stringify({ token, user }),
+      );
+      await startApp();
+      await page.getByRole('heading', { name: 'Jobs', exact: true }).waitFor();
+    },
+
+    openJob: (text = '') =>
+      page.getByTestId('job-card').filter({ hasText: text }).first().click(),
+
+    /** Sets the link's mode (see `startNetworkProxy`) and reports a network change, as the system would. */
+    async setNetwork(mode) {
+      proxy.setMode(mode);
+      await page.evaluate(() => globalThis.dispatchEvent(new Event('online')));
+    },
+
+    close: proxy.close,
+  };
+}
