@@ -1,1 +1,25 @@
-export const shareSheet = {};
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+
+const { fs } = BlobUtil;
+
+const openShareSheet = async options =>
+  (await Share.open({ ...options, failOnCancel: false })).success;
+
+export const shareSheet = {
+  /** Shares a copy: Android's file provider serves only the cache directory, and recipients see the file's own name. */
+  async shareFile({ uri, fileName, mimeType }) {
+    const copyPath = `${fs.dirs.CacheDir}/${fileName}`;
+    if (await fs.exists(copyPath)) {
+      await fs.unlink(copyPath);
+    }
+    await fs.cp(uri.replace('file://', ''), copyPath);
+    return openShareSheet({
+      url: encodeURI(`file://${copyPath}`),
+      type: mimeType,
+    });
+  },
+
+  shareText: ({ subject, text, email }) =>
+    openShareSheet({ subject, message: text, email }),
+};
