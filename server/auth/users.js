@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@sightglass/domain/settings';
 import { nanoid } from 'nanoid';
 
 export const buildUser = ({ name, email, role, status }) => ({
@@ -7,8 +8,6 @@ export const buildUser = ({ name, email, role, status }) => ({
   email,
   role,
   status,
-  laborRate: 0,
-  taxRate: 0,
-  currency: 'USD',
+  ...DEFAULT_SETTINGS,
   createdAt: new Date().toISOString(),
 });

@@ -9,8 +9,19 @@ import {
 import { createApiClient } from '../services/apiClient.js';
 import { useAdapters } from './AdaptersContext.js';
 import { useConfig } from './ConfigContext.js';
+import { useTheme } from './ThemeContext.jsx';
 
 const AuthContext = createContext(null);
+
+/** Makes the signed-in user's `theme` setting this tablet's theme. */
+function useUserTheme(theme) {
+  const { preference, savePreference } = useTheme();
+  useEffect(() => {
+    if (theme && theme !== preference) {
+      savePreference(theme);
+    }
+  }, [theme, preference, savePreference]);
+}
 
 /** Keeps `{token, user}` in the keychain, so that a stored session works offline. */
 export const AuthProvider = ({ children }) => {
@@ -18,6 +29,7 @@ export const AuthProvider = ({ children }) => {
   const { serverUrl } = useConfig();
   const [session, setSession] = useState();
   const sessionRef = useRef(null);
+  useUserTheme(session?.user.theme);
 
   const actions = useMemo(() => {
     const applySession = nextSession => {
@@ -49,8 +61,10 @@ export const AuthProvider = ({ children }) => {
       // A late response to an earlier session must not affect the current one.
       expireSession: token =>
         sessionRef.current?.token === token && saveSession(null),
-      updateUser(user) {
+      /** Merges `fields` into the signed-in user, provided that `fields.id` is theirs. */
+      updateUser(fields) {
         const current = sessionRef.current;
+        const user = { ...current?.user, ...fields };
         const isChanged =
           current?.user.id === user.id &&
           JSON.stringify(current.user) !== JSON.stringify(user);

@@ -12,6 +12,9 @@ export async function up(database) {
       labor_rate double precision not null,
       tax_rate double precision not null check (tax_rate between 0 and 30),
       currency char(3) not null,
+      parts_markup double precision not null,
+      is_voice_enabled boolean not null,
+      theme text not null,
       created_at timestamptz not null
     );
 
@@ -21,5 +24,6 @@ export async function up(database) {
       expires_at timestamptz not null
     );
     create index on sessions (user_id);
+    create index on sessions (expires_at);
   `.execute(database);
 }

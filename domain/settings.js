@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { LIMITS } from './limits.js';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+} from './schemas.js';
+
+export const MAX_LOGO_DATA_URI_LENGTH = 60_000;
+
+export const RATE_RANGES = {
+  laborRate: { min: 0, max: 10_000_000 },
+  taxRate: { min: 0, max: 30 },
+  partsMarkup: { min: 0, max: 1000 },
+};
+
+export const DEFAULT_SETTINGS = {
+  laborRate: 0,
+  taxRate: 0,
+  currency: 'USD',
+  partsMarkup: 0,
+  isVoiceEnabled: true,
+  theme: 'system',
+};
+
+const createRateSchema = ({ min, max }) => z.number().min(min).max(max);
+
+/** The fields of a User that the user may change. */
+export const settingsSchema = z.object({
+  name: createRequiredTextSchema(LIMITS.nameLength, 'Enter your name'),
+  laborRate: createRateSchema(RATE_RANGES.laborRate),
+  taxRate: createRateSchema(RATE_RANGES.taxRate),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as USD or EUR'),
+  partsMarkup: createRateSchema(RATE_RANGES.partsMarkup),
+  isVoiceEnabled: z.boolean(),
+  theme: z.enum(['system', 'light', 'dark']),
+});
+
+export const settingsPatchSchema = settingsSchema.partial();
+
+/** A change to the company's details, or to a user's overrides of them. Null clears a field. */
+export const companyPatchSchema = z.object({
+  name: createOptionalTextSchema(LIMITS.nameLength),
+  address: createOptionalTextSchema(LIMITS.addressLength),
+  phone: createOptionalTextSchema(LIMITS.nameLength),
+  licenceNumber: createOptionalTextSchema(LIMITS.nameLength),
+  terms: createOptionalTextSchema(LIMITS.textLength),
+  logoDataUri: createOptionalTextSchema(MAX_LOGO_DATA_URI_LENGTH).refine(
+    uri => !uri || /^data:image\/(png|jpeg);base64,[A-Za-z0-9+/]+=*$/.test(uri),
+    'Expected a base64 data URI of a PNG or JPEG image',
+  ),
+});
+
+/** Returns every company field: the override, else the company's value, else null. */
+export const resolveCompany = (company, overrides) =>
+  Object.fromEntries(
+    Object.keys(companyPatchSchema.shape).map(field => [
+      field,
+      overrides?.[field] ?? company?.[field] ?? null,
+    ]),
+  );
