@@ -7,14 +7,22 @@ import {
 } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
-export const equipmentFormSchema = z.object({
+const optionalTextSchema = createOptionalTextSchema(LIMITS.nameLength);
+
+export const nameplateSchema = z.object({
   manufacturer: createTextSchema(LIMITS.nameLength),
   model: createTextSchema(LIMITS.nameLength),
-  serial: createOptionalTextSchema(LIMITS.nameLength),
+  serial: optionalTextSchema,
+  voltage: optionalTextSchema,
+  phase: optionalTextSchema,
+  refrigerant: optionalTextSchema,
+  charge: optionalTextSchema,
 });
 
+export const NAMEPLATE_FIELDS = Object.keys(nameplateSchema.shape);
+
 const fields = {
-  ...equipmentFormSchema.shape,
+  ...nameplateSchema.shape,
   nameplatePhotoId: idSchema.nullish(),
   manualId: idSchema.nullish(),
 };
@@ -29,7 +37,7 @@ export const equipmentType = defineRecordType({
   createFields: fields,
   patchFields: fields,
   buildRecord: input => ({
-    serial: null,
+    ...Object.fromEntries(NAMEPLATE_FIELDS.map(field => [field, null])),
     nameplatePhotoId: null,
     manualId: null,
     ...input,

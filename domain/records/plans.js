@@ -1,8 +1,110 @@
+import { z } from 'zod';
+import { createConflictError, createInvalidInputError } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { createTextSchema, idSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
+const MAX_LIST_LENGTH = 100;
+
+const textSchema = createTextSchema(LIMITS.textLength).min(1);
+const textListSchema = z.array(textSchema).max(MAX_LIST_LENGTH);
+
+/**
+ * Returns the content fields of a new plan.
+ *
+ * @param {{text: string, manualRef: object | null}[]} content.warnings `warningRefs[i]` is the Citation of `warnings[i]`
+ * @param {{text: string, manualRef: object | null}[]} content.steps
+ */
+export const buildPlanContent = ({ title, warnings, tools, steps }) => ({
+  title,
+  warnings: warnings.map(warning => warning.text),
+  warningRefs: warnings.map(warning => warning.manualRef),
+  tools,
+  steps: steps.map((step, index) => ({
+    order: index + 1,
+    ...step,
+    done: false,
+  })),
+});
+
+export const countDoneSteps = plan =>
+  plan.steps.filter(step => step.done).length;
+
+const buildUnreferencedItems = texts =>
+  texts.map(text => ({ text, manualRef: null }));
+
+function applyPatch(
+  plan,
+  { steps = [], acknowledgedSafety = plan.acknowledgedSafety },
+) {
+  if (steps.length > 0 && !acknowledgedSafety) {
+    throw createConflictError(
+      'safety_not_acknowledged',
+      'Acknowledge the safety warnings before you tick a step.',
+    );
+  }
+  const unknownStep = steps.find(({ order }) => order > plan.steps.length);
+  if (unknownStep) {
+    throw createInvalidInputError(
+      `This plan has no step ${unknownStep.order}.`,
+    );
+  }
+  const doneByOrder = new Map(steps.map(({ order, done }) => [order, done]));
+  return {
+    ...plan,
+    acknowledgedSafety,
+    steps: plan.steps.map(step => ({
+      ...step,
+      done: doneByOrder.get(step.order) ?? step.done,
+    })),
+  };
+}
+
+/**
+ * The server generates a plan from its finding. A regenerated plan could have other steps than those that were ticked,
+ * so a tablet restores a lost plan by sending its text as `restoredContent`. Only the server sets manual references, so
+ * a restored plan has none.
+ */
 export const planType = defineRecordType({
   collection: 'plans',
   label: 'Repair plan',
-  createFields: {},
-  patchFields: {},
+  createFields: {
+    findingId: idSchema.nullish(),
+    equipmentId: idSchema.nullish(),
+    restoredContent: z.object({
+      title: textSchema,
+      warnings: textListSchema.min(1),
+      tools: textListSchema,
+      steps: textListSchema.min(1),
+    }),
+  },
+  patchFields: {
+    acknowledgedSafety: z.boolean(),
+    steps: z
+      .array(z.object({ order: z.int().min(1), done: z.boolean() }))
+      .max(MAX_LIST_LENGTH),
+  },
+  buildRecord: ({ restoredContent, ...input }) => ({
+    findingId: null,
+    equipmentId: null,
+    ...input,
+    ...(restoredContent &&
+      buildPlanContent({
+        ...restoredContent,
+        warnings: buildUnreferencedItems(restoredContent.warnings),
+        steps: buildUnreferencedItems(restoredContent.steps),
+      })),
+    isRestored: Boolean(restoredContent),
+    acknowledgedSafety: false,
+  }),
+  applyPatch,
+  getRestoreWrites: plan => [
+    {
+      ...plan,
+      restoredContent: { ...plan, steps: plan.steps.map(step => step.text) },
+    },
+    ...(plan.acknowledgedSafety
+      ? [{ acknowledgedSafety: true, steps: plan.steps }]
+      : []),
+  ],
 });

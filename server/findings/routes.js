@@ -1,1 +1,37 @@
-export default async function registerFindingRoutes() {}
+import { equipmentType } from '@sightglass/domain/records/equipment';
+import { attachReply, findingType } from '@sightglass/domain/records/findings';
+import { messageType } from '@sightglass/domain/records/messages';
+import { registerChildRoutes } from '../records/recordRoutes.js';
+import { createRecordService } from '../records/recordService.js';
+import { findReferencedRecord } from '../records/recordWrites.js';
+
+export default async function registerFindingRoutes(
+  app,
+  { repositories: { records } },
+) {
+  const service = createRecordService(records, findingType, {
+    async completeCreate({ record, transaction }) {
+      const { jobId, equipmentId, messageId } = record;
+      await findReferencedRecord(
+        transaction,
+        equipmentType,
+        equipmentId,
+        jobId,
+      );
+      return attachReply(
+        record,
+        await findReferencedRecord(transaction, messageType, messageId, jobId),
+      );
+    },
+    async completePatch({ previous, patch, transaction }) {
+      await findReferencedRecord(
+        transaction,
+        equipmentType,
+        patch.equipmentId,
+        previous.jobId,
+      );
+      return findingType.applyPatch(previous, patch);
+    },
+  });
+  registerChildRoutes(app, records, service);
+}
