@@ -22,7 +22,7 @@ export async function registerRateLimits(app) {
       : null;
   }
 
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('preParsing', async (request, reply) => {
     const limit = await selectLimit(request)?.(request);
     if (limit?.isExceeded) {
       reply.header('retry-after', limit.ttlInSeconds);

@@ -120,13 +120,17 @@ export function createOutboxReplay({
       [firstJobId],
     );
     let failure;
-    await pLimit(concurrency).map(rows, async ({ queue }) => {
+    const drainUnlessOffline = async queue => {
       if (!failure?.isOffline) {
         await drainQueue(queue).catch(error => {
           failure = error;
         });
       }
-    });
+    };
+    const runLimited = pLimit(concurrency);
+    await Promise.all(
+      rows.map(row => runLimited(drainUnlessOffline, row.queue)),
+    );
     if (failure) {
       throw failure;
     }

@@ -21,6 +21,7 @@ const OPERATION_LABELS = {
 /** One job's unsent writes, each with its reason, Retry and Discard. */
 const UnsentJobCard = ({
   group: { jobId, customerName, siteLabel, isDeletedOnServer, writes },
+  onRestored,
 }) => {
   const { styles } = useTheme();
   const { retryWrite, discardWrite, restoreAsNewJob, discardDeletedJob } =
@@ -57,7 +58,7 @@ const UnsentJobCard = ({
           <Button
             label="Restore as new job"
             icon="restore"
-            onPress={() => restoreAsNewJob(jobId)}
+            onPress={async () => onRestored(await restoreAsNewJob(jobId))}
           />
         </View>
       </Card>

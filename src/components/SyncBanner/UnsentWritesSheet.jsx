@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { showJob } from '../../navigation/showJob.js';
 import { useListUnsentWritesQuery } from '../../store/localApi.js';
 import { formatCount } from '../../utils/formatting.js';
 import AppText from '../AppText.jsx';
@@ -9,12 +11,17 @@ import Sheet from '../Sheet.jsx';
 import UnsentJobCard from './UnsentJobCard.jsx';
 
 const UnsentWritesSheet = ({ pendingCount, onClose }) => {
+  const navigation = useNavigation();
   const { syncEngine } = useWorkspace();
   const isOnline = useIsOnline();
   const { data: groups } = useListUnsentWritesQuery();
   const unlistedCount = groups
     ? pendingCount - groups.flatMap(group => group.writes).length
     : 0;
+  const showRestoredJob = jobId => {
+    onClose();
+    showJob(navigation, jobId);
+  };
   return (
     <Sheet title="Pending changes" onClose={onClose}>
       {!isOnline && (
@@ -25,7 +32,11 @@ const UnsentWritesSheet = ({ pendingCount, onClose }) => {
         />
       )}
       {groups?.map(group => (
-        <UnsentJobCard key={group.jobId} group={group} />
+        <UnsentJobCard
+          key={group.jobId}
+          group={group}
+          onRestored={showRestoredJob}
+        />
       ))}
       {groups?.length === 0 && (
         <EmptyState

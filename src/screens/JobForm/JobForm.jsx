@@ -11,6 +11,7 @@ import ScrollColumn from '../../components/ScrollColumn.jsx';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useRecordWrites } from '../../hooks/useRecords.js';
+import { showJob } from '../../navigation/showJob.js';
 
 const JobForm = ({ jobId, sourceJobId, initialValues }) => {
   const navigation = useNavigation();
@@ -36,11 +37,7 @@ const JobForm = ({ jobId, sourceJobId, initialValues }) => {
     if (sourceJobId) {
       await copyEquipment(job.id);
     }
-    const [homeRoute] = navigation.getState().routes;
-    navigation.reset({
-      index: 1,
-      routes: [homeRoute, { name: 'JobDetail', params: { jobId: job.id } }],
-    });
+    showJob(navigation, job.id);
   };
 
   const updateJob = async (values, changedValues) => {

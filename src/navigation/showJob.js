@@ -1,0 +1,12 @@
+import { CommonActions } from '@react-navigation/native';
+
+/** Replaces every screen above Home with the job's detail screen. */
+export function showJob(navigation, jobId) {
+  const stack = navigation.getParent() ?? navigation;
+  stack.dispatch(({ routes: [homeRoute] }) =>
+    CommonActions.reset({
+      index: 1,
+      routes: [homeRoute, { name: 'JobDetail', params: { jobId } }],
+    }),
+  );
+}

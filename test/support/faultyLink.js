@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer as readBuffer } from 'node:stream/consumers';
+import { API_RESPONSE_HEADER } from '@sightglass/domain/protocol';
+
+const SERVER_ERROR = {
+  statusCode: 500,
+  headers: {
+    [API_RESPONSE_HEADER]: 'injected',
+    'content-type': 'application/json',
+  },
+  rawPayload: JSON.stringify({
+    error: {
+      code: 'internal_error',
+      message: 'The server had a problem. Try again.',
+    },
+  }),
+};
+
+// Each fault resolves the response to send, or null to drop the connection.
+const FAULTS = {
+  none: deliver => deliver(),
+  lostRequest: () => null,
+  lostResponse: deliver => deliver().then(() => null),
+  duplicatedRequest: deliver =>
+    Promise.all([deliver(), deliver()]).then(responses => responses[1]),
+  errorBeforeCommit: () => SERVER_ERROR,
+  errorAfterCommit: deliver => deliver().then(() => SERVER_ERROR),
+  captivePortal: () => ({
+    statusCode: 200,
+    headers: { 'content-type': 'text/html' },
+    rawPayload: '<html></html>',
+  }),
+};
+
+export const FAULT_NAMES = Object.keys(FAULTS);
+
+/** A loopback HTTP front for `app`. `link.selectFault(request)` names the fault for each request. */
+export async function startFaultyLink(app) {
+  const link = { selectFault: () => 'none', sentWrites: [] };
+  const server = http.createServer(async (incoming, outgoing) => {
+    const request = {
+      method: incoming.method,
+      url: incoming.url,
+      headers: incoming.headers,
+      payload: await readBuffer(incoming),
+    };
+    const deliver = () => {
+      if (request.method !== 'GET') {
+        link.sentWrites.push(request);
+      }
+      return app.inject(request);
+    };
+    const response = await FAULTS[await link.selectFault(request)](deliver);
+    if (response) {
+      outgoing
+        .writeHead(response.statusCode, response.headers)
+        .end(response.rawPayload);
+    } else {
+      outgoing.destroy();
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return Object.assign(link, {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () => server.close().closeAllConnections(),
+  });
+}

@@ -1,0 +1,91 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import { nanoid } from 'nanoid';
+import {
+  buildUploadForm,
+  createApiClient as createTestClient,
+} from '../../dev/apiClient.js';
+import { createWasmConnection } from '../../dev/wasmConnection.js';
+import { buildUser } from '../../server/auth/users.js';
+import { openLocalDatabase } from '../../src/database/localDatabase.js';
+import {
+  countUnsentWrites,
+  listUnsentWrites,
+} from '../../src/database/outboxQueries.js';
+import { createRecordReader } from '../../src/database/recordQueries.js';
+import { createApiClient } from '../../src/services/apiClient.js';
+import { createUserFiles } from '../../src/services/userFiles.js';
+import { createSyncEngine } from '../../src/sync/syncEngine.js';
+
+const sqlite3 = await initializeSqlite();
+
+const createMemoryFileSystem = contentByPath => ({
+  exists: async path => contentByPath.has(path),
+  writeBase64: async (path, base64) =>
+    contentByPath.set(path, Buffer.from(base64, 'base64')),
+  remove: async path => contentByPath.delete(path),
+  async upload({ url, path, fileName, fields, headers, signal }) {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers,
+      signal,
+      body: buildUploadForm(fields, contentByPath.get(path), fileName),
+    });
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      text: await response.text(),
+    };
+  },
+});
+
+/** Returns an API client of a new technician. */
+export async function createTechnician({ services, url }) {
+  const user = await services.repositories.users.insertUser(
+    buildUser({
+      name: 'Technician',
+      email: `${nanoid().toLowerCase()}@example.com`,
+      role: 'technician',
+      status: 'active',
+    }),
+  );
+  return {
+    ...createTestClient(url, await services.sessions.issueToken(user.id)),
+    user,
+  };
+}
+
+/** The app's database and sync engine outside React Native. `restart` keeps only what is stored. */
+export async function createSyncClient(serverUrl, { token, user }) {
+  const connection = createWasmConnection(new sqlite3.oo1.DB(':memory:'));
+  const storedFiles = new Map();
+  const client = {
+    storedFiles,
+    countUnsentWrites: () => countUnsentWrites(client.database),
+    listUnsentWrites: () => listUnsentWrites(client.database),
+    async restart() {
+      client.syncEngine?.stop();
+      const database = await openLocalDatabase({
+        openDatabase: async () => connection,
+      });
+      const apiClient = createApiClient({ serverUrl, token });
+      const files = createUserFiles(
+        createMemoryFileSystem(storedFiles),
+        user.id,
+        apiClient,
+      );
+      const syncEngine = createSyncEngine({ database, apiClient, files });
+      return Object.assign(client, syncEngine.writes, {
+        database,
+        apiClient,
+        files,
+        syncEngine,
+        reader: createRecordReader(database),
+      });
+    },
+    close() {
+      client.syncEngine.stop();
+      return client.database.close();
+    },
+  };
+  return client.restart();
+}
