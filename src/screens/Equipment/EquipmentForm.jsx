@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { nameplateSchema } from '@sightglass/domain/records/equipment';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import { z } from 'zod';
+import Button from '../../components/Button.jsx';
+import DraftNotice from '../../components/DraftNotice.jsx';
+import ScrollColumn from '../../components/ScrollColumn.jsx';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion.js';
+import { useRecordWrites } from '../../hooks/useRecords.js';
+import NameplateFields from './NameplateFields.jsx';
+
+const formSchema = nameplateSchema
+  .extend({ nameplatePhotoId: z.string().transform(id => id || null) })
+  .refine(
+    unit =>
+      unit.manufacturer || unit.model || unit.serial || unit.nameplatePhotoId,
+    {
+      path: ['model'],
+      error: 'Enter the model or photograph the nameplate',
+    },
+  );
+
+const EquipmentForm = ({ jobId, unit, onConfirm }) => {
+  const navigation = useNavigation();
+  const { createRecord, patchRecord } = useRecordWrites();
+  const form = useDraftForm(
+    unit ? `equipment:${unit.id}` : `newEquipment:${jobId}`,
+    formSchema,
+    unit,
+  );
+  const requestRemoval = useRecordDeletion('equipment', {
+    title: 'Remove this unit?',
+    message: 'Its messages, photos, findings and repair plans stay in the job.',
+    confirmLabel: 'Remove',
+    successMessage: 'Unit removed',
+  });
+
+  const saveUnit = async (values, changedValues) => {
+    if (unit && Object.keys(changedValues).length > 0) {
+      await patchRecord('equipment', unit.id, changedValues);
+    }
+    const { id } =
+      unit ?? (await createRecord('equipment', { ...values, jobId }));
+    onConfirm(id);
+  };
+
+  const removeUnit = async () => {
+    if (await requestRemoval(unit.id)) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <View style={tw`flex-1`}>
+      <ScrollColumn>
+        <DraftNotice form={form} />
+        <NameplateFields form={form} />
+      </ScrollColumn>
+      <View style={tw`w-full max-w-180 self-center flex-row gap-3 px-4 py-3`}>
+        {unit && (
+          <Button
+            label="Remove unit"
+            icon="trash-can-outline"
+            variant="destructiveText"
+            onPress={removeUnit}
+          />
+        )}
+        <Button
+          label="Confirm"
+          icon="check"
+          onPress={form.submit(saveUnit)}
+          style={tw`flex-1`}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default EquipmentForm;
