@@ -1,8 +1,39 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
+/** Longest side of a thumbnail, in pixels. */
+export const THUMBNAIL_SIZE = 480;
+
+const fields = {
+  kind: z.enum(['nameplate', 'component', 'part', 'live_snapshot']),
+  equipmentId: idSchema.nullish(),
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
+};
+
+/** Returns the upload state of a photo that was read from the tablet's database. */
+export function getUploadState({ isPending, syncError }) {
+  if (!isPending) {
+    return 'uploaded';
+  }
+  return syncError ? 'failed' : 'pending';
+}
+
+/** The server adds `remoteKey`, `thumbnailKey`, `width` and `height` when it has stored the image. */
 export const photoType = defineRecordType({
   collection: 'photos',
   label: 'Photo',
-  createFields: {},
-  patchFields: {},
+  isCreatedByUpload: true,
+  createFields: { ...fields, takenAt: timestampSchema.optional() },
+  patchFields: fields,
+  buildRecord: input => ({
+    equipmentId: null,
+    lat: null,
+    lng: null,
+    takenAt: input.createdAt,
+    ...input,
+    remoteKey: null,
+    uploadState: 'pending',
+  }),
 });

@@ -1,1 +1,82 @@
-export const createPhotoService = () => ({});
+import {
+  createConflictError,
+  createDeletedError,
+} from '@sightglass/domain/errors';
+import { photoType, THUMBNAIL_SIZE } from '@sightglass/domain/records/photos';
+import { createJobMediaKey } from '../media/mediaKeys.js';
+import { createRecordService } from '../records/recordService.js';
+import { convertImage } from './convertImage.js';
+
+const STORED_IMAGE_SIZE = 4096;
+const MODEL_IMAGE_SIZE = 1536;
+
+// The keys follow from the ids, so a retry overwrites the files of an interrupted upload.
+const getMediaKeys = ({ id, jobId }) => ({
+  remoteKey: createJobMediaKey(jobId, 'jpg', `photo-${id}`),
+  thumbnailKey: createJobMediaKey(jobId, 'jpg', `thumbnail-${id}`),
+});
+
+export function createPhotoService({ repositories: { records }, mediaStore }) {
+  const removeImages = (user, photo) =>
+    Promise.all(
+      Object.values(getMediaKeys(photo)).map(key =>
+        mediaStore.remove(key, user.id),
+      ),
+    );
+
+  async function storeImages(user, photo, filePath) {
+    const keys = getMediaKeys(photo);
+    const [{ data, width, height }, thumbnail] = await Promise.all([
+      convertImage(filePath, { maxSize: STORED_IMAGE_SIZE, quality: 90 }),
+      convertImage(filePath, { maxSize: THUMBNAIL_SIZE, quality: 75 }),
+    ]);
+    await mediaStore.write(keys.remoteKey, data, user.id);
+    await mediaStore.write(keys.thumbnailKey, thumbnail.data, user.id);
+    return { ...keys, width, height, uploadState: 'uploaded' };
+  }
+
+  return {
+    ...createRecordService(records, photoType, {
+      afterDelete: ({ user, record }) => record && removeImages(user, record),
+    }),
+
+    /** Stores the image at `filePath`, then its record, so that a stored record always has its files. */
+    async create(user, input, filePath) {
+      try {
+        return await createRecordService(records, photoType, {
+          prepareCreate: () => storeImages(user, input, filePath),
+          completeCreate: ({ record, prepared }) => ({
+            ...record,
+            ...prepared,
+          }),
+        }).create(user, input);
+      } catch (error) {
+        // After any other error the files stay: the record may have been committed, and the tablet retries.
+        if (error.code === 'deleted') {
+          await removeImages(user, input);
+        }
+        throw error;
+      }
+    },
+
+    /** Returns the photo as an upright JPEG scaled for a vision model. Throws 409 before its upload, 410 once deleted. */
+    async loadModelImage(user, photoId) {
+      const photo = await records
+        .forOwner(user.id)
+        .find(photoType.collection, photoId);
+      if (!photo) {
+        throw photo === null
+          ? createDeletedError(photoType.label)
+          : createConflictError(
+              'photo_not_uploaded',
+              'The photo has not been uploaded yet. Try again in a moment.',
+            );
+      }
+      const { data } = await convertImage(
+        await mediaStore.read(photo.remoteKey, user.id),
+        { maxSize: MODEL_IMAGE_SIZE },
+      );
+      return data;
+    },
+  };
+}

@@ -1,1 +1,48 @@
-export default async function registerPhotoRoutes() {}
+import { LIMITS } from '@sightglass/domain/limits';
+import { photoType } from '@sightglass/domain/records/photos';
+import { z } from 'zod';
+import { receiveUpload } from '../http/uploads.js';
+import {
+  registerChildListRoute,
+  registerItemRoutes,
+} from '../records/recordRoutes.js';
+
+const { createSchema } = photoType;
+
+const createNumberFieldSchema = numberSchema =>
+  z
+    .string()
+    .trim()
+    .transform(text => (text ? Number(text) : null))
+    .pipe(numberSchema)
+    .optional();
+
+const fieldsSchema = createSchema.extend({
+  lat: createNumberFieldSchema(createSchema.shape.lat),
+  lng: createNumberFieldSchema(createSchema.shape.lng),
+});
+
+export default async function registerPhotoRoutes(
+  app,
+  { repositories: { records }, photos },
+) {
+  const schema = {
+    summary: 'Photo: upload',
+    description:
+      'Multipart `id`, `jobId`, `kind` and `file` (JPEG, PNG or WebP); optionally `equipmentId`, `takenAt`, `lat` and `lng`. A replay returns the stored photo.',
+  };
+  app.post('/photos', { schema }, async (request, reply) => {
+    const { filePath, fields } = await receiveUpload(request, {
+      maxBytes: LIMITS.photoBytes,
+      fieldsSchema,
+    });
+    const { record, isCreated } = await photos.create(
+      request.user,
+      fields,
+      filePath,
+    );
+    return reply.code(isCreated ? 201 : 200).send(record);
+  });
+  registerChildListRoute(app, records, photoType);
+  registerItemRoutes(app, records, photos);
+}

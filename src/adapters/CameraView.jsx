@@ -1,3 +1,88 @@
-const CameraView = () => null;
+import { THUMBNAIL_SIZE } from '@sightglass/domain/records/photos';
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import { fitImageSize } from '../utils/imageSize.js';
+
+const SCALED_JPEG_QUALITY = 70;
+
+/** Camera buffers are native memory, which the garbage collector frees too late. */
+async function runAndDispose(pendingResource, operation) {
+  const resource = await pendingResource;
+  try {
+    return await operation(resource);
+  } finally {
+    resource.dispose();
+  }
+}
+
+const scalePhoto = (photo, maxSize) =>
+  runAndDispose(photo.toImageAsync(), image => {
+    const { width, height } = fitImageSize(image, maxSize);
+    return image.resizeAsync(width, height);
+  });
+
+/**
+ * The back camera's preview, filling its parent.
+ *
+ * @param {({hasTorch, maxZoom}) => void} [onReady] called when the methods of `ref` can be used
+ */
+const CameraView = ({
+  ref,
+  isActive,
+  isTorchOn = false,
+  zoom = 1,
+  onReady,
+  onError,
+}) => {
+  const cameraRef = useRef(null);
+  const device = useCameraDevice('back', { physicalDevices: ['wide-angle'] });
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: () =>
+      runAndDispose(photoOutput.capturePhoto({}, {}), async photo => ({
+        uri: await photo.saveToTemporaryFileAsync(),
+        thumbnailUri: await runAndDispose(
+          scalePhoto(photo, THUMBNAIL_SIZE),
+          image => image.saveToTemporaryFileAsync('jpg', SCALED_JPEG_QUALITY),
+        ),
+      })),
+
+    async captureFrame({ maxSize }) {
+      const scaledImage = runAndDispose(
+        photoOutput.capturePhoto({ enableShutterSound: false }, {}),
+        photo => scalePhoto(photo, maxSize),
+      );
+      const { buffer } = await runAndDispose(scaledImage, image =>
+        image.toEncodedImageDataAsync('jpg', SCALED_JPEG_QUALITY),
+      );
+      return new Uint8Array(buffer);
+    },
+
+    focusAt: point => cameraRef.current.focusTo(point),
+  }));
+
+  const torchMode = isTorchOn ? 'on' : 'off';
+  return device ? (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device={device}
+      outputs={[photoOutput]}
+      isActive={isActive}
+      torchMode={device.hasTorch ? torchMode : undefined}
+      zoom={zoom}
+      onStarted={() =>
+        onReady?.({ hasTorch: device.hasTorch, maxZoom: device.maxZoom })
+      }
+      onError={onError}
+    />
+  ) : null;
+};
 
 export default CameraView;

@@ -1,1 +1,6 @@
-export const geolocation = {};
+export const geolocation = {
+  getPosition: options =>
+    new Promise((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(resolve, reject, options),
+    ),
+};

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useWorkspace } from '../context/WorkspaceContext.jsx';
+import { ensurePhotoFile } from '../sync/photoFiles.js';
+import { useIsOnline } from './useIsOnline.js';
+
+/** Returns `{uri}` of a photo's local image, `{error}`, or `{}` while loading. Tries again after reconnecting. */
+export function usePhotoUri(photo, size) {
+  const workspace = useWorkspace();
+  const isOnline = useIsOnline();
+  const [result, setResult] = useState({});
+
+  useEffect(() => {
+    if (!photo) {
+      return;
+    }
+    let isCurrent = true;
+    ensurePhotoFile(workspace, photo, size)
+      .then(async path => ({ uri: await workspace.files.getUri(path) }))
+      .catch(error => ({ error }))
+      .then(outcome => isCurrent && setResult({ ...outcome, id: photo.id }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [workspace, photo, size, isOnline]);
+
+  return result.id === photo?.id ? result : {};
+}
