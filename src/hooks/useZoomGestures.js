@@ -1,0 +1,159 @@
+import { useCallback, useState } from 'react';
+import {
+  PointerType,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  clampOffset,
+  getMaxOffset,
+  scaleTransform,
+} from '../utils/zoomGeometry.js';
+
+const DOUBLE_TAP_FACTOR = 2.5;
+const MIN_SWIPE_DISTANCE = 80;
+const TIMING = { duration: 180 };
+
+/** Pinch, pan, double tap and swipe on a transform (see zoomGeometry.js). `settledScale` is the scale after the last gesture. */
+export function useZoomGestures(frame, initialTransform, onSwipe) {
+  const initialScale = initialTransform.scale;
+  const scale = useSharedValue(initialScale);
+  const offsetX = useSharedValue(initialTransform.x);
+  const offsetY = useSharedValue(initialTransform.y);
+  const canSwipe = useSharedValue(false);
+  const [settledScale, setSettledScale] = useState(initialScale);
+
+  const getTransform = () => {
+    'worklet';
+    return { scale: scale.get(), x: offsetX.get(), y: offsetY.get() };
+  };
+
+  const setTransform = useCallback(
+    transform => {
+      'worklet';
+      scale.set(transform.scale);
+      offsetX.set(transform.x);
+      offsetY.set(transform.y);
+    },
+    [scale, offsetX, offsetY],
+  );
+
+  const animateToScale = (targetScale, focalPoint) => {
+    'worklet';
+    const current = getTransform();
+    const target = scaleTransform(
+      frame,
+      current,
+      targetScale / current.scale,
+      focalPoint,
+    );
+    scale.set(withTiming(target.scale, TIMING));
+    offsetX.set(withTiming(target.x, TIMING));
+    offsetY.set(withTiming(target.y, TIMING));
+    scheduleOnRN(setSettledScale, target.scale);
+  };
+
+  const pinch = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      canSwipe.set(false);
+      setTransform(
+        scaleTransform(frame, getTransform(), scaleChange, {
+          x: focalX,
+          y: focalY,
+        }),
+      );
+    },
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(setSettledScale, scale.get());
+    },
+  });
+
+  const pan = usePanGesture({
+    averageTouches: true,
+    enableTrackpadTwoFingerGesture: true,
+    onBegin: ({ pointerType }) => {
+      'worklet';
+      // A touch stops a fling, but not a zoom animation, which would leave the content out of bounds.
+      if (scale.get() === settledScale) {
+        cancelAnimation(offsetX);
+        cancelAnimation(offsetY);
+      }
+      canSwipe.set(
+        pointerType !== PointerType.OTHER &&
+          getMaxOffset(frame, scale.get()).x < 1,
+      );
+    },
+    onUpdate: ({ changeX, changeY, pointerType }) => {
+      'worklet';
+      // A scroll event reports the movement of the viewport, not of the content.
+      const direction = pointerType === PointerType.OTHER ? -1 : 1;
+      const current = getTransform();
+      setTransform(
+        clampOffset(frame, {
+          scale: current.scale,
+          x: current.x + changeX * direction,
+          y: current.y + changeY * direction,
+        }),
+      );
+    },
+    onDeactivate: ({
+      translationX,
+      translationY,
+      velocityX,
+      velocityY,
+      pointerType,
+    }) => {
+      'worklet';
+      const isHorizontal =
+        Math.abs(translationX) >
+        Math.max(MIN_SWIPE_DISTANCE, 2 * Math.abs(translationY));
+      if (onSwipe && canSwipe.get() && isHorizontal) {
+        scheduleOnRN(onSwipe, -Math.sign(translationX));
+      } else if (pointerType !== PointerType.OTHER) {
+        const { x, y } = getMaxOffset(frame, scale.get());
+        offsetX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }));
+        offsetY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }));
+      }
+    },
+  });
+
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: 40,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      const isZoomedIn = scale.get() > initialScale * 1.1;
+      animateToScale(initialScale * (isZoomedIn ? 1 : DOUBLE_TAP_FACTOR), {
+        x,
+        y,
+      });
+    },
+  });
+
+  return {
+    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    scale,
+    offsetX,
+    offsetY,
+    settledScale,
+    animateToScale,
+    resetTransform: useCallback(
+      transform => {
+        setTransform(transform);
+        setSettledScale(transform.scale);
+      },
+      [setTransform],
+    ),
+  };
+}

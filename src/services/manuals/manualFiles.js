@@ -1,0 +1,112 @@
+import {
+  readStoredValue,
+  updateStoredValue,
+} from '../../database/storedValues.js';
+import {
+  getResourceKey,
+  refreshCachedResource,
+} from '../../sync/cachedResources.js';
+
+/**
+ * Key of the stored download states, by manual id:
+ * `indexVersion` of the downloaded index, `pdfProgress` (1 once the PDF is complete), `isKept` when the user asked for
+ * the manual, and `isRemoved` when the user removed it, which suspends its automatic download.
+ */
+export const DOWNLOAD_STATES_KEY = 'manualDownloads';
+export const MANUALS_DIRECTORY = 'manuals';
+
+const PROGRESS_STEP_COUNT = 20;
+
+export const getManualUrl = manualId => `/manuals/${manualId}`;
+export const getManualDirectory = manualId =>
+  `${MANUALS_DIRECTORY}/${manualId}`;
+export const getPdfPath = manualId =>
+  `${getManualDirectory(manualId)}/manual.pdf`;
+export const getIndexPath = (manualId, indexVersion) =>
+  `${getManualDirectory(manualId)}/index-${indexVersion}.json`;
+
+export const readDownloadStates = async database =>
+  (await readStoredValue(database, DOWNLOAD_STATES_KEY)) ?? {};
+
+/** Merges `changes` into a manual's download state. Resolves its previous state. */
+export async function updateDownloadState(database, manualId, changes) {
+  const previousStates = await updateStoredValue(
+    database,
+    DOWNLOAD_STATES_KEY,
+    states => ({
+      ...states,
+      [manualId]: { ...states?.[manualId], ...changes },
+    }),
+  );
+  return previousStates?.[manualId] ?? {};
+}
+
+/** Resolves the manual with its outline and page sizes, from the cache unless that is older than `minIndexVersion`. */
+export async function ensureManualDetails(
+  workspace,
+  manualId,
+  minIndexVersion = 1,
+) {
+  const url = getManualUrl(manualId);
+  const cached = await readStoredValue(workspace.database, getResourceKey(url));
+  return cached?.indexVersion >= minIndexVersion
+    ? cached
+    : refreshCachedResource(workspace, url);
+}
+
+/** Downloads a page image unless it is on the tablet. Resolves its path. */
+export async function ensurePageImage(
+  { files },
+  { manualId, page, size = 'standard' },
+) {
+  const path = `${getManualDirectory(manualId)}/page-${page}-${size}.webp`;
+  await files.download(
+    `${getManualUrl(manualId)}/pages/${page}/image?size=${size}`,
+    path,
+  );
+  return path;
+}
+
+/** Downloads what the viewer needs to show a citation offline. */
+export const ensureCitedPage = (workspace, { manualId, page }) =>
+  Promise.all([
+    ensureManualDetails(workspace, manualId),
+    ensurePageImage(workspace, { manualId, page }),
+  ]);
+
+/** Downloads the manual's current search index, then removes the one that it replaces. */
+export async function downloadIndex(workspace, { id, indexVersion }, signal) {
+  const { database, files } = workspace;
+  await files.download(
+    `${getManualUrl(id)}/index`,
+    getIndexPath(id, indexVersion),
+    { signal },
+  );
+  await ensureManualDetails(workspace, id, indexVersion);
+  const previous = await updateDownloadState(database, id, { indexVersion });
+  if (previous.indexVersion && previous.indexVersion !== indexVersion) {
+    await files.remove(getIndexPath(id, previous.indexVersion));
+  }
+}
+
+export async function downloadPdf(
+  { database, files },
+  { id, fileKey },
+  signal,
+) {
+  const saveProgress = pdfProgress =>
+    updateDownloadState(database, id, { pdfProgress });
+  let savedStep = 0;
+  await files.download(`/media/${fileKey}`, getPdfPath(id), {
+    signal,
+    onProgress(fraction) {
+      const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
+      if (step > savedStep && step < PROGRESS_STEP_COUNT) {
+        savedStep = step;
+        saveProgress(step / PROGRESS_STEP_COUNT).catch(() => {});
+      }
+    },
+  });
+  savedStep = PROGRESS_STEP_COUNT;
+  await saveProgress(1);
+}

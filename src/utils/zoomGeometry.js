@@ -1,0 +1,59 @@
+// A transform is `{scale, x, y}`: the scale relative to the fitted size, and the offset in points of the content's
+// centre from the viewport's centre. A frame is `{viewport, fittedSize, maxScale}`.
+
+export function clampValue(value, min, max) {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Returns the largest size of `aspectRatio` that fits in `viewport`. */
+export function getFittedSize(
+  viewport,
+  aspectRatio = viewport.width / viewport.height,
+) {
+  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
+export function getMaxOffset({ viewport, fittedSize }, scale) {
+  'worklet';
+  return {
+    x: Math.max(0, (fittedSize.width * scale - viewport.width) / 2),
+    y: Math.max(0, (fittedSize.height * scale - viewport.height) / 2),
+  };
+}
+
+export function clampOffset(frame, { scale, x, y }) {
+  'worklet';
+  const maxOffset = getMaxOffset(frame, scale);
+  return {
+    scale,
+    x: clampValue(x, -maxOffset.x, maxOffset.x),
+    y: clampValue(y, -maxOffset.y, maxOffset.y),
+  };
+}
+
+/** Multiplies the scale by `factor`, keeping the content under the viewport point `focalPoint` stationary. */
+export function scaleTransform(frame, transform, factor, focalPoint) {
+  'worklet';
+  const scale = clampValue(transform.scale * factor, 1, frame.maxScale);
+  const ratio = scale / transform.scale;
+  const focalX = focalPoint.x - frame.viewport.width / 2;
+  const focalY = focalPoint.y - frame.viewport.height / 2;
+  return clampOffset(frame, {
+    scale,
+    x: focalX + (transform.x - focalX) * ratio,
+    y: focalY + (transform.y - focalY) * ratio,
+  });
+}
+
+/** Returns the transform that shows the content `width` points wide, centred on the content fractions `centerX` and `centerY`. */
+export function convertViewToTransform(frame, { width, centerX, centerY }) {
+  const { fittedSize, maxScale } = frame;
+  const scale = clampValue(width / fittedSize.width, 1, maxScale);
+  return clampOffset(frame, {
+    scale,
+    x: (0.5 - centerX) * fittedSize.width * scale,
+    y: (0.5 - centerY) * fittedSize.height * scale,
+  });
+}
