@@ -28,27 +28,76 @@ export function parseEnvironment(schema, environment) {
   return result.data;
 }
 
-const environmentSchema = z.object({
+const createCheckedListSchema = (pattern, message) =>
+  listSchema.pipe(z.array(z.string().regex(pattern, message)));
+
+const databaseSchema = z.object({
   DATABASE_URL: z
     .string('required, for example postgres://user:password@host/sightglass')
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
-  MEDIA_DIRECTORY: z.string('required: the directory for photos and manuals'),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  TRUSTED_PROXIES: listSchema,
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
 });
 
+const environmentSchema = databaseSchema.extend({
+  MEDIA_DIRECTORY: z.string('required: the directory for photos and manuals'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  TRUSTED_PROXIES: listSchema,
+  PASSKEY_RP_ID: z
+    .string('required: the public host name, such as sightglass.example.com')
+    .toLowerCase()
+    .regex(
+      /^([a-z0-9-]+\.)*[a-z][a-z0-9-]*$/,
+      'expected a host name without a scheme or a port, and not an IP address',
+    ),
+  PASSKEY_ORIGINS: createCheckedListSchema(
+    /^https?:\/\/[^/]+$/,
+    'expected an origin without a path, such as https://example.com:8443',
+  ),
+  APPLE_APP_IDS: createCheckedListSchema(
+    /^[A-Z0-9]{10}\.[\w.-]+$/,
+    'expected TEAM_ID.BUNDLE_ID, such as ABCDE12345.com.sightglass.app',
+  ),
+  ANDROID_PACKAGE_NAME: z.string().default('com.sightglass.app'),
+  ANDROID_CERT_FINGERPRINTS: createCheckedListSchema(
+    /^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i,
+    'expected a SHA-256 fingerprint: 32 hexadecimal bytes separated by colons',
+  ),
+});
+
+const getAndroidOrigin = fingerprint =>
+  `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`;
+
+const buildPasskeyConfig = values => ({
+  rpId: values.PASSKEY_RP_ID,
+  origins: [
+    `https://${values.PASSKEY_RP_ID}`,
+    ...values.PASSKEY_ORIGINS,
+    ...values.ANDROID_CERT_FINGERPRINTS.map(getAndroidOrigin),
+  ],
+  appleAppIds: values.APPLE_APP_IDS,
+  androidPackageName: values.ANDROID_PACKAGE_NAME,
+  androidFingerprints: values.ANDROID_CERT_FINGERPRINTS.map(fingerprint =>
+    fingerprint.toUpperCase(),
+  ),
+});
+
+/** Reads the settings of the commands that use only the database. */
+export function readDatabaseConfig(environment) {
+  const values = parseEnvironment(databaseSchema, environment);
+  return { databaseUrl: values.DATABASE_URL, logLevel: values.LOG_LEVEL };
+}
+
 export function readConfig(environment) {
   const values = parseEnvironment(environmentSchema, environment);
   return {
-    databaseUrl: values.DATABASE_URL,
+    ...readDatabaseConfig(environment),
     mediaDirectory: path.resolve(values.MEDIA_DIRECTORY),
     host: values.HOST,
     port: values.PORT,
     trustedProxies: values.TRUSTED_PROXIES,
-    logLevel: values.LOG_LEVEL,
+    passkeys: buildPasskeyConfig(values),
   };
 }

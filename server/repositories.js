@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createUserRepository } from './auth/userRepository.js';
+import { createAccountRepository } from './auth/accountRepository.js';
 import { createCatalogRepository } from './catalog/catalogRepository.js';
 import { createEstimateNumberRepository } from './estimates/estimateNumberRepository.js';
 import { createManualRepository } from './manuals/manualRepository.js';
@@ -8,7 +8,7 @@ import { createRecordRepository } from './records/recordRepository.js';
 
 export const createRepositories = database => ({
   checkConnection: () => sql`select 1`.execute(database),
-  users: createUserRepository(database),
+  accounts: createAccountRepository(database),
   manuals: createManualRepository(database),
   catalog: createCatalogRepository(database),
   estimateNumbers: createEstimateNumberRepository(database),

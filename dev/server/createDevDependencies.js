@@ -7,7 +7,11 @@ import { DATABASE_URL } from './databaseAdministration.js';
 import { createFakeAiProvider } from './fakeAi/fakeAiProvider.js';
 import { openMemoryStorage } from './memoryStorage.js';
 
-const DEFAULT_SETTINGS = { DATABASE_URL, LOG_LEVEL: 'warn' };
+const DEFAULT_SETTINGS = {
+  DATABASE_URL,
+  LOG_LEVEL: 'warn',
+  PASSKEY_RP_ID: 'localhost',
+};
 
 const selectAiProvider = environment =>
   environment.AI_BASE_URL

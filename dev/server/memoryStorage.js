@@ -1,17 +1,17 @@
 import { createMediaStore } from '../../server/media/mediaStore.js';
 import { createMemoryTaskQueue } from './memoryTaskQueue.js';
+import { createMemoryAccountRepository } from './repositories/accountRepository.js';
 import { createMemoryCatalogRepository } from './repositories/catalogRepository.js';
 import { createMemoryConnectionRepository } from './repositories/connectionRepository.js';
 import { createMemoryEstimateNumberRepository } from './repositories/estimateNumberRepository.js';
 import { createMemoryManualRepository } from './repositories/manualRepository.js';
 import { createMemoryRecordRepository } from './repositories/recordRepository.js';
-import { createMemoryUserRepository } from './repositories/userRepository.js';
 
 /** The in-memory counterpart of `openStorage`. Media files still go to `config.mediaDirectory`. */
 export const openMemoryStorage = (config, logger) => ({
   repositories: {
     checkConnection: async () => {},
-    users: createMemoryUserRepository(),
+    accounts: createMemoryAccountRepository(),
     manuals: createMemoryManualRepository(),
     catalog: createMemoryCatalogRepository(),
     estimateNumbers: createMemoryEstimateNumberRepository(),

@@ -18,7 +18,7 @@ const startInlineWorker = (services, isInMemory) =>
  * @param {boolean} [options.isInMemory]
  * @param {boolean} [options.hasInlineWorker] runs background tasks in this process
  * @param {object} [options.aiProvider] replaces the provider that `environment` selects
- * @param {string | string[]} [options.previewOrigin] origin allowed by CORS
+ * @param {string | string[]} [options.previewOrigin] origin allowed by CORS and for passkeys
  * @param {(app) => void} [options.configureApp] called before the routes load
  */
 export async function startBackend({
@@ -27,7 +27,13 @@ export async function startBackend({
   configureApp,
   ...options
 }) {
-  const dependencies = createDevDependencies(options);
+  const dependencies = createDevDependencies({
+    ...options,
+    environment: {
+      PASSKEY_ORIGINS: [previewOrigin].flat().join(','),
+      ...options.environment,
+    },
+  });
   const app = createApp(dependencies);
   configureApp?.(app);
   if (previewOrigin) {
@@ -39,7 +45,7 @@ export async function startBackend({
     });
   }
   app.register(registerTestLoginRoute, app.services);
-  await seedTestAccounts(dependencies.repositories);
+  await seedTestAccounts(dependencies.repositories.accounts);
   await app.listen({
     host: dependencies.config.host,
     port: dependencies.config.port,

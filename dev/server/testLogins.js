@@ -1,12 +1,13 @@
 import { createNotFoundError } from '@sightglass/domain/errors';
 import { z } from 'zod';
+import { createSession } from '../../server/auth/sessions.js';
 import { buildUser } from '../../server/auth/users.js';
 import { TEST_ACCOUNTS } from '../testAccounts.js';
 
 export async function seedTestAccounts({ users }) {
   for (const account of TEST_ACCOUNTS) {
-    if (!(await users.findUserByEmail(account.email))) {
-      await users.insertUser({
+    if (!(await users.find({ email: account.email }))) {
+      await users.insert({
         ...buildUser({ ...account, status: 'active' }),
         laborRate: 90,
         taxRate: 8,
@@ -15,7 +16,10 @@ export async function seedTestAccounts({ users }) {
   }
 }
 
-export async function registerTestLoginRoute(app, { repositories, sessions }) {
+export async function registerTestLoginRoute(
+  app,
+  { repositories: { accounts } },
+) {
   app.post(
     '/dev/login',
     {
@@ -27,8 +31,7 @@ export async function registerTestLoginRoute(app, { repositories, sessions }) {
       if (!TEST_ACCOUNTS.some(account => account.email === email)) {
         throw createNotFoundError('Test account');
       }
-      const user = await repositories.users.findUserByEmail(email);
-      return { token: await sessions.issueToken(user.id), user };
+      return createSession(accounts, await accounts.users.find({ email }));
     },
   );
 }

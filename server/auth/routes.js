@@ -1,4 +1,62 @@
-export default async function registerAuthRoutes(app, { sessions }) {
+import { emailSchema } from '@sightglass/domain/access';
+import { LIMITS } from '@sightglass/domain/limits';
+import { createOptionalTextSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
+import { registerAssociationRoutes } from './associationRoutes.js';
+import { createPasskeyService } from './passkeyService.js';
+import { credentialSchema } from './webauthn.js';
+
+const optionsRequestSchema = z.object({
+  email: emailSchema.nullish(),
+  invitationCode: createOptionalTextSchema(LIMITS.nameLength),
+});
+
+export default async function registerAuthRoutes(app, services) {
+  const passkeyService = createPasskeyService(services);
+  registerAssociationRoutes(app, services.config.passkeys);
+
+  app.post(
+    '/auth/passkey/options',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary:
+          'Get WebAuthn options: to sign in, or with an e-mail and its code, to create a passkey',
+        body: optionsRequestSchema.nullish(),
+      },
+    },
+    async request => passkeyService.createSignInOptions(request.body ?? {}),
+  );
+
+  app.post(
+    '/auth/passkey/verify',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Exchange a WebAuthn response for a bearer token',
+        body: credentialSchema,
+      },
+    },
+    request => passkeyService.verifySignIn(request.body),
+  );
+
+  app.post(
+    '/auth/device-code/options',
+    { schema: { summary: 'Get WebAuthn options to confirm adding a tablet' } },
+    request => passkeyService.createDeviceCodeOptions(request.user.id),
+  );
+
+  app.post(
+    '/auth/device-code',
+    {
+      schema: {
+        summary: 'Exchange a WebAuthn response for a code that adds a tablet',
+        body: credentialSchema,
+      },
+    },
+    request => passkeyService.issueDeviceCode(request.user.id, request.body),
+  );
+
   app.get(
     '/me',
     { schema: { summary: 'Get the signed-in user' } },
@@ -9,7 +67,7 @@ export default async function registerAuthRoutes(app, { sessions }) {
     '/auth/signout',
     { schema: { summary: 'Revoke the bearer token' } },
     async (request, reply) => {
-      await sessions.revokeToken(request.token);
+      await services.sessions.revokeToken(request.token);
       return reply.code(204).send();
     },
   );

@@ -11,7 +11,7 @@ export function registerAccessControl(app, { sessions }) {
   app.decorateRequest('user', null);
   app.decorateRequest('token', null);
 
-  app.addHook('onRequest', async request => {
+  app.addHook('preParsing', async request => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;

@@ -1,1 +1,96 @@
-export default async function registerSettingsRoutes() {}
+import {
+  companyPatchSchema,
+  settingsPatchSchema,
+} from '@sightglass/domain/settings';
+import { z } from 'zod';
+import {
+  COMPANY_SCOPE,
+  loadChangedCompany,
+  patchCompanyDetails,
+} from './companyDetails.js';
+import { registerLogoRoute } from './logoRoute.js';
+
+const idempotencyHeadersSchema = z.looseObject({
+  'idempotency-key': z.string().max(200).optional(),
+});
+
+/** Records `idempotencyKey` and resolves whether it is new. */
+async function claimIdempotencyKey({ settingsWrites }, userId, idempotencyKey) {
+  const row = { userId, idempotencyKey };
+  if (await settingsWrites.find(row)) {
+    return false;
+  }
+  await settingsWrites.insert(row);
+  return true;
+}
+
+export default async function registerSettingsRoutes(
+  app,
+  { repositories: { accounts } },
+) {
+  /** Registers a PATCH that changes only the fields in its body, at most once per Idempotency-Key. */
+  function registerPatchRoute(url, { access, summary, body }, applyPatch) {
+    app.patch(
+      url,
+      {
+        config: { access },
+        schema: { summary, body, headers: idempotencyHeadersSchema },
+      },
+      async ({ user, headers, body: patch }, reply) => {
+        const key = headers['idempotency-key'];
+        if (Object.keys(patch).length > 0) {
+          await accounts.runExclusively(async tables => {
+            if (!key || (await claimIdempotencyKey(tables, user.id, key))) {
+              await applyPatch(tables, user.id, patch);
+            }
+          });
+        }
+        return reply.code(204).send();
+      },
+    );
+  }
+
+  app.get(
+    '/settings',
+    {
+      schema: {
+        summary:
+          'Settings: get the user and, unless companyRevision is current, the company details',
+        querystring: z.object({ companyRevision: z.string().optional() }),
+      },
+    },
+    async ({ user, query }) => ({
+      user,
+      company: await loadChangedCompany(
+        accounts,
+        user.id,
+        query.companyRevision,
+      ),
+    }),
+  );
+
+  registerLogoRoute(app);
+  registerPatchRoute(
+    '/settings',
+    { summary: 'Settings: change fields', body: settingsPatchSchema },
+    ({ users }, id, patch) => users.update({ id }, patch),
+  );
+  registerPatchRoute(
+    '/settings/company',
+    {
+      summary: 'Settings: override company details for yourself',
+      body: companyPatchSchema,
+    },
+    patchCompanyDetails,
+  );
+  registerPatchRoute(
+    '/company',
+    {
+      access: 'admin',
+      summary: 'Company: change the details on estimates',
+      body: companyPatchSchema,
+    },
+    (tables, userId, patch) =>
+      patchCompanyDetails(tables, COMPANY_SCOPE, patch),
+  );
+}

@@ -1,1 +1,86 @@
-export default async function registerUserRoutes() {}
+import { roleSchema } from '@sightglass/domain/access';
+import {
+  createConflictError,
+  createNotFoundError,
+} from '@sightglass/domain/errors';
+import { z } from 'zod';
+import { expireIssuedCodes } from '../auth/invitations.js';
+import { idParamsSchema } from '../records/recordRoutes.js';
+import { ACTIVE_ADMINS, createAdminRouter } from './adminRouter.js';
+import { recordAuditEvent } from './auditEvents.js';
+import { registerInvitationRoutes } from './invitationRoutes.js';
+
+const userPatchSchema = z.object({
+  role: roleSchema.optional(),
+  status: z.enum(['active', 'suspended']).optional(),
+});
+
+const isActiveAdmin = ({ role, status }) =>
+  role === 'admin' && status === 'active';
+
+async function changeUser(tables, { user: actor, params: { id }, body }) {
+  const previousUser = await tables.users.find({ id });
+  if (!previousUser) {
+    throw createNotFoundError('User');
+  }
+  if (previousUser.status === 'invited') {
+    throw createConflictError(
+      'not_joined',
+      'This person has not signed in yet. Reissue or revoke the invitation instead.',
+    );
+  }
+  const { role, status } = { ...previousUser, ...body };
+  const isAdminRemoved =
+    isActiveAdmin(previousUser) && !isActiveAdmin({ role, status });
+  if (isAdminRemoved && (await tables.users.count(ACTIVE_ADMINS)) === 1) {
+    throw createConflictError(
+      'last_admin',
+      'The last admin cannot be removed. Make someone else an admin first.',
+    );
+  }
+
+  const user = await tables.users.update({ id }, { role, status });
+  const isSuspended = status === 'suspended';
+  if (isSuspended) {
+    await tables.sessions.delete({ userId: id });
+  }
+  if (isSuspended || isAdminRemoved) {
+    await expireIssuedCodes(tables, id);
+  }
+  if (role !== previousUser.role) {
+    await recordAuditEvent(tables, actor, 'roleChanged', user);
+  }
+  if (status !== previousUser.status) {
+    const action = isSuspended ? 'suspended' : 'reactivated';
+    await recordAuditEvent(tables, actor, action, user);
+  }
+  return user;
+}
+
+export default async function registerUserRoutes(app, { repositories }) {
+  const router = createAdminRouter(app, repositories.accounts);
+  registerInvitationRoutes(router);
+  router.registerList({
+    url: '/users',
+    summary: 'User: list, or search by name or e-mail',
+    table: 'users',
+    isSearchable: true,
+  });
+  router.registerList({
+    url: '/audit-events',
+    summary: 'List who approved, invited or changed whom',
+    table: 'auditEvents',
+  });
+  router.registerChange(
+    {
+      method: 'PATCH',
+      url: '/users/:id',
+      schema: {
+        summary: 'User: suspend, reactivate or change the role',
+        params: idParamsSchema,
+        body: userPatchSchema,
+      },
+    },
+    changeUser,
+  );
+}

@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+import { buildContainsPattern } from '../database/likePattern.js';
+
+export const ACCOUNT_TABLES = [
+  'users',
+  'sessions',
+  'passkeys',
+  'challenges',
+  'invitations',
+  'accessRequests',
+  'auditEvents',
+  'companyDetails',
+  'settingsWrites',
+];
+
+/** A table gateway. Each `filter` maps columns to the values that they must equal. */
+function createTableGateway(database, table) {
+  const applyFilter = (query, filter) =>
+    query.where(expressions => expressions.and(filter));
+  const selectRows = filter => applyFilter(database.selectFrom(table), filter);
+  return {
+    insert: row =>
+      database.insertInto(table).values(row).returningAll().executeTakeFirst(),
+
+    find: (filter, columns) =>
+      (columns
+        ? selectRows(filter).select(columns)
+        : selectRows(filter).selectAll()
+      ).executeTakeFirst(),
+
+    /** Lists rows newest first, after `cursor`. `search` is a part of a row's name or e-mail. */
+    list: (filter, { cursor, limit, search } = {}) =>
+      selectRows(filter)
+        .selectAll()
+        .$if(Boolean(cursor), query =>
+          query.where(
+            sql`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`,
+          ),
+        )
+        .$if(Boolean(search), query =>
+          query.where(
+            sql`name || ' ' || email`,
+            'ilike',
+            buildContainsPattern(search),
+          ),
+        )
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit ?? null)
+        .execute(),
+
+    async count(filter) {
+      const { rowCount } = await selectRows(filter)
+        .select(database.fn.countAll().as('rowCount'))
+        .executeTakeFirst();
+      return rowCount;
+    },
+
+    /** Resolves the first updated row. */
+    update: (filter, values) =>
+      applyFilter(database.updateTable(table).set(values), filter)
+        .returningAll()
+        .executeTakeFirst(),
+
+    /** Resolves the first deleted row. */
+    delete: filter =>
+      applyFilter(database.deleteFrom(table), filter)
+        .returningAll()
+        .executeTakeFirst(),
+
+    async deleteExpired() {
+      await database
+        .deleteFrom(table)
+        .where('expiresAt', '<=', new Date().toISOString())
+        .execute();
+    },
+  };
+}
+
+const createTableGateways = database =>
+  Object.fromEntries(
+    ACCOUNT_TABLES.map(table => [table, createTableGateway(database, table)]),
+  );
+
+export const createAccountRepository = database => ({
+  ...createTableGateways(database),
+
+  /** Runs `callback(tables)` in a transaction that holds the account lock, which all processes share. */
+  runExclusively: callback =>
+    database.transaction().execute(async transaction => {
+      await sql`select pg_advisory_xact_lock(hashtext('sightglass.accounts'))`.execute(
+        transaction,
+      );
+      return callback(createTableGateways(transaction));
+    }),
+
+  async findSessionWithUser(tokenHash) {
+    const row = await database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .selectAll('users')
+      .select('sessions.expiresAt')
+      .where('tokenHash', '=', tokenHash)
+      .executeTakeFirst();
+    if (!row) {
+      return undefined;
+    }
+    const { expiresAt, ...user } = row;
+    return { expiresAt, user };
+  },
+});

@@ -1,0 +1,68 @@
+import { createForbiddenError } from '@sightglass/domain/errors';
+import { LIMITS } from '@sightglass/domain/limits';
+import { createTextSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
+import { buildPage, pageQueryFields } from '../http/pagination.js';
+
+export const ACTIVE_ADMINS = { role: 'admin', status: 'active' };
+
+/** Returns functions that register admin-only routes on the account tables. */
+export const createAdminRouter = (app, accounts) => ({
+  /** Registers a paged list of the rows of `table` that match `filter`, newest first, with their `totalCount`. */
+  registerList({
+    url,
+    summary,
+    table,
+    filter = {},
+    isSearchable = false,
+    formatRow = row => row,
+  }) {
+    const querystring = z.object({
+      ...pageQueryFields,
+      ...(isSearchable && {
+        q: createTextSchema(LIMITS.searchLength).optional(),
+      }),
+    });
+    app.get(
+      url,
+      {
+        config: { access: 'admin' },
+        schema: { summary, querystring },
+      },
+      async ({ query: { cursor, limit, q: search } }) => {
+        const [rows, totalCount] = await Promise.all([
+          accounts[table].list(filter, { cursor, limit: limit + 1, search }),
+          accounts[table].count(filter),
+        ]);
+        return { ...buildPage(rows.map(formatRow), limit), totalCount };
+      },
+    );
+  },
+
+  /**
+   * Registers `applyChange(tables, request)` under the account lock. The role is checked again there, because another
+   * admin may have demoted or suspended this one since the request was authenticated.
+   */
+  registerChange({ method, url, schema, statusCode = 200 }, applyChange) {
+    app.route({
+      method,
+      url,
+      schema,
+      config: { access: 'admin' },
+      async handler(request, reply) {
+        const body = await accounts.runExclusively(async tables => {
+          if (
+            !(await tables.users.find({
+              id: request.user.id,
+              ...ACTIVE_ADMINS,
+            }))
+          ) {
+            throw createForbiddenError();
+          }
+          return applyChange(tables, request);
+        });
+        return reply.code(statusCode).send(body);
+      },
+    });
+  },
+});

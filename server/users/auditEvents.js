@@ -1,0 +1,13 @@
+import { nanoid } from 'nanoid';
+
+const pickIdentity = ({ name, email, role }) => ({ name, email, role });
+
+/** Stores who did `action` to whom, with their names at that time. A null `actor` is the operator's command. */
+export const recordAuditEvent = ({ auditEvents }, actor, action, target) =>
+  auditEvents.insert({
+    id: nanoid(),
+    action,
+    actor: actor && pickIdentity(actor),
+    target: pickIdentity(target),
+    createdAt: new Date().toISOString(),
+  });
