@@ -47,5 +47,6 @@ export const messageType = defineRecordType({
     }
     return { ...message, ...patch };
   },
+  getRestoreWrites: message => (message.role === 'tech' ? [message] : []),
   getJobEvent: (message, previous) => (previous ? null : 'messageAdded'),
 });

@@ -1,12 +1,4 @@
-const NAMEPLATE_FIELDS = [
-  'manufacturer',
-  'model',
-  'serial',
-  'voltage',
-  'phase',
-  'refrigerant',
-  'charge',
-];
+import { NAMEPLATE_FIELDS } from '@sightglass/domain/records/equipment';
 
 // Tags and chat-template control tokens, such as </manual>, <|im_start|> and [INST].
 const MARKUP_PATTERN =

@@ -16,6 +16,17 @@ const PHOTO_ONLY_QUESTION =
 export function createAssistantService(services) {
   const { aiProvider, repositories, retrieval } = services;
 
+  /** Skips a photo that was deleted after it was attached, so that its question can still be answered. */
+  async function loadPhotos(user, photoIds = []) {
+    const loadPhoto = id =>
+      services.photos
+        .loadModelImage(user, id)
+        .catch(error =>
+          error.code === 'deleted' ? null : Promise.reject(error),
+        );
+    return (await Promise.all(photoIds.map(loadPhoto))).filter(Boolean);
+  }
+
   /** Returns no passages when the reranker scores all of them below the configured minimum. */
   async function retrieveRelevantPassages(query) {
     const passages = await retrieval.retrievePassages(query);
@@ -41,12 +52,7 @@ export function createAssistantService(services) {
         repositories.records.forOwner(user.id),
         question,
       );
-    const photos = await Promise.all(
-      (question.photoIds ?? []).map(id =>
-        services.photos.loadModelImage(user, id),
-      ),
-    );
-    const images = [...photos, ...frames];
+    const images = [...(await loadPhotos(user, question.photoIds)), ...frames];
     const photoDescription =
       images.length > 0
         ? await aiProvider.describePhotos({
