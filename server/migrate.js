@@ -1,8 +1,8 @@
-import { readConfig } from './config.js';
+import { readDatabaseConfig } from './config.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createLogger } from './logger.js';
 
-const config = readConfig(process.env);
+const config = readDatabaseConfig(process.env);
 const logger = createLogger(config.logLevel);
 logger.info(
   { appliedMigrations: await migrateDatabase(config.databaseUrl, logger) },

@@ -137,6 +137,8 @@ export function createRecordRepository(database) {
           .returning('version')
           .executeTakeFirst();
         const result = await callback({
+          // Lets another repository join this transaction.
+          executor: transaction,
           ...createReader(transaction, ownerId),
           ...createWriter(transaction, ownerId, counter),
         });

@@ -6,7 +6,7 @@ import { requireRecord } from './recordWrites.js';
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-const idempotencyHeadersSchema = z.looseObject({
+export const idempotencyHeadersSchema = z.looseObject({
   'idempotency-key': z.string().max(200).optional(),
 });
 

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { coalesceCalls } from '../utils/coalesceCalls.js';
 import { connectionSlice } from './connectionSlice.js';
 import { localApi, toTopicTags } from './localApi.js';
+import { replyRequestsSlice } from './replyRequestsSlice.js';
 import { serverApi } from './serverApi.js';
 import { userValuesSlice } from './userValuesSlice.js';
 
@@ -28,6 +29,7 @@ export function createStore(workspace, userValues) {
   const store = configureStore({
     reducer: combineSlices(
       connectionSlice,
+      replyRequestsSlice,
       userValuesSlice,
       localApi,
       serverApi,

@@ -37,7 +37,7 @@ export const discardWrite = (database, sequence) =>
         setEntryBody(
           batch,
           other,
-          replaceIds(other.body, new Map([[row.id, null]])),
+          replaceIds(other.body, id => (id === row.id ? null : id)),
         ),
       );
     }

@@ -17,16 +17,20 @@ import { putProjectedRow } from './projection.js';
 
 const COLLECTION_ORDER = Object.keys(RECORD_TYPES);
 
-/** Returns `body` with its `id`, `…Id` and `…Ids` fields mapped through `idMap`. An id that maps to null is removed. */
-export function replaceIds(body, idMap) {
-  const replaceId = id => (idMap.has(id) ? idMap.get(id) : id);
-  const replaceField = ([field, value]) => {
-    if (/Ids$/.test(field)) {
-      return [field, value?.map(replaceId).filter(Boolean)];
-    }
-    return [field, /^id$|Id$/.test(field) ? replaceId(value) : value];
-  };
-  return Object.fromEntries(Object.entries(body).map(replaceField));
+const REFERENCE_FIELD = /^id$|(job|equipment|photo|message|finding)Ids?$/i;
+
+/** Returns `body` with its id and its references to job records mapped through `replaceId`. Null removes a reference. */
+export function replaceIds(body, replaceId) {
+  const replaceValue = value =>
+    Array.isArray(value)
+      ? value.map(replaceId).filter(Boolean)
+      : value && replaceId(value);
+  return Object.fromEntries(
+    Object.entries(body).map(([field, value]) => [
+      field,
+      REFERENCE_FIELD.test(field) ? replaceValue(value) : value,
+    ]),
+  );
 }
 
 /**
@@ -37,7 +41,10 @@ export function replaceIds(body, idMap) {
  */
 async function planRestore(database, sources, getTargetId) {
   const reader = createRecordReader(database);
-  const idMap = new Map();
+  const storedRows = await database.query(
+    'select id from records where data is not null',
+  );
+  const idMap = new Map(storedRows.map(({ id }) => [id, id]));
   const restorable = [];
   for (const collection of COLLECTION_ORDER) {
     const type = RECORD_TYPES[collection];
@@ -58,7 +65,9 @@ async function planRestore(database, sources, getTargetId) {
     }
   }
   return restorable.map(({ type, sourceId, filePath, writes }) => {
-    const [input, ...patches] = writes.map(write => replaceIds(write, idMap));
+    const [input, ...patches] = writes.map(write =>
+      replaceIds(write, id => idMap.get(id) ?? null),
+    );
     const body = type.createSchema.parse(input);
     const row = createEmptyRow(type.collection, body.id, type.getJobId(body));
     const entries = [

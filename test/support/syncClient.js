@@ -5,6 +5,7 @@ import {
   createApiClient as createTestClient,
 } from '../../dev/apiClient.js';
 import { createWasmConnection } from '../../dev/wasmConnection.js';
+import { createSession } from '../../server/auth/sessions.js';
 import { buildUser } from '../../server/auth/users.js';
 import { openLocalDatabase } from '../../src/database/localDatabase.js';
 import {
@@ -40,7 +41,7 @@ const createMemoryFileSystem = contentByPath => ({
 
 /** Returns an API client of a new technician. */
 export async function createTechnician({ services, url }) {
-  const user = await services.repositories.users.insertUser(
+  const user = await services.repositories.accounts.users.insert(
     buildUser({
       name: 'Technician',
       email: `${nanoid().toLowerCase()}@example.com`,
@@ -48,10 +49,8 @@ export async function createTechnician({ services, url }) {
       status: 'active',
     }),
   );
-  return {
-    ...createTestClient(url, await services.sessions.issueToken(user.id)),
-    user,
-  };
+  const { token } = await createSession(services.repositories.accounts, user);
+  return { ...createTestClient(url, token), user };
 }
 
 /** The app's database and sync engine outside React Native. `restart` keeps only what is stored. */

@@ -45,7 +45,7 @@ const UnsentJobCard = ({
       <Card title={title}>
         <Notice
           tone="danger"
-          message={`This job was deleted on another tablet, and this tablet has ${formatCount(writes.length, 'unsent change')} to it. Restoring keeps your own records; assistant replies and repair plans are not copied.`}
+          message={`This job was deleted on another tablet, and this tablet has ${formatCount(writes.length, 'unsent change')} to it. Restoring keeps your own records; assistant replies and their manual references are not copied.`}
         />
         <View style={tw`flex-row flex-wrap justify-end gap-2`}>
           <Button
