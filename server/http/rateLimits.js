@@ -2,7 +2,22 @@ import rateLimit from '@fastify/rate-limit';
 import { CodedError } from '@sightglass/domain/errors';
 import { LIMITS } from '@sightglass/domain/limits';
 
-/** Limits public POST routes per address, and routes that declare `config.usesAi` per user. */
+async function enforceLimit(checkLimit, request, reply) {
+  const limit = await checkLimit(request);
+  if (limit.isExceeded) {
+    reply?.header('retry-after', limit.ttlInSeconds);
+    throw new CodedError(
+      429,
+      'rate_limited',
+      `The limit is ${limit.max} requests a minute. Try again in ${limit.ttlInSeconds} seconds.`,
+    );
+  }
+}
+
+/**
+ * Limits public POST routes per address, and routes that declare `config.usesAi` per user.
+ * A socket, whose user is known only after its first message, calls `app.enforceAiRateLimit(request)`.
+ */
 export async function registerRateLimits(app) {
   await app.register(rateLimit, { global: false, timeWindow: 60_000 });
   const checkPublicLimit = app.createRateLimit({
@@ -13,24 +28,15 @@ export async function registerRateLimits(app) {
     keyGenerator: request => request.user.id,
   });
 
-  function selectLimit({ method, routeOptions: { config } }) {
-    if (config.usesAi) {
-      return checkAiLimit;
-    }
-    return config.access === 'public' && method === 'POST'
-      ? checkPublicLimit
-      : null;
-  }
-
+  app.decorate('enforceAiRateLimit', request =>
+    enforceLimit(checkAiLimit, request),
+  );
   app.addHook('preParsing', async (request, reply) => {
-    const limit = await selectLimit(request)?.(request);
-    if (limit?.isExceeded) {
-      reply.header('retry-after', limit.ttlInSeconds);
-      throw new CodedError(
-        429,
-        'rate_limited',
-        `The limit is ${limit.max} requests a minute. Try again in ${limit.ttlInSeconds} seconds.`,
-      );
+    const { usesAi, access } = request.routeOptions.config;
+    if (usesAi) {
+      await enforceLimit(checkAiLimit, request, reply);
+    } else if (access === 'public' && request.method === 'POST') {
+      await enforceLimit(checkPublicLimit, request, reply);
     }
   });
 }

@@ -1,5 +1,6 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { nanoid } from 'nanoid';
+import sharp from 'sharp';
 import {
   buildUploadForm,
   createApiClient as createTestClient,
@@ -87,4 +88,21 @@ export async function createSyncClient(serverUrl, { token, user }) {
     },
   };
   return client.restart();
+}
+
+const SMALL_JPEG = await sharp({
+  create: { width: 16, height: 16, channels: 3, background: 'gray' },
+})
+  .jpeg()
+  .toBuffer();
+
+/** Saves a photo on `client` as the camera screen does. */
+export async function createLocalPhoto(client, fields, jpeg = SMALL_JPEG) {
+  const localPath = `photos/${nanoid()}.jpg`;
+  await client.files.writeBase64(localPath, jpeg.toString('base64'));
+  return client.createRecord(
+    'photos',
+    { kind: 'component', ...fields },
+    { localPath },
+  );
 }
