@@ -1,7 +1,7 @@
 import EmptyState from './EmptyState.jsx';
 
 /** The empty state of a list of manuals. Other props replace those of the state for an empty library. */
-const NoManualsState = ({ query, onChangeQuery, ...props }) =>
+const NoManualsState = ({ query, onClear, ...props }) =>
   query ? (
     <EmptyState
       icon="magnify-close"
@@ -10,7 +10,7 @@ const NoManualsState = ({ query, onChangeQuery, ...props }) =>
       action={{
         label: 'Show all manuals',
         variant: 'secondary',
-        onPress: () => onChangeQuery(''),
+        onPress: onClear,
       }}
     />
   ) : (

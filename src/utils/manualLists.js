@@ -1,11 +1,25 @@
 import { normalizeSearchText } from '@sightglass/domain/jobSearch';
 import { matchesModelPattern } from '@sightglass/domain/manuals/manualMatching';
+import { formatFileSize } from './formatFileSize.js';
+import { formatCount } from './formatting.js';
+
+const MAX_LISTED_PATTERN_COUNT = 8;
 
 export const isManualAvailable = manual =>
   manual.status === 'ready' && !manual.archivedAt;
 
+/** Joins the first `maxCount` items, and counts the others. */
+export const formatShortList = (items, maxCount) =>
+  items.slice(0, maxCount).join(', ') +
+  (items.length > maxCount ? ` and ${items.length - maxCount} more` : '');
+
 export const formatManualCoverage = manual =>
-  `${manual.manufacturer} · ${manual.modelPatterns.join(', ')}`;
+  `${manual.manufacturer} · ${formatShortList(manual.modelPatterns, MAX_LISTED_PATTERN_COUNT)}`;
+
+export const formatManualSize = ({ pageCount, fileBytes }) =>
+  [pageCount > 0 && formatCount(pageCount, 'page'), formatFileSize(fileBytes)]
+    .filter(Boolean)
+    .join(' · ');
 
 /**
  * Returns `searchLibrary(query)`, which keeps the order of `manuals`. A manual matches when the whole query, or each of

@@ -10,9 +10,9 @@ import { formatCount } from '../../utils/formatting.js';
 import { formatManualCoverage } from '../../utils/manualLists.js';
 import AppText from '../AppText.jsx';
 import Button from '../Button.jsx';
+import LibrarySearchBox from '../LibrarySearchBox.jsx';
 import NoManualsState from '../NoManualsState.jsx';
 import ResourceState from '../ResourceState.jsx';
-import SearchBox from '../SearchBox.jsx';
 import Sheet from '../Sheet.jsx';
 import ManualRow from './ManualRow.jsx';
 
@@ -56,12 +56,7 @@ const ManualChoices = ({ library, unit, ...groupProps }) => {
   );
   return (
     <>
-      <SearchBox
-        label="Search manuals"
-        placeholder="Title, manufacturer or model"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <LibrarySearchBox value={query} onChangeText={setQuery} />
       <ManualGroup
         title={`Matches ${formatEquipmentName(unit)}`}
         manuals={results.filter(manual => matching.has(manual))}
@@ -73,7 +68,7 @@ const ManualChoices = ({ library, unit, ...groupProps }) => {
         {...groupProps}
       />
       {results.length === 0 && (
-        <NoManualsState query={query} onChangeQuery={setQuery} />
+        <NoManualsState query={query} onClear={() => setQuery('')} />
       )}
     </>
   );

@@ -1,3 +1,84 @@
-const ManualsScreen = () => null;
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import CardList from '../../components/CardList.jsx';
+import ChoiceChips from '../../components/ChoiceChips.jsx';
+import LibrarySearchBox from '../../components/LibrarySearchBox.jsx';
+import NoManualsState from '../../components/NoManualsState.jsx';
+import ResourceState from '../../components/ResourceState.jsx';
+import Screen from '../../components/Screen.jsx';
+import {
+  useLibrarySearch,
+  useManualLibrary,
+} from '../../hooks/useManualLibrary.js';
+import { DOWNLOAD_STATES_KEY } from '../../services/manuals/manualFiles.js';
+import { useReadStoredValueQuery } from '../../store/localApi.js';
+import ManualCard from './ManualCard.jsx';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'downloaded', label: 'Downloaded' },
+];
+const NO_DOWNLOADS_STATE = {
+  icon: 'download-off-outline',
+  title: 'No manuals on this tablet',
+  hint: 'Manuals of open jobs download by themselves. Choose “Keep on this tablet” for any other.',
+};
+
+const ManualList = ({ library }) => {
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('all');
+  const states = useReadStoredValueQuery(DOWNLOAD_STATES_KEY).data;
+  const results = useLibrarySearch(library, query);
+  const openManual = useCallback(
+    manualId => navigation.navigate('ManualViewer', { manualId }),
+    [navigation],
+  );
+  const clearFilters = () => {
+    setQuery('');
+    setFilter('all');
+  };
+  return (
+    <CardList
+      data={
+        filter === 'all'
+          ? results
+          : results.filter(({ id }) => states?.[id]?.pdfProgress === 1)
+      }
+      renderItem={({ item }) => (
+        <ManualCard manual={item} canRemove onOpen={openManual} />
+      )}
+      ListHeaderComponent={
+        <View style={tw`flex-row flex-wrap items-center gap-3`}>
+          <LibrarySearchBox
+            value={query}
+            onChangeText={setQuery}
+            style={tw`grow basis-72`}
+          />
+          <ChoiceChips options={FILTERS} value={filter} onChange={setFilter} />
+        </View>
+      }
+      ListEmptyComponent={
+        <NoManualsState
+          query={query}
+          onClear={clearFilters}
+          {...(filter === 'downloaded' && NO_DOWNLOADS_STATE)}
+        />
+      }
+    />
+  );
+};
+
+const ManualsScreen = () => (
+  <Screen title="Manuals">
+    <ResourceState
+      resource={useManualLibrary({ skipsRefresh: !useIsFocused() })}
+    >
+      {library => <ManualList library={library} />}
+    </ResourceState>
+  </Screen>
+);
 
 export default ManualsScreen;

@@ -1,0 +1,44 @@
+import { searchManual } from '@sightglass/domain/manuals/manualSearch';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { useManualDownload } from '../../hooks/useManualDownload.js';
+import { getManualUrl } from '../../services/manuals/manualFiles.js';
+import { useLoadedValue } from './useLoadedValue.js';
+import { useManualIndex } from './useManualIndex.js';
+
+const RESULT_COUNT = 5;
+const REQUEST_DELAY_MS = 250;
+
+/**
+ * Returns the best passages for `text` in the form of `useServerResource`. The downloaded index answers at once, and the
+ * server's ranking, which can also use models, replaces that answer when it arrives.
+ */
+export function useManualSearch(manualId, text) {
+  const { apiClient } = useWorkspace();
+  const query = useDeferredValue(text.trim());
+  const hasIndex = Boolean(useManualDownload(manualId).indexVersion);
+  const index = useManualIndex(manualId, { skip: !query });
+  const localResults = useMemo(
+    () =>
+      index.value && searchManual(index.value, { query, limit: RESULT_COUNT }),
+    [index.value, query],
+  );
+  const searchOnServer = useCallback(
+    () =>
+      apiClient.get(`${getManualUrl(manualId)}/search`, {
+        params: { q: query, limit: RESULT_COUNT },
+      }),
+    [apiClient, manualId, query],
+  );
+  const server = useLoadedValue(
+    query ? searchOnServer : null,
+    REQUEST_DELAY_MS,
+  );
+  return {
+    query,
+    data: server.value?.items ?? localResults,
+    error: server.error,
+    isLoading: hasIndex && !index.error,
+    refetch: server.retry,
+  };
+}

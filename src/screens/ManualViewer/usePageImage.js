@@ -1,0 +1,17 @@
+import { useCallback } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { ensurePageImage } from '../../services/manuals/manualFiles.js';
+import { useLoadedValue } from './useLoadedValue.js';
+
+/** Loads the local URI of a page image as `value`, downloading the image where needed. */
+export function usePageImage({ manualId, page, size, skip = false, delayMs }) {
+  const workspace = useWorkspace();
+  const loadUri = useCallback(
+    async () =>
+      workspace.files.getUri(
+        await ensurePageImage(workspace, { manualId, page, size }),
+      ),
+    [workspace, manualId, page, size],
+  );
+  return useLoadedValue(skip ? null : loadUri, delayMs);
+}
