@@ -7,7 +7,7 @@ import {
 } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
-export const MAX_SUMMARY_LENGTH = 500;
+const MAX_SUMMARY_LENGTH = 500;
 
 export const findingContentSchema = z.object({
   summary: createRequiredTextSchema(MAX_SUMMARY_LENGTH, 'Enter what you found'),

@@ -1,13 +1,16 @@
 import { equipmentType } from '@sightglass/domain/records/equipment';
 import { attachReply, findingType } from '@sightglass/domain/records/findings';
 import { messageType } from '@sightglass/domain/records/messages';
+import { idSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
 import { registerChildRoutes } from '../records/recordRoutes.js';
 import { createRecordService } from '../records/recordService.js';
 import { findReferencedRecord } from '../records/recordWrites.js';
+import { summarizeReply } from './summarizeReply.js';
 
 export default async function registerFindingRoutes(
   app,
-  { repositories: { records } },
+  { aiProvider, repositories: { records } },
 ) {
   const service = createRecordService(records, findingType, {
     async completeCreate({ record, transaction }) {
@@ -34,4 +37,22 @@ export default async function registerFindingRoutes(
     },
   });
   registerChildRoutes(app, records, service);
+
+  app.post(
+    '/ai/finding',
+    {
+      config: { usesAi: true },
+      schema: {
+        summary:
+          'Suggest the summary, probable cause and confidence of a finding for a reply',
+        body: z.object({ messageId: idSchema }),
+      },
+    },
+    request =>
+      summarizeReply(
+        aiProvider,
+        records.forOwner(request.user.id),
+        request.body.messageId,
+      ),
+  );
 }

@@ -4,12 +4,17 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { z } from 'zod';
 import Button from '../../components/Button.jsx';
+import CameraDeniedNotice from '../../components/CameraDeniedNotice.jsx';
 import DraftNotice from '../../components/DraftNotice.jsx';
 import ScrollColumn from '../../components/ScrollColumn.jsx';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion.js';
 import { useRecordWrites } from '../../hooks/useRecords.js';
 import NameplateFields from './NameplateFields.jsx';
+import NameplatePhoto from './NameplatePhoto.jsx';
+import ReadingNotice from './ReadingNotice.jsx';
+import { useNameplateReading } from './useNameplateReading.js';
 
 const formSchema = nameplateSchema
   .extend({ nameplatePhotoId: z.string().transform(id => id || null) })
@@ -24,12 +29,14 @@ const formSchema = nameplateSchema
 
 const EquipmentForm = ({ jobId, unit, onConfirm }) => {
   const navigation = useNavigation();
+  const { isWide } = useLayout();
   const { createRecord, patchRecord } = useRecordWrites();
   const form = useDraftForm(
     unit ? `equipment:${unit.id}` : `newEquipment:${jobId}`,
     formSchema,
     unit,
   );
+  const nameplate = useNameplateReading(form, { jobId, equipmentId: unit?.id });
   const requestRemoval = useRecordDeletion('equipment', {
     title: 'Remove this unit?',
     message: 'Its messages, photos, findings and repair plans stay in the job.',
@@ -53,26 +60,34 @@ const EquipmentForm = ({ jobId, unit, onConfirm }) => {
   };
 
   return (
-    <View style={tw`flex-1`}>
-      <ScrollColumn>
-        <DraftNotice form={form} />
-        <NameplateFields form={form} />
-      </ScrollColumn>
-      <View style={tw`w-full max-w-180 self-center flex-row gap-3 px-4 py-3`}>
-        {unit && (
+    <View style={tw.style('flex-1', isWide && 'flex-row')}>
+      <NameplatePhoto
+        photoId={nameplate.photoId}
+        onTakePhoto={nameplate.takePhoto}
+      />
+      <View style={tw`flex-1`}>
+        <ScrollColumn>
+          <DraftNotice form={form} />
+          <CameraDeniedNotice />
+          {nameplate.photoId && <ReadingNotice nameplate={nameplate} />}
+          <NameplateFields form={form} reading={nameplate.reading} />
+        </ScrollColumn>
+        <View style={tw`w-full max-w-180 self-center flex-row gap-3 px-4 py-3`}>
+          {unit && (
+            <Button
+              label="Remove unit"
+              icon="trash-can-outline"
+              variant="destructiveText"
+              onPress={removeUnit}
+            />
+          )}
           <Button
-            label="Remove unit"
-            icon="trash-can-outline"
-            variant="destructiveText"
-            onPress={removeUnit}
+            label="Confirm"
+            icon="check"
+            onPress={form.submit(saveUnit)}
+            style={tw`flex-1`}
           />
-        )}
-        <Button
-          label="Confirm"
-          icon="check"
-          onPress={form.submit(saveUnit)}
-          style={tw`flex-1`}
-        />
+        </View>
       </View>
     </View>
   );

@@ -1,1 +1,3 @@
-export const FINDING_SCREENS = [];
+import FindingScreen from './FindingScreen.jsx';
+
+export const FINDING_SCREENS = [{ name: 'Finding', component: FindingScreen }];

@@ -1,0 +1,128 @@
+import { formatEquipmentName } from '@sightglass/domain/records/equipment';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import Icon from '../../components/Icon.jsx';
+import PendingChip from '../../components/PendingChip.jsx';
+import ScrollColumn from '../../components/ScrollColumn.jsx';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useRecord, useRecordWrites } from '../../hooks/useRecords.js';
+import VoiceButton from '../Voice/VoiceButton.jsx';
+import PlanProgress from './PlanProgress.jsx';
+import SafetyWarnings from './SafetyWarnings.jsx';
+import StepRow from './StepRow.jsx';
+
+/** Warnings and tools, then the steps. In landscape the warnings stay in view beside the steps. */
+const PlanContent = ({ plan }) => {
+  const { styles } = useTheme();
+  const { isWide } = useLayout();
+  const { patchRecord } = useRecordWrites();
+  const { record: unit } = useRecord('equipment', plan.equipmentId);
+  const isLocked = !plan.acknowledgedSafety;
+  const nextStep = plan.steps.find(step => !step.done);
+  const unreferencedLabel = plan.isRestored
+    ? 'Restored without its manual reference'
+    : 'Not from the manual';
+  const patchPlan = patch => patchRecord('plans', plan.id, patch);
+
+  const preparation = (
+    <>
+      <View>
+        <AppText role="heading" variant="title" numberOfLines={3}>
+          {plan.title}
+        </AppText>
+        {unit && <AppText color="muted">{formatEquipmentName(unit)}</AppText>}
+      </View>
+      <SafetyWarnings
+        plan={plan}
+        unreferencedLabel={unreferencedLabel}
+        onAcknowledge={() => patchPlan({ acknowledgedSafety: true })}
+      />
+      {plan.tools.length > 0 && (
+        <Card title="Tools">
+          {plan.tools.map(tool => (
+            <View key={tool} style={tw`flex-row gap-3`}>
+              <Icon
+                name="wrench-outline"
+                size={20}
+                color="muted"
+                style={tw`mt-0.5`}
+              />
+              <AppText style={tw`flex-1`}>{tool}</AppText>
+            </View>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+
+  const steps = (
+    <View style={tw`gap-3`}>
+      <View style={tw`flex-row items-center gap-2`}>
+        <AppText role="heading" variant="title" style={tw`grow shrink-0`}>
+          Steps
+        </AppText>
+        {isLocked && (
+          <>
+            <Icon name="lock-outline" size={18} color="muted" />
+            <AppText variant="caption" color="muted" style={tw`shrink`}>
+              Read the warnings to unlock
+            </AppText>
+          </>
+        )}
+      </View>
+      {plan.steps.map(step => (
+        <StepRow
+          key={step.order}
+          step={step}
+          isLocked={isLocked}
+          isNext={!isLocked && step === nextStep}
+          unreferencedLabel={unreferencedLabel}
+          onToggle={() =>
+            patchPlan({ steps: [{ order: step.order, done: !step.done }] })
+          }
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      {isWide ? (
+        <View style={tw`flex-1 flex-row`}>
+          <ScrollColumn style={tw`grow-0 w-5/12`} contentStyle={tw`pr-1`}>
+            {preparation}
+          </ScrollColumn>
+          <ScrollColumn style={tw`flex-1`}>{steps}</ScrollColumn>
+        </View>
+      ) : (
+        <ScrollColumn>
+          {preparation}
+          {steps}
+        </ScrollColumn>
+      )}
+      <View
+        style={[
+          styles.border,
+          tw`flex-row flex-wrap items-center gap-3 min-h-18 px-4 py-3 border-t`,
+        ]}
+      >
+        <View style={tw`grow basis-72 flex-row items-center gap-3`}>
+          <PlanProgress plan={plan} style={tw`flex-1`} />
+          <PendingChip record={plan} />
+        </View>
+        {!isLocked && (
+          <VoiceButton
+            jobId={plan.jobId}
+            equipmentId={unit?.id}
+            planId={plan.id}
+          />
+        )}
+      </View>
+    </>
+  );
+};
+
+export default PlanContent;

@@ -1,0 +1,66 @@
+import { Checkbox } from 'expo-checkbox';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Chip from '../../components/Chip.jsx';
+import CitationChip from '../../components/CitationChip.jsx';
+import Touchable from '../../components/Touchable.jsx';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+
+/** The whole row is the checkbox's touch target and its accessibility element. */
+const StepRow = ({ step, isLocked, isNext, unreferencedLabel, onToggle }) => {
+  const { styles, colors, tones } = useTheme();
+  const [toggleStep] = useAsyncAction(onToggle);
+  const { order, text, manualRef, done } = step;
+  return (
+    <View
+      style={[
+        styles.card,
+        tw`p-0 flex-row items-center border-2`,
+        isNext && { borderColor: tones.primary.accent },
+      ]}
+    >
+      <Touchable
+        role="checkbox"
+        aria-checked={done}
+        aria-label={`Step ${order}: ${text}${manualRef ? '' : ` ${unreferencedLabel}`}`}
+        disabled={isLocked}
+        onPress={() => toggleStep()}
+        style={tw`flex-1 flex-row items-center gap-4 min-h-20 px-4 py-3`}
+      >
+        <View inert aria-hidden style={tw`pointer-events-none`}>
+          <Checkbox
+            value={done}
+            disabled={isLocked}
+            color={done ? colors.success : colors.muted}
+            style={tw`w-9 h-9 rounded-md`}
+          />
+        </View>
+        <View style={tw`flex-1 gap-0.5`}>
+          <AppText variant="label" color={isNext ? 'link' : 'muted'}>
+            Step {order}
+          </AppText>
+          <AppText color={done ? 'muted' : 'text'} style={tw`text-[17px]`}>
+            {text}
+          </AppText>
+          {!manualRef && (
+            <Chip
+              label={unreferencedLabel}
+              icon="book-alert-outline"
+              tone="warning"
+              style={tw`mt-1.5`}
+            />
+          )}
+        </View>
+      </Touchable>
+      {manualRef && (
+        <View style={tw`pr-3`}>
+          <CitationChip citation={manualRef} isCompact />
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default StepRow;
