@@ -38,6 +38,35 @@ const STYLE_BY_CHANNEL = {
   live: 'The technician is pointing a camera at the unit. Write at most two short, plain sentences on what to do next.',
 };
 
+// Small models follow the reply format only when they have seen it. The value check rejects any value copied from here.
+const EXAMPLES = [
+  {
+    passages: [
+      'Drain the tank weekly.',
+      'Knocking is caused by a loose flywheel. Tighten its bolt to 33 ft-lb.',
+    ],
+    question: 'it knocks when running',
+    reply:
+      'ANSWER\nThe likely cause is a loose flywheel [2]. Tighten its bolt to 33 ft-lb [2].',
+  },
+  {
+    passages: ['Clean the intake filter monthly.', 'Replace a cracked belt.'],
+    question: 'what oil does it take',
+    reply:
+      'NOT_COVERED\nLook for an oil label on the unit or ask the manufacturer.',
+  },
+];
+
+const EXAMPLE_MESSAGES = EXAMPLES.flatMap(({ passages, question, reply }) => [
+  buildUserMessage(
+    joinSections(
+      formatPassages(passages.map(text => ({ text }))),
+      formatData('question', question),
+    ),
+  ),
+  { role: 'assistant', content: reply },
+]);
+
 function formatCorrection({ acceptedText, rejectedText, unverifiedValues }) {
   const problem =
     unverifiedValues.length > 0
@@ -65,12 +94,14 @@ export const buildAnswerMessages = request => [
       DATA_RULE,
     ),
   },
+  ...(request.passages.length > 0 ? EXAMPLE_MESSAGES : []),
   buildUserMessage(
     joinSections(
       formatData('nameplate', request.nameplate),
       formatData('earlier_visits', request.unitHistory),
       formatData('conversation', request.conversation),
       formatPassages(request.passages),
+      formatData('current_repair_step', request.topic),
       formatData('photos', request.photoDescription),
       formatData('question', request.question),
       request.correction && formatCorrection(request.correction),

@@ -45,8 +45,15 @@ export function createAssistantService(services) {
    *
    * @param {{jobId, equipmentId, channel, text, photoIds}} question a stored Message, or these fields of a future one
    * @param {Buffer[]} [frames] JPEG camera frames, which are read like attached photos
+   * @param {string} [topic] the repair step being worked on; it guides retrieval and the model, but verifies no value
    */
-  async function* generateReply({ user, question, frames = [], signal }) {
+  async function* generateReply({
+    user,
+    question,
+    frames = [],
+    topic,
+    signal,
+  }) {
     const { unit, previousQueries, suppliedTexts, ...history } =
       await loadQuestionContext(
         repositories.records.forOwner(user.id),
@@ -68,7 +75,9 @@ export function createAssistantService(services) {
       ? await retrieveRelevantPassages({
           manualId: unit.manualId,
           query: `${question.text}\n${photoText}`.trim(),
-          previousQueries,
+          previousQueries: topic
+            ? [...previousQueries, topic]
+            : previousQueries,
           signal,
         })
       : [];
@@ -76,6 +85,7 @@ export function createAssistantService(services) {
     const request = buildAnswerRequest(
       {
         ...history,
+        topic,
         channel: question.channel,
         question: question.text || PHOTO_ONLY_QUESTION,
         nameplate,

@@ -5,7 +5,7 @@ import { createReplyDraft } from './replyDraft.js';
 import { createSentenceVerifier } from './sentenceVerifier.js';
 import { splitSentences } from './splitSentences.js';
 
-const NOT_COVERED_TEXT = "This unit's manual doesn't cover that.";
+export const NOT_COVERED_TEXT = "This unit's manual doesn't cover that.";
 const DEFAULT_CLARIFICATION =
   'What is the unit doing, and does it show a fault code?';
 const QUOTE_INTRODUCTION = "Here is the manual's own wording:";

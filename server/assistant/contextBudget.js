@@ -2,10 +2,9 @@ import { buildAnswerMessages, MAX_ANSWER_TOKENS } from '../ai/answerPrompt.js';
 import {
   estimateTokenCount,
   fitPassages,
+  TOKENS_PER_IMAGE,
   truncateToTokens,
 } from '../ai/promptData.js';
-
-const TOKENS_PER_IMAGE = 1024;
 
 // The reply, plus the released text and the correction that a regeneration adds to the prompt.
 const RESERVED_TOKENS = 2 * MAX_ANSWER_TOKENS + 100;

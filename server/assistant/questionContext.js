@@ -15,7 +15,7 @@ export const formatPhotoDescription = description =>
   [description?.readings, description?.observation].filter(Boolean).join('\n');
 
 /** A question that names no unit is about the job's only unit, if it has exactly one. */
-async function findUnit(reader, { jobId, equipmentId }) {
+export async function findUnit(reader, { jobId, equipmentId }) {
   if (equipmentId) {
     return findReferencedRecord(reader, equipmentType, equipmentId, jobId);
   }

@@ -1,8 +1,11 @@
 import { registerChatRoute } from './chatRoute.js';
 
+// Shorter than the app's request timeout, so that one stalled model does not hide the status of the others.
+const PROBE_TIMEOUT_MS = 15_000;
+
 /** Names the cause of a failed probe for the administrator. */
-function describeFailure({ cause }) {
-  if (cause?.name === 'TimeoutError') {
+function describeFailure({ cause }, signal) {
+  if (signal.aborted) {
     return 'The model server did not answer in time.';
   }
   if (cause?.status) {
@@ -24,16 +27,21 @@ async function getRoleStatus(aiProvider, role, model) {
   if (!model) {
     return result;
   }
+  const signal = AbortSignal.timeout(PROBE_TIMEOUT_MS);
   const startTime = performance.now();
   try {
-    await aiProvider.probeModel(role);
+    await aiProvider.probeModel({ role, signal });
     return {
       ...result,
       status: 'answering',
       latencyMs: Math.round(performance.now() - startTime),
     };
   } catch (error) {
-    return { ...result, status: 'failing', reason: describeFailure(error) };
+    return {
+      ...result,
+      status: 'failing',
+      reason: describeFailure(error, signal),
+    };
   }
 }
 
@@ -65,6 +73,7 @@ export default async function registerAssistantRoutes(app, services) {
       schema: { summary: 'Send a test request to the model of each role' },
     },
     async () => ({
+      checkedAt: new Date().toISOString(),
       items: await Promise.all(
         Object.entries(aiProvider.models).map(([role, model]) =>
           getRoleStatus(aiProvider, role, model),

@@ -27,6 +27,7 @@ const runReplyRequest = createAsyncThunk(
         onEvent,
       });
       await syncEngine.writes.storeServerRecord('messages', reply);
+      return reply;
     } catch (error) {
       return rejectWithValue(getAiErrorMessage(error));
     }
@@ -82,8 +83,11 @@ export const replyRequestsSlice = createSlice({
       .addCase(receiveEvent, (state, { payload: { jobId, name, data } }) => {
         Object.assign(state[jobId], EVENT_REDUCERS[name]?.(state[jobId], data));
       })
-      .addCase(runReplyRequest.fulfilled, (state, { meta }) => {
-        state[meta.arg.jobId].isActive = false;
+      .addCase(runReplyRequest.fulfilled, (state, { meta, payload }) => {
+        Object.assign(state[meta.arg.jobId], {
+          isActive: false,
+          reply: payload,
+        });
       })
       .addCase(runReplyRequest.rejected, (state, { meta, payload }) => {
         Object.assign(state[meta.arg.jobId], {

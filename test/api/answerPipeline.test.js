@@ -82,7 +82,7 @@ async function generateReply(
   };
 }
 
-const getLastPrompt = () => mock.requests.at(-1).body.messages[1].content;
+const getLastPrompt = () => mock.requests.at(-1).body.messages.at(-1).content;
 
 it('releases whole sentences and numbers only the passages that are cited', async () => {
   const reply = await generateReply([

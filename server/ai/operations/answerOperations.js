@@ -39,7 +39,7 @@ export const createAnswerOperations = ({ chatClient }) => ({
    * Yields `{kind}` ('answer', 'not_covered' or 'clarification'), then `{text}` chunks that cite passages as `[1]`, then
    * `{isTruncated: true}` if the reply was cut off.
    *
-   * @param {object} request `question`, `nameplate`, `unitHistory`, `conversation` and `photoDescription` as text;
+   * @param {object} request `question`, `nameplate`, `unitHistory`, `conversation`, `topic` and `photoDescription` as text;
    *   `channel`, `passages`, `images` and `signal`
    * @param {{acceptedText, rejectedText, unverifiedValues}} [request.correction] asks for the rest of a rejected reply
    */

@@ -20,29 +20,34 @@ export function createStatusOperations(
   { modelClient, chatClient },
   operations,
 ) {
-  const requestOneToken = images =>
-    modelClient.runWithDeadline(null, signal =>
+  const requestOneToken = (images, signal) =>
+    modelClient.runWithDeadline(signal, deadlineSignal =>
       chatClient.requestCompletion(
         { messages: [buildUserMessage(PROBE_TEXT, images)], maxTokens: 1 },
-        signal,
+        deadlineSignal,
       ),
     );
 
   const probes = {
-    chat: () => requestOneToken([]),
-    vision: async () => requestOneToken([await createBlankImage()]),
-    embedding: () =>
-      operations.embedTexts({ texts: [PROBE_TEXT], kind: 'query' }),
-    rerank: () =>
-      operations.rerankPassages({ query: PROBE_TEXT, passages: [PROBE_TEXT] }),
-    transcription: () => operations.transcribeAudio({ wav: createSilentWav() }),
-    speech: () => operations.synthesizeSpeech({ text: PROBE_TEXT }),
+    chat: signal => requestOneToken([], signal),
+    vision: async signal => requestOneToken([await createBlankImage()], signal),
+    embedding: signal =>
+      operations.embedTexts({ texts: [PROBE_TEXT], kind: 'query', signal }),
+    rerank: signal =>
+      operations.rerankPassages({
+        query: PROBE_TEXT,
+        passages: [PROBE_TEXT],
+        signal,
+      }),
+    transcription: signal =>
+      operations.transcribeAudio({ wav: createSilentWav(), signal }),
+    speech: signal => operations.synthesizeSpeech({ text: PROBE_TEXT, signal }),
   };
 
   return {
     /** Sends the smallest real request to the model of `role`, and rejects unless it answers. */
-    async probeModel(role) {
-      await probes[role]();
+    async probeModel({ role, signal }) {
+      await probes[role](signal);
     },
   };
 }

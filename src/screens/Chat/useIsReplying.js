@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+import { selectReplyRequest } from '../../store/replyRequestsSlice.js';
+
+export const useIsReplying = jobId =>
+  useSelector(state => selectReplyRequest(state, jobId)?.isActive ?? false);

@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+
+const TURN_MARGIN = 28;
+const FOLLOW_TOLERANCE = 24;
+const JUMP_BUTTON_DISTANCE = 240;
+
+/**
+ * Keeps the latest turn in view while it grows, but never scrolls past its start: the likely cause comes first.
+ * Following ends when the user scrolls, and resumes with the next turn.
+ */
+export function useThreadScroll(latestTurnId) {
+  const scrollRef = useRef(null);
+  const [isAboveLatest, setIsAboveLatest] = useState(false);
+  const { current: metrics } = useRef({
+    heightByTurnId: {},
+    contentHeight: 0,
+    viewportHeight: 0,
+    offset: 0,
+    requestedOffset: 0,
+    isFollowing: true,
+    keptEndDistance: null,
+  });
+
+  const getLatestOffset = () =>
+    Math.max(
+      0,
+      metrics.contentHeight -
+        Math.max(
+          metrics.viewportHeight,
+          (metrics.heightByTurnId[latestTurnId] ?? 0) + TURN_MARGIN,
+        ),
+    );
+
+  function updateMetrics(changes) {
+    Object.assign(metrics, changes);
+    if (metrics.isFollowing || metrics.keptEndDistance !== null) {
+      metrics.requestedOffset = metrics.isFollowing
+        ? getLatestOffset()
+        : metrics.contentHeight - metrics.keptEndDistance;
+      scrollRef.current?.scrollTo({
+        y: metrics.requestedOffset,
+        animated: false,
+      });
+    }
+  }
+
+  function handleScroll({
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+  }) {
+    metrics.offset = contentOffset.y;
+    const isCausedByLayout =
+      Math.abs(contentSize.height - metrics.contentHeight) > 1 ||
+      Math.abs(layoutMeasurement.height - metrics.viewportHeight) > 1;
+    if (
+      !isCausedByLayout &&
+      Math.abs(metrics.offset - metrics.requestedOffset) > FOLLOW_TOLERANCE
+    ) {
+      Object.assign(metrics, { isFollowing: false, keptEndDistance: null });
+    }
+    setIsAboveLatest(
+      !metrics.isFollowing &&
+        metrics.offset < getLatestOffset() - JUMP_BUTTON_DISTANCE,
+    );
+  }
+
+  useEffect(() => {
+    metrics.isFollowing = true;
+  }, [metrics, latestTurnId]);
+
+  return {
+    isAboveLatest,
+    scrollViewProps: {
+      ref: scrollRef,
+      scrollEventThrottle: 16,
+      onScroll: handleScroll,
+      onLayout: event =>
+        updateMetrics({ viewportHeight: event.nativeEvent.layout.height }),
+      onContentSizeChange: (width, height) =>
+        updateMetrics({ contentHeight: height }),
+    },
+    setTurnHeight: (turnId, height) =>
+      updateMetrics({
+        heightByTurnId: { ...metrics.heightByTurnId, [turnId]: height },
+      }),
+    scrollToLatest: () => updateMetrics({ isFollowing: true }),
+
+    /** Keeps the visible turns in place while earlier ones are inserted above them. */
+    keepScrollPosition: () =>
+      updateMetrics({
+        isFollowing: false,
+        keptEndDistance: metrics.contentHeight - metrics.offset,
+      }),
+  };
+}
