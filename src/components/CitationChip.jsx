@@ -12,9 +12,15 @@ import Touchable from './Touchable.jsx';
 
 /**
  * Names a cited page and downloads it ahead of the press, which opens Manual viewer or calls `onPress(citation)`.
- * `number` is the citation's marker in the reply's text. A long title is shortened; the page number never is.
+ * `number` is the citation's marker in the reply's text. `isCompact` omits the title.
  */
-const CitationChip = ({ citation, number, isSelected = false, onPress }) => {
+const CitationChip = ({
+  citation,
+  number,
+  isCompact = false,
+  isSelected = false,
+  onPress,
+}) => {
   const { manualId, manualTitle, page } = citation;
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -50,14 +56,16 @@ const CitationChip = ({ citation, number, isSelected = false, onPress }) => {
       ) : (
         <Icon name="book-open-page-variant-outline" size={18} color={text} />
       )}
-      <AppText
-        variant="caption"
-        color={text}
-        numberOfLines={1}
-        style={tw`shrink max-w-52`}
-      >
-        {manualTitle}
-      </AppText>
+      {!isCompact && (
+        <AppText
+          variant="caption"
+          color={text}
+          numberOfLines={1}
+          style={tw`shrink max-w-52`}
+        >
+          {manualTitle}
+        </AppText>
+      )}
       <AppText variant="label" color={text} style={tw`shrink-0`}>
         p. {page}
       </AppText>
