@@ -1,3 +1,29 @@
-const AdminCompanyScreen = () => null;
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import CompanyForm from '../../components/Company/CompanyForm.jsx';
+import Screen from '../../components/Screen.jsx';
+import ScrollColumn from '../../components/ScrollColumn.jsx';
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { useSettings } from '../../hooks/useSettings.js';
+
+const AdminCompanyScreen = () => {
+  const { apiClient, syncEngine } = useWorkspace();
+  const { companyDefaults } = useSettings();
+  const saveCompany = changes =>
+    apiClient.patch('/company', changes).then(syncEngine.requestSync);
+  return (
+    <Screen title="Admin – Company">
+      <ScrollColumn>
+        <AppText color="muted">
+          These details go on every technician’s estimates, unless they set
+          their own in Settings. Estimates that were already sent do not change.
+        </AppText>
+        <Card>
+          <CompanyForm details={companyDefaults} onSave={saveCompany} />
+        </Card>
+      </ScrollColumn>
+    </Screen>
+  );
+};
 
 export default AdminCompanyScreen;

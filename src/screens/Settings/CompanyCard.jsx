@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import CompanyForm from '../../components/Company/CompanyForm.jsx';
+import Letterhead from '../../components/Company/Letterhead.jsx';
+import { useSettings } from '../../hooks/useSettings.js';
+
+const CompanyCard = () => {
+  const { company, companyDefaults, companyOverrides, saveCompanyOverrides } =
+    useSettings();
+  const [isEditing, setIsEditing] = useState(false);
+  const hasOverrides = Object.values(companyOverrides).some(Boolean);
+  const closeForm = () => setIsEditing(false);
+  return (
+    <Card title="Company on your estimates">
+      {isEditing ? (
+        <>
+          <AppText color="muted">
+            Leave a field blank to use what your administrator set.
+          </AppText>
+          <CompanyForm
+            details={companyOverrides}
+            fallbacks={companyDefaults}
+            onSave={changes => saveCompanyOverrides(changes).then(closeForm)}
+            onCancel={closeForm}
+          />
+        </>
+      ) : (
+        <>
+          <Letterhead company={company} />
+          <Button
+            label={hasOverrides ? 'Edit my details' : 'Use my own details'}
+            icon="pencil-outline"
+            variant="secondary"
+            onPress={() => setIsEditing(true)}
+            style={tw`self-start`}
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default CompanyCard;

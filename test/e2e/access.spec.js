@@ -1,0 +1,206 @@
+import {
+  addVirtualAuthenticator,
+  APPLICANT,
+  approveAccessRequest,
+  getDrawerItem,
+  getRequestCard,
+  pressAndConfirm,
+  readInvitationCode,
+  signInWithInvitation,
+  submitAccessRequest,
+} from './accessSteps.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  test,
+} from './fixtures.js';
+import { inspectScreen } from './inspectScreen.js';
+
+test('an applicant is approved, signs in with a passkey, and is signed out by suspension', async ({
+  page,
+  tablet,
+  secondTablet,
+}) => {
+  await addVirtualAuthenticator(page);
+  await tablet.startApp();
+  await getButton(page, 'Sign in with passkey').waitFor();
+  await inspectScreen(page, 'sign-in');
+  await submitAccessRequest(page);
+
+  const adminPage = secondTablet.page;
+  await secondTablet.signIn('admin@example.com');
+  await expect(getDrawerItem(adminPage, 'Requests')).toContainText('1');
+  await getDrawerItem(adminPage, 'Requests').click();
+  await expect(getRequestCard(adminPage)).toContainText(
+    /Pending.*Refrigeration.*Harbor Cooling/,
+  );
+  const code = await approveAccessRequest(adminPage);
+  await inspectScreen(adminPage, 'invitation');
+  await getButton(adminPage, 'Close').click();
+  await expect(getVisibleText(adminPage, 'No pending requests')).toBeVisible();
+
+  await signInWithInvitation(page, { email: APPLICANT.email, code });
+  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expect(getDrawerItem(page, 'Requests')).toBeHidden();
+  await pressAndConfirm(page, 'Sign out');
+  await getButton(page, 'Sign in with passkey').click();
+  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+
+  await getDrawerItem(adminPage, 'Users').click();
+  const getUserCard = text =>
+    adminPage.getByTestId('user-card').filter({ hasText: text });
+  await pressAndConfirm(getUserCard('admin@example.com'), 'Make technician');
+  await expect(
+    getVisibleText(adminPage, /last admin cannot be removed/),
+  ).toBeVisible();
+  const userCard = getUserCard(APPLICANT.email);
+  await pressAndConfirm(userCard, 'Make admin');
+  await getButton(userCard, 'Make technician').waitFor();
+  await tablet.setNetwork('online');
+  await expect(getDrawerItem(page, 'Requests')).toBeVisible();
+  await pressAndConfirm(userCard, 'Suspend');
+  await getButton(userCard, 'Reactivate').waitFor();
+  await tablet.setNetwork('online');
+  await getButton(page, 'Sign in with passkey').click();
+  await expect(getVisibleText(page, /Your account is suspended/)).toBeVisible();
+  expect(
+    await page.evaluate(() => localStorage.getItem('keychain')),
+  ).toBeNull();
+
+  await inspectScreen(adminPage, 'users');
+  await getField(adminPage, 'Search users').fill('okafor');
+  await expect(adminPage.getByTestId('user-card')).toHaveCount(1);
+  await adminPage.getByRole('radio', { name: 'Audit list' }).click();
+  for (const action of ['approved', 'suspended']) {
+    await expect(
+      getVisibleText(adminPage, `Morgan Lee ${action} Noor Haddad`),
+    ).toBeVisible();
+  }
+  await inspectScreen(adminPage, 'audit');
+});
+
+test('first sign-in survives no connection, a wrong code, a cancelled prompt and a lost response; then adds a tablet', async ({
+  page,
+  tablet,
+  secondTablet,
+  backend,
+}) => {
+  const { email, code } = await backend.admin.post('/invitations', APPLICANT);
+  const authenticator = await addVirtualAuthenticator(page);
+  await tablet.startApp();
+  await tablet.setNetwork('offline');
+  await getField(page, 'Work e-mail').fill(email.toUpperCase());
+  await getButton(page, 'Continue').click();
+  await expect(
+    getVisibleText(page, /server could not be reached/),
+  ).toBeVisible();
+  await inspectScreen(page, 'sign-in-offline');
+  await tablet.setNetwork('online');
+  await getButton(page, 'Retry').click();
+  await expect(getVisibleText(page, 'Your access is pending')).toBeVisible();
+
+  await getField(page, 'Invitation code').fill('AAAA-AAAA-AAAA');
+  await getButton(page, 'Create passkey').click();
+  await expect(page.getByRole('alert')).toContainText('does not match');
+  await inspectScreen(page, 'sign-in-pending');
+
+  await authenticator.setUserVerified(false);
+  await getField(page, 'Invitation code').fill(
+    code.toLowerCase().replaceAll('-', ' '),
+  );
+  await Promise.all([
+    page.waitForResponse('**/auth/passkey/options'),
+    getButton(page, 'Create passkey').click(),
+  ]);
+  await expect(getButton(page, 'Create passkey')).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
+  await expect(
+    getButton(page, 'Retry').or(page.getByRole('alert')),
+  ).toBeHidden();
+
+  await authenticator.setUserVerified(true);
+  await page.route(
+    '**/auth/passkey/verify',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await getButton(page, 'Create passkey').click();
+  await getButton(page, 'Retry').click();
+
+  await getDrawerItem(page, 'Settings').click();
+  await getButton(page, 'Add a tablet').click();
+  const deviceCode = await readInvitationCode(page);
+  await inspectScreen(page, 'add-tablet');
+  const secondPage = secondTablet.page;
+  await addVirtualAuthenticator(secondPage);
+  await secondTablet.startApp();
+  await getButton(secondPage, 'I have a code').click();
+  await getField(secondPage, 'Work e-mail').fill(email);
+  await getField(secondPage, 'Invitation code').fill(deviceCode);
+  await getField(secondPage, 'Invitation code').press('Enter');
+  await expect(secondPage.getByRole('navigation')).toContainText(email);
+});
+
+test('Request access validates inline and asks before discarding', async ({
+  page,
+  tablet,
+}) => {
+  await tablet.startApp();
+  await getField(page, 'Work e-mail').fill('noor@');
+  await getButton(page, 'Request access').click();
+  await getField(page, 'Name').fill(APPLICANT.name);
+  await getButton(page, 'Send request').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter an address such as name@company.com',
+    'Enter your company',
+    'Choose your trade',
+  ]);
+  await inspectScreen(page, 'request-access');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await expect(getButton(page, 'Sign in with passkey')).toBeVisible();
+});
+
+test('an admin declines, invites, reissues and revokes', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  await backend.anonymous.post('/access-requests', {
+    ...APPLICANT,
+    trade: 'HVAC',
+  });
+  await backend.anonymous.post('/access-requests', {
+    name: 'María de los Ángeles Fernández-Villanueva',
+    email: 'maria.fernandez.villanueva@greaterlakesmechanical.example',
+    company:
+      'Greater Lakes Mechanical and Industrial Refrigeration Contractors',
+    trade: 'electrical',
+    note: 'I start on Monday at the north branch and cover the <b>cold storage</b> sites.',
+  });
+  await tablet.signIn('admin@example.com');
+  await getDrawerItem(page, 'Requests').click();
+  await getRequestCard(page).waitFor();
+  await inspectScreen(page, 'requests');
+  await pressAndConfirm(getRequestCard(page), 'Decline');
+  await expect(getRequestCard(page)).toBeHidden();
+
+  await getButton(page, 'Invite by e-mail').click();
+  await getField(page, 'Work e-mail').fill('lee@example.com');
+  await page.getByRole('radio', { name: 'Admin' }).click();
+  await inspectScreen(page, 'invite');
+  await getButton(page, 'Create invitation').click();
+  const firstCode = await readInvitationCode(page);
+  await getButton(page, 'Close').click();
+  await page.getByRole('radio', { name: 'Invited (1)' }).click();
+  await inspectScreen(page, 'invitations');
+  await pressAndConfirm(page, 'Reissue');
+  expect(await readInvitationCode(page)).not.toBe(firstCode);
+  await getButton(page, 'Close').click();
+  await pressAndConfirm(page, 'Revoke');
+  await expect(getVisibleText(page, 'No open invitations')).toBeVisible();
+});

@@ -1,0 +1,76 @@
+import { expect, getButton, getField, getVisibleText } from './fixtures.js';
+
+export const APPLICANT = {
+  name: 'Noor Haddad',
+  email: 'noor@harborcooling.example',
+  company: 'Harbor Cooling',
+};
+
+/** Gives `page` Chromium's virtual platform authenticator, which approves every prompt. */
+export async function addVirtualAuthenticator(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  const { authenticatorId } = await session.send(
+    'WebAuthn.addVirtualAuthenticator',
+    {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    },
+  );
+  return {
+    /** With false, a prompt fails as it does when the user cancels it. */
+    setUserVerified: isUserVerified =>
+      session.send('WebAuthn.setUserVerified', {
+        authenticatorId,
+        isUserVerified,
+      }),
+  };
+}
+
+export const getDrawerItem = (page, title) =>
+  getButton(page.getByRole('navigation'), title);
+
+export const getRequestCard = (page, email = APPLICANT.email) =>
+  page.getByTestId('request-card').filter({ hasText: email });
+
+/** From Sign-in, submits Request access and returns to Sign-in. */
+export async function submitAccessRequest(page, applicant = APPLICANT) {
+  await getButton(page, 'Request access').click();
+  await getField(page, 'Name').fill(applicant.name);
+  await getField(page, 'Work e-mail').fill(applicant.email);
+  await getField(page, 'Company').fill(applicant.company);
+  await page.getByRole('radio', { name: 'Refrigeration' }).click();
+  await getButton(page, 'Send request').click();
+  await expect(getVisibleText(page, 'Request sent')).toBeVisible();
+  await getButton(page, 'Back to sign-in').click();
+}
+
+export const readInvitationCode = page =>
+  page.getByTestId('invitation-code').innerText();
+
+/** In Admin – Requests, approves the request of `email`. Resolves the invitation code. */
+export async function approveAccessRequest(page, email = APPLICANT.email) {
+  await getButton(getRequestCard(page, email), 'Approve').click();
+  return readInvitationCode(page);
+}
+
+/** From Sign-in, creates a passkey with an invitation code and waits for Jobs. Needs `addVirtualAuthenticator`. */
+export async function signInWithInvitation(page, { email, code }) {
+  await getField(page, 'Work e-mail').fill(email);
+  await getButton(page, 'Continue').click();
+  await getField(page, 'Invitation code').fill(code);
+  await getButton(page, 'Create passkey').click();
+  await page.getByRole('heading', { name: 'Jobs', exact: true }).waitFor();
+}
+
+/** Presses the button `label` in `scope`, then the button of the same label in the confirmation dialog. */
+export async function pressAndConfirm(scope, label) {
+  const button = getButton(scope, label);
+  await button.click();
+  await getButton(button.page().getByRole('dialog'), label).click();
+}
