@@ -1,0 +1,119 @@
+// A tablet's patch carries `base`, the content that its user saw. It is never refused for a concurrent change: where it
+// does not fit the stored estimate, the server applies it to a copy (server/estimates/resolvePatch.js).
+import isEqual from 'fast-deep-equal';
+import { createConflictError, createInvalidInputError } from '../errors.js';
+import { hasSameContent, mergeContent, pickContent } from './content.js';
+
+export const createReadOnlyError = estimate =>
+  createConflictError(
+    'read_only',
+    `Estimate ${estimate.number} was ${estimate.status} and can no longer be changed. Duplicate it to make a new draft.`,
+  );
+
+/** Builds the patch that applies `changes` to the draft that the user saw as `estimate`. */
+export const buildEditPatch = (estimate, changes) => ({
+  ...changes,
+  base: pickContent(estimate),
+});
+
+/** Builds the patch that stores `estimate` as the customer saw it, with its status, details and any signature. */
+export function buildStatusPatch(estimate) {
+  const { status, sentAt, details, signerName, signedAt, signatureStrokes } =
+    estimate;
+  return buildEditPatch(estimate, {
+    status,
+    sentAt,
+    details,
+    ...(signerName && { signerName, signedAt }),
+    ...(signatureStrokes && { signatureStrokes }),
+  });
+}
+
+const hasOtherSignature = (estimate, patch) =>
+  estimate.signerName !== null &&
+  ['signerName', 'signedAt', 'signatureStrokes'].some(
+    field => patch[field] && patch[field] !== estimate[field],
+  );
+
+/** Returns whether a tablet's `patch` applies to `estimate` without overwriting other lines or altering a sent document. */
+export function canMergePatch(estimate, patch) {
+  const { base, lines, status } = patch;
+  if (estimate.status === 'draft') {
+    return (
+      !lines ||
+      isEqual(estimate.lines, base.lines) ||
+      isEqual(estimate.lines, lines)
+    );
+  }
+  return (
+    Boolean(status) &&
+    hasSameContent(estimate, base) &&
+    isEqual(estimate.details, patch.details ?? estimate.details) &&
+    (estimate.status === 'sent' ||
+      ['sent', estimate.status].includes(status)) &&
+    !hasOtherSignature(estimate, patch)
+  );
+}
+
+export function requireLines(estimate) {
+  if (estimate.lines.length === 0) {
+    throw createInvalidInputError('Add at least one line first.');
+  }
+}
+
+function sendDraft(draft, { sentAt, details }) {
+  requireLines(draft);
+  return { ...draft, status: 'sent', sentAt, details };
+}
+
+function changeStatus(estimate, status) {
+  const isAllowed =
+    status === estimate.status ||
+    (estimate.status === 'sent' && status !== 'draft');
+  if (!isAllowed) {
+    throw createConflictError(
+      'invalid_transition',
+      `An estimate cannot change from ${estimate.status} to ${status}.`,
+    );
+  }
+  return { ...estimate, status };
+}
+
+function signEstimate(estimate, patch) {
+  const { signerName, signedAt, signatureStrokes, signatureKey } = patch;
+  if (hasOtherSignature(estimate, patch)) {
+    throw createReadOnlyError(estimate);
+  }
+  if (estimate.signerName || !(signerName || signedAt || signatureStrokes)) {
+    return estimate;
+  }
+  if (!signerName) {
+    throw createInvalidInputError('A signature needs a signerName.');
+  }
+  return {
+    ...changeStatus(estimate, 'accepted'),
+    signerName,
+    signedAt: signedAt ?? new Date().toISOString(),
+    signatureStrokes: signatureStrokes ?? null,
+    signatureKey: signatureKey ?? null,
+  };
+}
+
+/** Returns the patched estimate or throws a CodedError. A tablet's patch that cannot merge leaves `estimate` unchanged. */
+export function applyEstimatePatch(estimate, patch) {
+  const { base, status, signerName } = patch;
+  const isDraft = estimate.status === 'draft';
+  const isAlreadySent = !isDraft && status === 'sent';
+  if (base && (isAlreadySent || !canMergePatch(estimate, patch))) {
+    return estimate;
+  }
+  if (!isDraft && !hasSameContent(estimate, patch)) {
+    throw createReadOnlyError(estimate);
+  }
+  const isSending =
+    isDraft && Boolean(status === 'sent' || signerName || (base && status));
+  const merged = isSending
+    ? sendDraft(mergeContent(estimate, { ...base, ...patch }), patch)
+    : mergeContent(estimate, patch);
+  return signEstimate(changeStatus(merged, status ?? merged.status), patch);
+}

@@ -1,0 +1,89 @@
+import { createReadStream } from 'node:fs';
+import { createConflictError } from '@sightglass/domain/errors';
+import { ESTIMATE_LIMITS } from '@sightglass/domain/estimates/schemas';
+import { estimateType } from '@sightglass/domain/records/estimates';
+import { timestampSchema } from '@sightglass/domain/schemas';
+import { z } from 'zod';
+import { receiveUpload } from '../http/uploads.js';
+import { validateUploadedPdf } from '../manuals/pdf/readPdf.js';
+import { createJobMediaKey } from '../media/mediaKeys.js';
+import { idParamsSchema } from '../records/recordRoutes.js';
+import { requireWritableRecord, saveRecord } from '../records/recordWrites.js';
+import { listConflictCopies } from './resolvePatch.js';
+
+const fieldsSchema = z
+  .object({ sentAt: timestampSchema, signedAt: timestampSchema })
+  .partial();
+
+/** Returns the version that the PDF shows: `estimate` or one of its conflict copies. Undefined when there is none. */
+async function findPrintedVersion(transaction, estimate, { sentAt, signedAt }) {
+  if (sentAt || signedAt) {
+    return [
+      estimate,
+      ...(await listConflictCopies(transaction, estimate)),
+    ].find(version =>
+      signedAt ? version.signedAt === signedAt : version.sentAt === sentAt,
+    );
+  }
+  if (estimate.status === 'draft') {
+    throw createConflictError(
+      'not_sent',
+      'Mark the estimate as sent before uploading its PDF.',
+    );
+  }
+  return estimate;
+}
+
+/** Sets `pdfKey` and returns whether it did. The first PDF stays; only the first signed one replaces it. */
+async function attachPdf(transaction, id, pdfKey, fields) {
+  const version = await findPrintedVersion(
+    transaction,
+    await requireWritableRecord(transaction, estimateType, id),
+    fields,
+  );
+  const isPdfSigned = Boolean(fields.signedAt);
+  if (!version || (isPdfSigned ? version.isPdfSigned : version.pdfKey)) {
+    return false;
+  }
+  await saveRecord(
+    transaction,
+    estimateType,
+    { ...version, pdfKey, isPdfSigned },
+    version,
+  );
+  return true;
+}
+
+export function registerPdfRoute(
+  app,
+  { repositories: { records }, mediaStore },
+) {
+  const schema = {
+    summary:
+      'Estimate: store the PDF that the customer received (multipart: file, sentAt?, signedAt?)',
+    params: idParamsSchema,
+  };
+  app.post('/estimates/:id/pdf', { schema }, async request => {
+    const { user, params } = request;
+    const readEstimate = () =>
+      requireWritableRecord(records.forOwner(user.id), estimateType, params.id);
+    const pdfKey = createJobMediaKey((await readEstimate()).jobId, 'pdf');
+    const { filePath, fields } = await receiveUpload(request, {
+      maxBytes: ESTIMATE_LIMITS.pdfBytes,
+      fieldsSchema,
+    });
+    await validateUploadedPdf(filePath);
+    await mediaStore.write(pdfKey, createReadStream(filePath), user.id);
+    let isAttached = false;
+    try {
+      await records.transact(user.id, async transaction => {
+        isAttached = await attachPdf(transaction, params.id, pdfKey, fields);
+      });
+    } finally {
+      if (!isAttached) {
+        await mediaStore.remove(pdfKey, user.id);
+      }
+    }
+    return readEstimate();
+  });
+}

@@ -1,0 +1,131 @@
+import { createInvalidInputError } from '@sightglass/domain/errors';
+import { captureDetails } from '@sightglass/domain/estimates/details';
+import {
+  buildStatusPatch,
+  requireLines,
+} from '@sightglass/domain/estimates/patches';
+import { nanoid } from 'nanoid';
+import pLimit from 'p-limit';
+import { NEEDS_CONNECTION_MESSAGE } from '../../services/apiError.js';
+import { selectIsOnline } from '../../store/connectionSlice.js';
+import { ensurePhotoFile } from '../../sync/photoFiles.js';
+import { buildPrintJob } from './pdf/buildPrintJob.js';
+
+// The native exporter has one web view, and loses or refuses a second request.
+const printExclusively = pLimit(1);
+
+// A path names the sending or signature that its PDF shows, since either can come from another tablet.
+const getPathSuffix = ({ sentAt, signedAt }) =>
+  signedAt
+    ? `-signed-${Date.parse(signedAt)}.pdf`
+    : `-sent-${Date.parse(sentAt)}.pdf`;
+
+const createPdfPath = estimate =>
+  `estimates/${nanoid()}${getPathSuffix(estimate)}`;
+
+const explainOfflineError = explanation => error => {
+  throw error.isOffline
+    ? createInvalidInputError(`${NEEDS_CONNECTION_MESSAGE}: ${explanation}`)
+    : error;
+};
+
+/** The steps that take an estimate to the customer: preparing, printing, sharing and recording the outcome. */
+export function createEstimateDelivery({ workspace, adapters, sender }) {
+  const { reader, files, syncEngine, store } = workspace;
+  const { patchRecord, setAttachments, uploadRecordFile } = syncEngine.writes;
+
+  async function loadPhotoUri(photoId) {
+    const photo = await reader.find('photos', photoId);
+    if (!photo) {
+      return null;
+    }
+    const path = await ensurePhotoFile(workspace, photo, 'thumbnail').catch(
+      explainOfflineError('a photo of this estimate is not on this tablet.'),
+    );
+    return `data:image/jpeg;base64,${await files.readBase64(path)}`;
+  }
+
+  async function printPdf(estimate, path) {
+    const photoUris = await Promise.all(estimate.photoIds.map(loadPhotoUri));
+    const printJob = buildPrintJob(estimate, photoUris.filter(Boolean));
+    await files.importFile(
+      await printExclusively(() => adapters.pdfExporter.exportPdf(printJob)),
+      path,
+    );
+  }
+
+  const hasServerPdf = ({ pdfKey, signedAt, isPdfSigned }) =>
+    signedAt ? isPdfSigned : Boolean(pdfKey);
+
+  /** Returns `estimate` with the `pdfPath` of its current PDF: the local one, else the server's, else a new print. */
+  async function attachPdf(estimate) {
+    if (estimate.pdfPath?.endsWith(getPathSuffix(estimate))) {
+      return estimate;
+    }
+    const pdfPath = createPdfPath(estimate);
+    if (hasServerPdf(estimate) && selectIsOnline(store.getState())) {
+      await files
+        .download(`/media/${estimate.pdfKey}`, pdfPath, { idleTimeoutMs: 3000 })
+        .catch(() => printPdf(estimate, pdfPath));
+    } else {
+      await printPdf(estimate, pdfPath);
+    }
+    await setAttachments('estimates', estimate.id, { pdfPath });
+    return { ...estimate, pdfPath };
+  }
+
+  const uploadPdf = ({ id, pdfPath, sentAt, signedAt }) =>
+    uploadRecordFile('estimates', id, {
+      action: 'pdf',
+      field: 'pdfPath',
+      path: pdfPath,
+      fields: { sentAt, signedAt },
+    });
+
+  return {
+    /** Reads the estimate as the customer is to see it. A draft gets the `details` that sending it now would fix. */
+    async prepareEstimate(id) {
+      let estimate = await reader.find('estimates', id);
+      if (estimate.status !== 'draft') {
+        return estimate;
+      }
+      requireLines(estimate);
+      if (!estimate.number) {
+        await syncEngine
+          .flushJob(estimate.jobId)
+          .catch(explainOfflineError('this estimate has no number yet.'));
+        estimate = await reader.find('estimates', id);
+      }
+      return {
+        ...estimate,
+        ...(await captureDetails(reader, estimate, sender)),
+        pdfPath: null,
+      };
+    },
+
+    /** Opens the share sheet with the PDF of a prepared estimate. Resolves the estimate, or null when it was not shared. */
+    async shareEstimate(prepared) {
+      const estimate = await attachPdf(prepared);
+      const { status, isPending, pdfPath, details } = estimate;
+      if (status !== 'draft' && !isPending && !hasServerPdf(estimate)) {
+        await uploadPdf(estimate);
+      }
+      const isShared = await adapters.shareSheet.shareFile({
+        uri: await files.getUri(pdfPath),
+        fileName: `Estimate-${details.number}.pdf`,
+        mimeType: 'application/pdf',
+      });
+      return isShared ? estimate : null;
+    },
+
+    /** Stores a prepared estimate with `outcome`: a status and any signature. Resolves the estimate with `outcome`. */
+    async saveOutcome(prepared, outcome) {
+      const estimate = { ...prepared, ...outcome };
+      await patchRecord('estimates', estimate.id, buildStatusPatch(estimate));
+      return estimate;
+    },
+
+    /** Queues the upload of the PDF of an estimate that was just sent or signed. */
+    archivePdf: async estimate => uploadPdf(await attachPdf(estimate)),
+  };
+}
