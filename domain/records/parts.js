@@ -1,20 +1,30 @@
 import { z } from 'zod';
+import { createAmountSchema } from '../amounts.js';
 import { LIMITS } from '../limits.js';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   idSchema,
 } from '../schemas.js';
+import { buildSourcing } from '../sourcing.js';
 import { defineRecordType } from './defineRecordType.js';
 
 export const MAX_PART_NAME_LENGTH = 500;
 export const MAX_PART_PRICE = 1_000_000;
 
-export const partTextFields = {
+const partTextFields = {
   name: createRequiredTextSchema(MAX_PART_NAME_LENGTH, 'Enter the part name'),
   mpn: createOptionalTextSchema(LIMITS.nameLength),
   manufacturer: createOptionalTextSchema(LIMITS.nameLength),
 };
+
+export const partFormSchema = z.object({
+  ...partTextFields,
+  price: z
+    .string()
+    .transform(text => text.trim() || null)
+    .pipe(createAmountSchema({ min: 0, max: MAX_PART_PRICE }).nullable()),
+});
 
 const editableFields = {
   ...partTextFields,
@@ -24,11 +34,15 @@ const editableFields = {
 
 const UNCHECKED_SOURCING = { status: 'unchecked' };
 
-/** Whether `patch` makes the server repeat the sourcing check. Sending the unchanged `mpn` requests a new check. */
-export const isSourcingPatch = patch =>
-  ['mpn', 'manufacturer', 'preferredSupplier'].some(
-    field => patch[field] !== undefined,
-  );
+/** A patch with `mpn`, even an unchanged one, requests a new check. Any other patch ranks the known offers again. */
+function getPatchedSourcing(patched, patch) {
+  if (patch.mpn !== undefined) {
+    return UNCHECKED_SOURCING;
+  }
+  return patched.sourcing.status === 'found'
+    ? buildSourcing(patched, patched.sourcing)
+    : patched.sourcing;
+}
 
 /** Returns the unit cost before markup: the technician's `price`, else the catalog's, else null. */
 export const getPartCost = part => part.price ?? part.sourcing.price ?? null;
@@ -44,7 +58,10 @@ export const partType = defineRecordType({
     confidence: z.number().min(0).max(1).optional(),
     mpnSource: z.enum(['photo', 'manual', 'catalog', 'technician']).nullish(),
   },
-  patchFields: editableFields,
+  patchFields: {
+    ...editableFields,
+    mpnSource: z.enum(['catalog', 'technician']),
+  },
   buildRecord: input => ({
     mpn: null,
     manufacturer: null,
@@ -58,13 +75,13 @@ export const partType = defineRecordType({
     citation: null,
     sourcing: UNCHECKED_SOURCING,
   }),
-  applyPatch(part, patch) {
+  applyPatch(part, { mpnSource = 'technician', ...patch }) {
     const patched = { ...part, ...patch };
     return {
       ...patched,
-      ...(isSourcingPatch(patch) && { sourcing: UNCHECKED_SOURCING }),
+      sourcing: getPatchedSourcing(patched, patch),
       ...(patched.mpn !== part.mpn && {
-        mpnSource: patched.mpn ? 'technician' : null,
+        mpnSource: patched.mpn ? mpnSource : null,
         citation: null,
       }),
     };

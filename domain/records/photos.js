@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
-/** Longest side of a thumbnail, in pixels. */
+// Longest side in pixels.
+export const FULL_IMAGE_SIZE = 4096;
 export const THUMBNAIL_SIZE = 480;
 
 const fields = {

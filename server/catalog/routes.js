@@ -1,1 +1,136 @@
-export default async function registerCatalogRoutes() {}
+import { CATALOG_FIELDS } from '@sightglass/domain/catalog';
+import { LIMITS } from '@sightglass/domain/limits';
+import { getManufacturerKey as getSupplierKey } from '@sightglass/domain/manuals/manualMatching';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '@sightglass/domain/schemas';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { receiveUpload } from '../http/uploads.js';
+import { listOffers, searchCatalog } from './catalogSearch.js';
+import { createPriceListParser } from './priceList/priceListParser.js';
+
+const MAX_COLUMN_INDEX = 16_383;
+
+function parseJsonField(text, context) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue({ code: 'custom', message: 'Expected a JSON object' });
+    return z.NEVER;
+  }
+}
+
+const fieldsSchema = z.object({
+  supplier: createOptionalTextSchema(LIMITS.nameLength),
+  mode: z.enum(['update', 'replace']).default('update'),
+  decimalSeparator: z.enum(['.', ',']).optional(),
+  columns: z
+    .string()
+    .transform(parseJsonField)
+    .pipe(
+      z.partialRecord(
+        z.enum(Object.keys(CATALOG_FIELDS)),
+        z.int().min(0).max(MAX_COLUMN_INDEX).nullable(),
+      ),
+    )
+    .optional(),
+});
+
+const searchSchema = z.object({
+  mpn: createTextSchema(LIMITS.searchLength).optional(),
+  q: createTextSchema(LIMITS.searchLength).default(''),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+
+const UPLOAD_DESCRIPTION =
+  'Multipart `file` (CSV or .xlsx); optionally `supplier`, `mode` (`update` or `replace`), `decimalSeparator` and `columns`, a JSON object of zero-based column indexes by field.';
+
+const buildAdminOptions = schema => ({ config: { access: 'admin' }, schema });
+
+export default async function registerCatalogRoutes(
+  app,
+  { repositories: { catalog } },
+) {
+  const parser = createPriceListParser();
+  app.addHook('onClose', parser.close);
+  // Waiting imports would otherwise each hold their rows in memory and a database connection.
+  const runExclusively = pLimit(1);
+
+  const receivePriceList = request =>
+    receiveUpload(request, { maxBytes: LIMITS.catalogBytes, fieldsSchema });
+
+  app.get(
+    '/catalog',
+    {
+      schema: {
+        summary: 'Catalog: look up a part number (mpn), or search by words (q)',
+        querystring: searchSchema,
+      },
+    },
+    async ({ query: { mpn, q: query, limit } }) =>
+      mpn === undefined
+        ? searchCatalog(catalog, query, limit)
+        : { items: await listOffers(catalog, mpn) },
+  );
+
+  app.post(
+    '/catalog/preview',
+    buildAdminOptions({
+      summary: 'Catalog: detect the columns of a price list and check its rows',
+      description: UPLOAD_DESCRIPTION,
+    }),
+    async request => {
+      const { filePath, fields } = await receivePriceList(request);
+      return parser.parseFile({ filePath, options: fields, isPreview: true });
+    },
+  );
+
+  app.post(
+    '/catalog/import',
+    buildAdminOptions({
+      summary: 'Catalog: import a price list in one transaction',
+      description: UPLOAD_DESCRIPTION,
+    }),
+    async request => {
+      const { filePath, fields } = await receivePriceList(request);
+      return runExclusively(async () => {
+        const { summary, supplierKeys, batches } = await parser.parseFile({
+          filePath,
+          options: fields,
+        });
+        await catalog.writeParts({
+          removedSupplierKeys: fields.mode === 'replace' ? supplierKeys : [],
+          batches,
+          priceDate: new Date().toISOString(),
+        });
+        return summary;
+      });
+    },
+  );
+
+  app.get(
+    '/catalog/suppliers',
+    buildAdminOptions({ summary: 'Catalog: list the suppliers' }),
+    async () => ({ items: await catalog.listSuppliers() }),
+  );
+
+  app.delete(
+    '/catalog/suppliers',
+    buildAdminOptions({
+      summary: "Catalog: remove a supplier's price list",
+      querystring: z.object({
+        name: createRequiredTextSchema(LIMITS.nameLength, 'Name the supplier'),
+      }),
+    }),
+    async ({ query: { name } }) => {
+      await catalog.writeParts({
+        removedSupplierKeys: [getSupplierKey(name)],
+        batches: [],
+      });
+      return { name };
+    },
+  );
+}

@@ -2,12 +2,15 @@ import {
   createConflictError,
   createDeletedError,
 } from '@sightglass/domain/errors';
-import { photoType, THUMBNAIL_SIZE } from '@sightglass/domain/records/photos';
+import {
+  FULL_IMAGE_SIZE,
+  photoType,
+  THUMBNAIL_SIZE,
+} from '@sightglass/domain/records/photos';
 import { createJobMediaKey } from '../media/mediaKeys.js';
 import { createRecordService } from '../records/recordService.js';
 import { convertImage } from './convertImage.js';
 
-const STORED_IMAGE_SIZE = 4096;
 const MODEL_IMAGE_SIZE = 1536;
 
 // The keys follow from the ids, so a retry overwrites the files of an interrupted upload.
@@ -27,7 +30,7 @@ export function createPhotoService({ repositories: { records }, mediaStore }) {
   async function storeImages(user, photo, filePath) {
     const keys = getMediaKeys(photo);
     const [{ data, width, height }, thumbnail] = await Promise.all([
-      convertImage(filePath, { maxSize: STORED_IMAGE_SIZE, quality: 90 }),
+      convertImage(filePath, { maxSize: FULL_IMAGE_SIZE, quality: 90 }),
       convertImage(filePath, { maxSize: THUMBNAIL_SIZE, quality: 75 }),
     ]);
     await mediaStore.write(keys.remoteKey, data, user.id);

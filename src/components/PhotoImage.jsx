@@ -58,8 +58,6 @@ const PhotoImage = ({
         <Image
           source={{ uri }}
           resizeMode={isFull ? 'contain' : 'cover'}
-          // Android would otherwise decode at the view's size, which blurs a zoomed photo.
-          resizeMethod="scale"
           style={tw`absolute inset-0`}
         />
       ) : (

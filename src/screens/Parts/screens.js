@@ -1,1 +1,7 @@
-export const PART_SCREENS = [];
+import CatalogSearchScreen from './CatalogSearchScreen.jsx';
+import PartIdentificationScreen from './PartIdentificationScreen.jsx';
+
+export const PART_SCREENS = [
+  { name: 'PartIdentification', component: PartIdentificationScreen },
+  { name: 'CatalogSearch', component: CatalogSearchScreen },
+];

@@ -7,9 +7,9 @@ import LoadingState from '../../components/LoadingState.jsx';
 import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import ZoomablePhoto from '../../components/ZoomablePhoto.jsx';
-import { useConfirm } from '../../context/ConfirmContext.jsx';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
-import { useRecords, useRecordWrites } from '../../hooks/useRecords.js';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { retryPhotoUpload } from '../../sync/photoFiles.js';
 import { formatDayAndTime } from '../../utils/formatting.js';
 import { PHOTO_KINDS } from '../../utils/photoKinds.js';
@@ -23,8 +23,11 @@ const formatCaptureDetails = ({ takenAt, lat, lng }) =>
 const PhotoViewerScreen = ({ route, navigation }) => {
   const { jobId, photoId } = route.params;
   const workspace = useWorkspace();
-  const confirm = useConfirm();
-  const { deleteRecord } = useRecordWrites();
+  const confirmAndDelete = useRecordDeletion('photos', {
+    title: 'Delete this photo?',
+    message: 'It is removed from this job on all your tablets.',
+    successMessage: 'Photo deleted',
+  });
   const { records: photos, isLoading } = useRecords('photos', jobId, {
     isNewestFirst: true,
   });
@@ -50,15 +53,8 @@ const PhotoViewerScreen = ({ route, navigation }) => {
   const showPhoto = ({ id }) => navigation.setParams({ photoId: id });
 
   const deletePhoto = async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this photo?',
-      message: 'It is removed from this job on all your tablets.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      const adjacentPhoto = photos[index + 1] ?? photos[index - 1];
-      await deleteRecord('photos', photo.id);
+    const adjacentPhoto = photos[index + 1] ?? photos[index - 1];
+    if (await confirmAndDelete(photo.id)) {
       return adjacentPhoto ? showPhoto(adjacentPhoto) : navigation.goBack();
     }
   };
@@ -79,6 +75,16 @@ const PhotoViewerScreen = ({ route, navigation }) => {
       title={`Photo ${index + 1} of ${photos.length}`}
       actions={[
         {
+          icon: 'magnify-scan',
+          label: 'Identify part',
+          onPress: () =>
+            navigation.navigate('PartIdentification', {
+              jobId,
+              equipmentId: photo.equipmentId,
+              photoId,
+            }),
+        },
+        {
           icon: 'trash-can-outline',
           label: 'Delete photo',
           onPress: deletePhoto,
@@ -97,7 +103,12 @@ const PhotoViewerScreen = ({ route, navigation }) => {
           style={tw`m-3`}
         />
       )}
-      <ZoomablePhoto photoId={photo.id} />
+      <ZoomablePhoto
+        photoId={photo.id}
+        onSwipe={step =>
+          photos[index + step] && showPhoto(photos[index + step])
+        }
+      />
       <View style={tw`flex-row items-center p-2`}>
         {renderStepButton('Previous photo', 'chevron-left', photos[index - 1])}
         <View

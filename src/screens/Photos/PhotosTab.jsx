@@ -6,6 +6,7 @@ import CardList from '../../components/CardList.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import TabHeading from '../../components/TabHeading.jsx';
 import { useJob } from '../../context/JobContext.js';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useCountJobRecordsQuery } from '../../store/localApi.js';
@@ -29,13 +30,13 @@ function getGridLayout(listWidth) {
 const PhotosTab = ({ navigation }) => {
   const { job, selectedUnit } = useJob();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [listWidth, setListWidth] = useState(0);
+  const [listSize, handleLayout] = useMeasuredSize();
   const { records: photos, isLoading } = useRecords('photos', job.id, {
     limit,
     isNewestFirst: true,
   });
   const photoCount = useCountJobRecordsQuery(job.id).data?.photos;
-  const { columnCount, tileWidth } = getGridLayout(listWidth);
+  const { columnCount, tileWidth } = getGridLayout(listSize?.width ?? 0);
 
   const takePhotoAction = {
     label: 'Take photo',
@@ -48,14 +49,10 @@ const PhotosTab = ({ navigation }) => {
       }),
   };
 
-  // A hidden tab measures 0; keeping its width keeps its scroll position.
-  const handleLayout = ({ nativeEvent: { layout } }) =>
-    layout.width > 0 && setListWidth(layout.width);
-
   return (
     <View style={tw`flex-1`} onLayout={handleLayout}>
       <CameraDeniedNotice style={tw`mx-4 mt-4`} />
-      {!isLoading && listWidth > 0 && (
+      {!isLoading && listSize && (
         <CardList
           key={columnCount}
           hasFloatingButton

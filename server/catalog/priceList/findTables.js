@@ -1,0 +1,110 @@
+import { CATALOG_FIELDS, getColumnLetters } from '@sightglass/domain/catalog';
+import { LIMITS } from '@sightglass/domain/limits';
+import { countFilledCells, detectHeader, findBest } from './detectColumns.js';
+import {
+  createImportError,
+  createRowLimitError,
+  quoteCell,
+} from './importErrors.js';
+
+const FIELDS = Object.keys(CATALOG_FIELDS);
+
+function buildTable({ name, rows }) {
+  const { firstDataIndex, ...header } = detectHeader(rows);
+  return {
+    ...header,
+    sheetName: name,
+    rows: rows
+      .map((cells, index) => ({ cells, rowNumber: index + 1 }))
+      .slice(firstDataIndex)
+      .filter(({ cells }) => countFilledCells(cells) > 0),
+  };
+}
+
+/** `chosenColumns` overrides detection, and its null leaves a field out. A field with several matches stays null. */
+function assignColumns(table, chosenColumns) {
+  const chosenIndexes = Object.values(chosenColumns);
+  const columns = {};
+  const ambiguousFields = [];
+  for (const field of FIELDS) {
+    const indexes =
+      field in chosenColumns
+        ? [chosenColumns[field]]
+        : (table.indexesByField[field] ?? []).filter(
+            index => !chosenIndexes.includes(index),
+          );
+    columns[field] = indexes.length === 1 ? indexes[0] : null;
+    if (indexes.length > 1) {
+      ambiguousFields.push(field);
+    }
+  }
+  return { ...table, columns, ambiguousFields };
+}
+
+/**
+ * Finds the price list in `sheets`. `mainTable` is the sheet with the most recognized headers; `tables` adds each other
+ * sheet that has the same headers, or a part number and a price column.
+ */
+export function findTables(sheets, chosenColumns = {}) {
+  const candidates = sheets
+    .filter(({ rows }) => rows.length > 0)
+    .map(buildTable)
+    .filter(({ rows }) => rows.length > 0);
+  if (candidates.length === 0) {
+    throw createImportError('The file has no rows to import.');
+  }
+  const best = findBest(candidates, ({ fieldCount }) => fieldCount);
+  const hasMainHeaders = ({ headers }) =>
+    headers.join() === best.headers.join();
+  const isPriceList = table =>
+    hasMainHeaders(table) ||
+    (table.indexesByField.mpn && table.indexesByField.price);
+  const tables = candidates
+    .filter(isPriceList)
+    .map(table =>
+      assignColumns(table, hasMainHeaders(table) ? chosenColumns : {}),
+    );
+  const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
+  if (rowCount > LIMITS.catalogRows) {
+    throw createRowLimitError();
+  }
+  return {
+    tables,
+    mainTable: tables.find(hasMainHeaders),
+    ignoredSheets: candidates
+      .filter(table => !isPriceList(table))
+      .map(({ sheetName }) => sheetName),
+  };
+}
+
+function describeColumnError(table, field) {
+  const { columns, headers, ambiguousFields, indexesByField } = table;
+  const { label, isRequired } = CATALOG_FIELDS[field];
+  const name = label.toLowerCase();
+  const index = columns[field];
+  if (ambiguousFields.includes(field)) {
+    const names = indexesByField[field].map(
+      match => `${getColumnLetters(match)} ${quoteCell(headers[match])}`,
+    );
+    return `The ${name} can be in column ${names.join(' or ')}. Choose its column.`;
+  }
+  if (index === null) {
+    return isRequired && `No ${name} column was found. Choose its column.`;
+  }
+  if (index >= headers.length) {
+    return `The file has no column ${getColumnLetters(index)} for the ${name}.`;
+  }
+  return (
+    FIELDS.some(other => other !== field && columns[other] === index) &&
+    `Column ${getColumnLetters(index)} is chosen more than once.`
+  );
+}
+
+export function validateColumns(table) {
+  const message = FIELDS.map(field => describeColumnError(table, field)).find(
+    Boolean,
+  );
+  if (message) {
+    throw createImportError(message, 'invalid_columns');
+  }
+}

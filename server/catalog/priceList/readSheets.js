@@ -1,0 +1,100 @@
+import { CodedError } from '@sightglass/domain/errors';
+import { unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import readExcelFile from 'read-excel-file/node';
+import {
+  detectHeader,
+  findBest,
+  MAX_HEADER_ROW_NUMBER,
+} from './detectColumns.js';
+import {
+  createCellLimitError,
+  createImportError,
+  createRowLimitError,
+} from './importErrors.js';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+// A spreadsheet can save all of its 1,048,576 rows, the empty ones included.
+const MAX_PARSED_ROWS = 1_100_000;
+const MAX_EXPANDED_WORKBOOK_BYTES = 500 * 1024 * 1024;
+// The signatures of .xlsx (ZIP) and of .xls or an encrypted workbook (OLE).
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+const UNDECODABLE_CHARACTER = /[\0\uFFFD]/;
+
+/** Title rows and decimal commas mislead a guess from field counts, so the delimiter that yields a header wins. */
+const selectDelimiter = text =>
+  findBest(DELIMITERS, delimiter => {
+    const { data } = Papa.parse(text.slice(0, 65_536), {
+      delimiter,
+      newline: '\n',
+      preview: MAX_HEADER_ROW_NUMBER,
+    });
+    const { fieldCount, headers } = detectHeader(data);
+    return fieldCount * 1000 + headers.length;
+  });
+
+function readDelimitedText(bytes) {
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  if (!text.trim()) {
+    return [];
+  }
+  const { data, errors, meta } = Papa.parse(text, {
+    delimiter: selectDelimiter(text),
+    newline: '\n',
+    preview: MAX_PARSED_ROWS,
+  });
+  if (meta.truncated) {
+    throw createRowLimitError();
+  }
+  if (UNDECODABLE_CHARACTER.test(text)) {
+    const index = data.findIndex(cells =>
+      UNDECODABLE_CHARACTER.test(cells.join()),
+    );
+    throw createImportError(
+      `Row ${index + 1}: the text is not in the UTF-8 encoding. Save the file as “CSV UTF-8” or as .xlsx.`,
+    );
+  }
+  if (errors.length > 0) {
+    throw createImportError(
+      `Row ${errors[0].row + 1}: a quotation mark is not closed or not doubled. Correct the row, or save the file as .xlsx.`,
+    );
+  }
+  return [{ name: null, rows: data }];
+}
+
+function validateExpandedSize(bytes) {
+  let expandedBytes = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      expandedBytes += originalSize;
+      return false;
+    },
+  });
+  if (expandedBytes > MAX_EXPANDED_WORKBOOK_BYTES) {
+    throw createCellLimitError();
+  }
+}
+
+async function readWorkbook(bytes) {
+  try {
+    validateExpandedSize(bytes);
+    const sheets = await readExcelFile(bytes);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheets.length > 1 ? sheet : null,
+      rows: data,
+    }));
+  } catch (error) {
+    throw error instanceof CodedError
+      ? error
+      : createImportError(
+          'The workbook is damaged, has a password or is not in the .xlsx format. Save it as .xlsx or “CSV UTF-8”.',
+        );
+  }
+}
+
+/** Reads a CSV or .xlsx file as `[{name, rows}]`. `name` is null when the file has one sheet. */
+export async function readSheets(bytes) {
+  return WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))
+    ? readWorkbook(bytes)
+    : readDelimitedText(bytes);
+}

@@ -1,0 +1,135 @@
+import { LIMITS } from '@sightglass/domain/limits';
+import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import ChoiceChips from '../../components/ChoiceChips.jsx';
+import Notice from '../../components/Notice.jsx';
+import ScrollColumn from '../../components/ScrollColumn.jsx';
+import TextField from '../../components/TextField.jsx';
+import { useConfirm } from '../../context/ConfirmContext.jsx';
+import ColumnChoices from './ColumnChoices.jsx';
+import ImportProgress from './ImportProgress.jsx';
+import ImportSummary from './ImportSummary.jsx';
+
+const MODE_OPTIONS = [
+  { value: 'update', label: 'Add and update' },
+  { value: 'replace', label: "Replace the supplier's list" },
+];
+
+const SEPARATOR_OPTIONS = [
+  { value: '.', label: 'Point (1,234.50)' },
+  { value: ',', label: 'Comma (1.234,50)' },
+];
+
+const REPLACE_CONFIRMATION = {
+  title: "Replace the supplier's list?",
+  message:
+    'For each supplier in this file, parts that the file does not list are removed from the catalog.',
+  confirmLabel: 'Replace',
+  isDestructive: true,
+};
+
+const ImportForm = ({ file, preview, progress, importFile, cancelImport }) => {
+  const requestConfirmation = useConfirm();
+  const [options, setOptions] = useState({
+    columns: preview.columns,
+    supplier: '',
+    mode: 'update',
+    decimalSeparator: null,
+  });
+  const [error, setError] = useState(preview.importError);
+  const { columns, supplier, mode, decimalSeparator } = options;
+  const hasSupplierColumn = columns.supplier !== null;
+  const isSupplierError = error?.code === 'supplier_missing';
+
+  const bindOption = name => value => {
+    setOptions(current => ({ ...current, [name]: value }));
+    setError(null);
+  };
+
+  const submitImport = async () => {
+    if (!hasSupplierColumn && !supplier.trim()) {
+      setError({
+        code: 'supplier_missing',
+        message: 'Enter the supplier’s name',
+      });
+    } else if (
+      mode === 'update' ||
+      (await requestConfirmation(REPLACE_CONFIRMATION))
+    ) {
+      setError(null);
+      await importFile(options).catch(setError);
+    }
+  };
+
+  return (
+    <ScrollColumn>
+      <Card title={file.name}>
+        <AppText color="muted">
+          Check the columns. Tap one to change it.
+        </AppText>
+        <ColumnChoices
+          preview={preview}
+          columns={columns}
+          onChange={bindOption('columns')}
+        />
+      </Card>
+      <Card>
+        {(!hasSupplierColumn || isSupplierError || supplier !== '') && (
+          <TextField
+            label="Supplier name"
+            isRequired
+            hint="Use the same name as in earlier imports to update their prices."
+            error={isSupplierError ? error.message : null}
+            autoCapitalize="words"
+            maxLength={LIMITS.nameLength}
+            value={supplier}
+            onChangeText={bindOption('supplier')}
+          />
+        )}
+        <ChoiceChips
+          label="Parts already in the catalog"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={bindOption('mode')}
+        />
+        {(error?.code === 'ambiguous_number' || decimalSeparator) && (
+          <ChoiceChips
+            label="Decimal separator"
+            isRequired
+            options={SEPARATOR_OPTIONS}
+            value={decimalSeparator}
+            onChange={bindOption('decimalSeparator')}
+          />
+        )}
+      </Card>
+      {error && !isSupplierError && (
+        <Notice tone="danger" message={error.message} />
+      )}
+      {!error && preview.summary && columns === preview.columns && (
+        <ImportSummary summary={preview.summary} verb="ready to import" />
+      )}
+      <ImportProgress progress={progress} processingLabel="Importing…" />
+      <View style={tw`flex-row gap-3`}>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          disabled={progress !== null}
+          onPress={cancelImport}
+          style={tw`flex-1`}
+        />
+        <Button
+          label="Import"
+          icon="check"
+          onPress={submitImport}
+          style={tw`flex-1`}
+        />
+      </View>
+    </ScrollColumn>
+  );
+};
+
+export default ImportForm;

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatUnitPrice } from '@sightglass/domain/money';
+import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import PhotoImage from '../../components/PhotoImage.jsx';
+import Touchable from '../../components/Touchable.jsx';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion.js';
+import { useRecordWrites } from '../../hooks/useRecords.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import AddToEstimateButton from '../Estimates/AddToEstimateButton.jsx';
+import PartFormSheet from './PartFormSheet.jsx';
+import PartSummary from './PartSummary.jsx';
+import SourcingResult from './SourcingResult.jsx';
+
+const PartCard = ({ part, showsPhoto = false }) => {
+  const { id, jobId, photoId, mpn } = part;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { currency } = useSettings().settings;
+  const { patchRecord } = useRecordWrites();
+  const [sheetProps, setSheetProps] = useState(null);
+  const confirmAndDelete = useRecordDeletion('parts', {
+    title: 'Delete this part?',
+    message: 'Estimates keep the lines that were made from it.',
+    successMessage: 'Part deleted',
+  });
+  return (
+    <Card testID="part-card">
+      <View style={tw`flex-row items-start gap-3`}>
+        <PartSummary part={part} style={tw`flex-1`} />
+        {showsPhoto && photoId && (
+          <Touchable
+            onPress={() =>
+              navigation.navigate('PhotoViewer', { jobId, photoId })
+            }
+          >
+            <PhotoImage photoId={photoId} style={tw`w-16 h-16 rounded-xl`} />
+          </Touchable>
+        )}
+      </View>
+      <SourcingResult
+        part={part}
+        onEnterPrice={() => setSheetProps({ isPriceFocused: true })}
+      />
+      {part.price !== null && (
+        <View style={tw`flex-row justify-between gap-3`}>
+          <AppText variant="strong">Your price</AppText>
+          <AppText variant="heading">
+            {formatUnitPrice(part.price, currency)}
+          </AppText>
+        </View>
+      )}
+      <View style={tw`flex-row flex-wrap items-center -ml-3`}>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit part"
+          onPress={() => setSheetProps({})}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete part"
+          color="error"
+          onPress={() => confirmAndDelete(id)}
+        />
+        {mpn && (
+          <IconButton
+            icon="refresh"
+            label="Check the catalog again"
+            disabled={!isOnline || part.isPending}
+            onPress={() => patchRecord('parts', id, { mpn })}
+          />
+        )}
+        <AddToEstimateButton part={part} style={tw`ml-auto`} />
+      </View>
+      {sheetProps && (
+        <PartFormSheet
+          part={part}
+          onClose={() => setSheetProps(null)}
+          {...sheetProps}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default PartCard;

@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { buildUploadForm } from '../../dev/apiClient.js';
+import { seedCatalog } from '../../dev/seed/seedCatalog.js';
+import { describeEachStorage } from '../support/describeEachStorage.js';
+
+describeEachStorage('catalog', backend => {
+  const postFile = (path, lines, fields = {}, client = backend.admin) =>
+    client.request(
+      'POST',
+      path,
+      buildUploadForm(fields, lines.join('\n'), 'prices.csv'),
+    );
+  const importLines = (...parameters) =>
+    postFile('/catalog/import', ...parameters);
+  const queryCatalog = query =>
+    backend.technician.get(`/catalog?${new URLSearchParams(query)}`);
+  const listOffers = async mpn => (await queryCatalog({ mpn })).items;
+  const listPrices = async mpn =>
+    (await listOffers(mpn)).map(({ price }) => price);
+
+  it('finds a part number in any letter case, spacing and hyphenation', async () => {
+    await seedCatalog(backend.admin);
+    const offers = await listOffers('cap 4505440');
+    assert.deepEqual(
+      offers.map(({ mpn, supplier, price, stock }) => [
+        mpn,
+        supplier,
+        price,
+        stock,
+      ]),
+      [
+        ['CAP-4505-440', 'Harbor Trade Parts', 31.1, null],
+        ['CAP-4505-440', 'Northline HVAC Supply', 28.4, 36],
+      ],
+    );
+    await seedCatalog(backend.admin);
+    assert.deepEqual(await listOffers('CAP–4505–440'), offers);
+    assert.deepEqual(await listPrices('004417'), [6.4]);
+    for (const mpn of ['CAP-4505', '4417', '', '%', '\0']) {
+      assert.deepEqual(await listOffers(mpn), [], mpn);
+    }
+  });
+
+  it('searches descriptions by words in any order, with wildcards as text', async () => {
+    await importLines(
+      [
+        'Part,Description,Price',
+        'A-QX1,Bracket for QX1,1',
+        'QX1,Zeolite core 5 µm,2',
+        'QX2,Zeolite 100%,3',
+      ],
+      { supplier: 'Search' },
+    );
+    const searchNumbers = async q =>
+      (await queryCatalog({ q })).items.map(({ mpn }) => mpn);
+    assert.deepEqual(await searchNumbers('5um, ZEOLITE'), ['QX1']);
+    assert.deepEqual(await searchNumbers('qx-1'), ['QX1', 'A-QX1']);
+    assert.deepEqual(await searchNumbers('%'), ['QX2']);
+    assert.deepEqual(await searchNumbers('_'), []);
+    assert.equal(
+      (await queryCatalog({ q: 'zeolite', limit: 1 })).hasMore,
+      true,
+    );
+  });
+
+  it("updates by supplier and part number, or replaces one supplier's list", async () => {
+    await importLines([
+      'MPN,Price,Vendor',
+      'U-1,10,East',
+      'U-2,20,East',
+      'U-2,25,West',
+    ]);
+    const [unchangedOffer] = await listOffers('U-2');
+    await importLines(['MPN,Price', 'u 1,11'], { supplier: 'EAST' });
+    const [updatedOffer, ...duplicates] = await listOffers('U-1');
+    assert.deepEqual([updatedOffer.price, duplicates], [11, []]);
+    assert.ok(updatedOffer.priceDate > unchangedOffer.priceDate);
+    assert.deepEqual((await listOffers('U-2'))[0], unchangedOffer);
+
+    await importLines(['MPN,Price', 'U-1,12'], {
+      supplier: 'East',
+      mode: 'replace',
+    });
+    assert.deepEqual(
+      [await listPrices('U-1'), await listPrices('U-2')],
+      [[12], [25]],
+    );
+    await backend.admin.delete('/catalog/suppliers?name=west');
+    const { items } = await backend.admin.get('/catalog/suppliers');
+    assert.deepEqual(
+      items
+        .filter(({ name }) => /^(East|West)$/.test(name))
+        .map(({ name, partCount }) => [name, partCount]),
+      [['East', 1]],
+    );
+  });
+
+  it('keeps the description and manufacturer when an update has only prices', async () => {
+    const fields = { supplier: 'Partial' };
+    await importLines(
+      ['MPN,Name,Brand,Price,Stock', 'K-1,Relay,Acme,5,3'],
+      fields,
+    );
+    await importLines(['MPN,Price', 'K-1,6'], fields);
+    const { items } = await queryCatalog({ q: 'k1 relay acme' });
+    assert.deepEqual(
+      items.map(({ description, manufacturer, price, stock }) => [
+        description,
+        manufacturer,
+        price,
+        stock,
+      ]),
+      [['Relay', 'Acme', 6, null]],
+    );
+  });
+
+  it('changes nothing when a row is invalid or the storage fails midway', async () => {
+    await importLines(['MPN,Price', 'T-1,10'], { supplier: 'Atomic' });
+    const { status, body } = await importLines(
+      ['MPN,Price', 'T-1,11', 'T-2,1O.5'],
+      {
+        supplier: 'Atomic',
+        mode: 'replace',
+      },
+    );
+    assert.deepEqual(
+      [status, body.error.message],
+      [422, 'Row 3: the price “1O.5” is not a number.'],
+    );
+    await assert.rejects(
+      backend.services.repositories.catalog.writeParts({
+        removedSupplierKeys: ['atomic'],
+        batches: ['[]', 'invalid JSON'],
+        priceDate: new Date().toISOString(),
+      }),
+    );
+    assert.deepEqual(await listPrices('T-1'), [10]);
+  });
+
+  it('previews without storing, and imports with corrected columns', async () => {
+    const lines = ['Spring list', 'Our ref,What,Each pack', 'P-1,Relay,4.50'];
+    const { body: preview } = await postFile('/catalog/preview', lines);
+    assert.deepEqual(preview.headers, ['Our ref', 'What', 'Each pack']);
+    assert.deepEqual(preview.sampleRows, [['P-1', 'Relay', '4.50']]);
+    assert.equal(preview.importError.code, 'invalid_columns');
+    const columns = JSON.stringify({ mpn: 0, description: 1, price: 2 });
+    assert.equal(
+      (await postFile('/catalog/preview', lines, { columns })).body.summary
+        .partCount,
+      1,
+    );
+    assert.equal(
+      (await importLines(lines, { columns })).body.error.code,
+      'supplier_missing',
+    );
+    assert.deepEqual(await listPrices('P-1'), []);
+    await importLines(lines, { columns, supplier: 'Preview' });
+    assert.deepEqual(await listPrices('P-1'), [4.5]);
+  });
+
+  it('rejects technicians and malformed options', async () => {
+    const lines = ['MPN,Price,Supplier', 'X-1,1,Any'];
+    assert.equal(
+      (await importLines(lines, {}, backend.technician)).status,
+      403,
+    );
+    for (const fields of [
+      { columns: '{' },
+      { columns: '{"mpn":-1}' },
+      { columns: '{"mpn":9}' },
+      { columns: '{"mpn":1,"price":1}' },
+      { mode: 'merge' },
+    ]) {
+      assert.equal((await importLines(lines, fields)).status, 422);
+    }
+    assert.equal(
+      (await backend.admin.request('POST', '/catalog/import', {})).status,
+      422,
+    );
+  });
+});
