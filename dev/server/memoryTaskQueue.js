@@ -1,23 +1,36 @@
 import pLimit from 'p-limit';
+import { startMaintenanceLoop } from '../../server/tasks/maintenanceLoop.js';
 
-/** Runs tasks in this process, without retries. */
+/** Runs tasks in this process, without retries. Tasks are dropped while no worker runs. */
 export function createMemoryTaskQueue(logger) {
-  const runTask = pLimit(2);
-  const runningTasks = new Set();
-  let tasks;
+  const unfinishedJobs = new Map();
+  const runnersByTask = new Map();
   return {
-    async enqueue(taskName, payload) {
-      const task = runTask(() => tasks?.[taskName](payload))
-        .catch(error => logger.error({ err: error, taskName }, 'task failed'))
-        .finally(() => runningTasks.delete(task));
-      runningTasks.add(task);
+    async enqueue(taskName, payload, { jobKey = Symbol(taskName) } = {}) {
+      if (runnersByTask.has(taskName) && !unfinishedJobs.has(jobKey)) {
+        const job = runnersByTask
+          .get(taskName)(payload)
+          .catch(error => logger.error({ err: error, taskName }, 'task failed'))
+          .finally(() => unfinishedJobs.delete(jobKey));
+        unfinishedJobs.set(jobKey, job);
+      }
     },
-    startWorker(taskList) {
-      tasks = taskList;
+    startWorker({ pools, runMaintenance }) {
+      const controller = new AbortController();
+      for (const { concurrency, tasks } of pools) {
+        const limitConcurrency = pLimit(concurrency);
+        Object.entries(tasks).forEach(([taskName, task]) =>
+          runnersByTask.set(taskName, payload =>
+            limitConcurrency(task, payload, { abortSignal: controller.signal }),
+          ),
+        );
+      }
+      const stopMaintenance = startMaintenanceLoop(logger, runMaintenance);
       return {
         async stop() {
-          tasks = undefined;
-          await Promise.all(runningTasks);
+          runnersByTask.clear();
+          controller.abort();
+          await Promise.all([stopMaintenance(), ...unfinishedJobs.values()]);
         },
       };
     },

@@ -1,34 +1,42 @@
-import MiniSearch from 'minisearch';
-import { extractTerms } from './terms.js';
-
 /** Increment after a change to chunking or to indexed terms; workers then rebuild every stored index. */
-export const INDEX_FORMAT = 1;
+export const INDEX_FORMAT = 2;
 
-const OPTIONS = {
-  fields: ['sectionTitle', 'text'],
-  tokenize: extractTerms,
-  processTerm: term => term,
-};
-
-/** Returns the JSON text that `GET /manuals/:id/index` serves. */
-export function serializeManualIndex(chunks) {
-  const terms = new MiniSearch(OPTIONS);
-  terms.addAll(
-    chunks
-      .map((chunk, id) => ({ ...chunk, id }))
-      .filter(chunk => chunk.isCitable),
+/**
+ * Loads the JSON text of `GET /manuals/:id/index`.
+ *
+ * `chunks` are in reading order, and their lines are numbered through the whole manual from `firstLine`. Each map in
+ * `postings` gives, for a term, ids with one entry per occurrence: of lines in `lines` and `codeRows`, of chunks in
+ * `titles` and `contexts`, and of `headings` in `headings`.
+ */
+export function loadManualIndex(content) {
+  const { pages, chunks, headings, lineCount, postings } = JSON.parse(content);
+  const chunkIdsByLine = new Int32Array(lineCount);
+  chunks.forEach(({ firstLine, boxes }, id) =>
+    chunkIdsByLine.fill(id, firstLine, firstLine + boxes.length / 4),
   );
-  return JSON.stringify({ chunks, terms });
+  const termCount = chunks.reduce((sum, chunk) => sum + chunk.termCount, 0);
+  const pageCount = Object.keys(pages).length;
+  return {
+    pages,
+    pageCount,
+    chunks,
+    chunkIdsByLine,
+    headings,
+    postings: Object.fromEntries(
+      postings.map(([field, entries]) => [field, new Map(entries)]),
+    ),
+    meanPageLength: termCount / pageCount,
+    meanChunkLength: termCount / chunks.length,
+  };
 }
 
-/** Loads the JSON text of `GET /manuals/:id/index`, yielding to the event loop between batches of terms. */
-export async function loadManualIndex(content) {
-  const { chunks, terms } = JSON.parse(content);
-  return { chunks, terms: await MiniSearch.loadJSAsync(terms, OPTIONS) };
-}
+export const getLineChunk = (index, line) =>
+  index.chunks[index.chunkIdsByLine[line]];
+
+export const listPageChunks = (index, page) =>
+  index.chunks.filter(chunk => chunk.page === page);
 
 export const getPageText = (index, page) =>
-  index.chunks
-    .filter(chunk => chunk.page === page)
+  listPageChunks(index, page)
     .map(chunk => chunk.text)
     .join('\n');

@@ -41,8 +41,11 @@ export function createManualContentRepository(database) {
 
     listPageSummaries: manualId => selectPages(manualId).execute(),
 
-    listPages: manualId =>
-      selectPages(manualId).select(['lines', 'textStatus']).execute(),
+    listPages: (manualId, filter = {}) =>
+      selectPages(manualId)
+        .select(['lines', 'textStatus'])
+        .where(builder => builder.and(filter))
+        .execute(),
 
     /** Replaces the chunks and the index, applies `changes` and increments `indexVersion`, in one transaction. */
     replaceIndex: (manualId, { chunks, content, changes }) =>

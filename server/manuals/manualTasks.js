@@ -1,9 +1,15 @@
-export const enqueueIngestion = (taskQueue, manualId) =>
+const createEnqueueFunction = taskName => (taskQueue, manualId) =>
   taskQueue.enqueue(
-    'ingestManual',
+    taskName,
     { manualId },
-    { jobKey: `ingestManual:${manualId}` },
+    { jobKey: `${taskName}:${manualId}` },
   );
+
+export const enqueueIngestion = createEnqueueFunction('ingestManual');
+
+export const enqueueIndexCompletion = createEnqueueFunction(
+  'completeManualIndex',
+);
 
 export const enqueueRematching = taskQueue =>
   taskQueue.enqueue('rematchEquipment', {});

@@ -1,13 +1,37 @@
 import fs from 'node:fs/promises';
+import { createInvalidInputError } from '@sightglass/domain/errors';
 import pLimit from 'p-limit';
+import sharp from 'sharp';
 import { createSharedMediaKey } from '../media/mediaKeys.js';
-import { renderPageImage } from './pdf/renderPageImage.js';
+import { createThreadPool } from './threadPool.js';
 
 /** Pixels on the long side of a page, by size name. */
 export const PAGE_IMAGE_SIZES = { thumbnail: 480, standard: 2200, large: 4096 };
 
 // Bounds the memory of bitmaps that wait for encoding.
 const MAX_CONCURRENT_RENDERS = 3;
+
+const runInRenderThread = createThreadPool({
+  moduleUrl: import.meta.resolve('./pdf/pdfOperations.js'),
+  maxThreadCount: 2,
+  timeoutMs: 60_000,
+});
+
+async function renderPageImage(filePath, pageNumber, longSidePixels) {
+  const bitmap = await runInRenderThread('renderPage', {
+    filePath,
+    pageNumber,
+    longSidePixels,
+  });
+  if (!bitmap) {
+    throw createInvalidInputError(`Page ${pageNumber} of this PDF is damaged.`);
+  }
+  const { pixels, width, height } = bitmap;
+  return sharp(pixels, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .webp({ quality: 80, effort: 1 })
+    .toBuffer();
+}
 
 /** Returns `getPageImagePath(manual, page, size)`, which renders a page once and keeps the image in the media store. */
 export function createPageImageCache(mediaStore) {
@@ -20,10 +44,7 @@ export function createPageImageCache(mediaStore) {
       page,
       PAGE_IMAGE_SIZES[size],
     );
-    await mediaStore.write(
-      key,
-      await image.webp({ quality: 80, effort: 1 }).toBuffer(),
-    );
+    await mediaStore.write(key, image);
   }
 
   return async function getPageImagePath(manual, page, size) {

@@ -1,47 +1,52 @@
-import { loadManualIndex } from '@sightglass/domain/manuals/manualIndex';
+import { findLeadingCode } from '@sightglass/domain/manuals/faultCodes';
 import { searchManual } from '@sightglass/domain/manuals/manualSearch';
-import { LRUCache } from 'lru-cache';
+import { listPagePassages } from '@sightglass/domain/manuals/passages';
+import { createIndexCache } from './indexCache.js';
 
-// In characters of serialized index. A loaded index takes about five times as many bytes.
-const MAX_CACHE_SIZE = 48_000_000;
+const listFaultCodes = index => [
+  ...new Set(
+    index.chunks
+      .filter(chunk => chunk.intents?.symptom >= 0.5)
+      .flatMap(chunk =>
+        chunk.text.split('\n').flatMap(line => findLeadingCode(line) ?? []),
+      ),
+  ),
+];
+
+const addManualFields = (manual, passages) =>
+  passages.map(passage => ({
+    manualId: manual.id,
+    manualTitle: manual.title,
+    ...passage,
+  }));
 
 export function createRetrievalService({ repositories: { manuals } }) {
-  const indexCache = new LRUCache({
-    maxSize: MAX_CACHE_SIZE,
-    ignoreFetchAbort: true,
-    async fetchMethod(key, staleIndex, { options, context: manualId }) {
-      const content = await manuals.readIndex(manualId);
-      options.size = content.length;
-      return loadManualIndex(content);
-    },
-  });
-  const getIndex = ({ id, indexVersion }) =>
-    indexCache.fetch(`${id}:${indexVersion}`, { context: id });
+  const getIndex = createIndexCache(manuals);
+
+  /** Returns `listItems(index, manual)`, or no items when the manual is not ready. */
+  async function listFromIndex(manualId, listItems) {
+    const manual = await manuals.findManual(manualId);
+    return manual?.status === 'ready'
+      ? listItems(await getIndex(manual), manual)
+      : [];
+  }
 
   return {
-    async retrievePassages({ manualId, query, limit = 10 }) {
-      const manual = await manuals.findManual(manualId);
-      if (manual?.status !== 'ready') {
-        return [];
-      }
-      return searchManual(await getIndex(manual), { query, limit }).map(
-        passage => ({
-          manualId,
-          manualTitle: manual.title,
-          ...passage,
-        }),
-      );
-    },
-
-    async listFaultCodes(manualId) {
-      const manual = await manuals.findManual(manualId);
-      const chunks =
-        manual?.status === 'ready' ? (await getIndex(manual)).chunks : [];
-      return [
-        ...new Set(
-          chunks.flatMap(chunk => chunk.text.match(/^[A-Z]\d{1,3}\b/gm) ?? []),
+    retrievePassages: ({ manualId, query, previousQueries, limit = 10 }) =>
+      listFromIndex(manualId, (index, manual) =>
+        addManualFields(
+          manual,
+          searchManual(index, { query, previousQueries, limit }),
         ),
-      ];
-    },
+      ),
+
+    /** Returns every citable chunk of a page as a passage, in reading order. */
+    listPagePassages: ({ manualId, page }) =>
+      listFromIndex(manualId, (index, manual) =>
+        addManualFields(manual, listPagePassages(index, page)),
+      ),
+
+    /** Returns the lettered codes of the manual's fault tables, as printed. */
+    listFaultCodes: manualId => listFromIndex(manualId, listFaultCodes),
   };
 }

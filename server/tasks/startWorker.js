@@ -1,15 +1,65 @@
+import { EventEmitter } from 'node:events';
 import { Logger, run } from 'graphile-worker';
+import { startMaintenanceLoop } from './maintenanceLoop.js';
+
+/** Returns a graphile-worker pool that `start` starts again after it has shut itself down in a long database outage. */
+function createPool({ config, logger }, { concurrency, tasks }) {
+  const events = new EventEmitter();
+  let runner = null;
+  const pool = {
+    id: null,
+    async start() {
+      if (runner) {
+        return;
+      }
+      runner = await run({
+        connectionString: config.databaseUrl,
+        concurrency,
+        taskList: tasks,
+        events,
+        noHandleSignals: true,
+        gracefulShutdownAbortTimeout: 0,
+        crontab: '',
+        // Batched results are retried while PostgreSQL is down; unbatched ones become unhandled rejections.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+        logger: new Logger(
+          () => (level, message) =>
+            logger[level === 'warning' ? 'warn' : level](message),
+        ),
+      });
+      runner.promise.catch(error =>
+        logger.error({ err: error }, 'task pool stopped'),
+      );
+    },
+    stop: () => runner?.stop(),
+  };
+  events.on('pool:create', ({ workerPool }) => {
+    pool.id = workerPool.id;
+  });
+  events.on('stop', () => {
+    runner = null;
+  });
+  return pool;
+}
 
 /** Runs `taskList` on the PostgreSQL queue. Returns an object whose `stop` waits for the running tasks. */
-export const startWorker = ({ config, logger }, taskList) =>
-  run({
-    connectionString: config.databaseUrl,
-    concurrency: 2,
-    noHandleSignals: true,
-    crontab: '',
-    logger: new Logger(
-      () => (level, message) =>
-        logger[level === 'warning' ? 'warn' : level](message),
-    ),
-    taskList,
+export async function startWorker(services, taskList) {
+  const { taskQueue, logger } = services;
+  const pools = taskList.pools.map(definition =>
+    createPool(services, definition),
+  );
+  const startPools = () => Promise.all(pools.map(pool => pool.start()));
+  await startPools();
+  const stopMaintenance = startMaintenanceLoop(logger, async () => {
+    await startPools();
+    await taskQueue.saveHeartbeats(pools.map(pool => pool.id));
+    await taskQueue.unlockAbandonedJobs();
+    await taskList.runMaintenance();
   });
+  return {
+    async stop() {
+      await stopMaintenance();
+      await Promise.all(pools.map(pool => pool.stop()));
+    },
+  };
+}

@@ -1,8 +1,28 @@
 import { rematchEquipment } from '../equipment/manualAssignment.js';
+import { completeManualIndex } from '../manuals/ingestion/completeManualIndex.js';
 import { ingestManual } from '../manuals/ingestion/ingestManual.js';
+import { resumeManuals } from '../manuals/ingestion/resumeManuals.js';
 
-/** Background tasks by name. */
+/**
+ * Returns the background tasks in `pools`, each with its own concurrency so that slow tasks never delay quick ones,
+ * and `runMaintenance`, which a worker calls at its start and then every few seconds.
+ */
 export const createTaskList = services => ({
-  ingestManual: payload => ingestManual(services, payload),
-  rematchEquipment: () => rematchEquipment(services.repositories),
+  pools: [
+    {
+      concurrency: 2,
+      tasks: {
+        ingestManual: payload => ingestManual(services, payload),
+        rematchEquipment: () => rematchEquipment(services.repositories),
+      },
+    },
+    {
+      concurrency: 1,
+      tasks: {
+        completeManualIndex: (payload, { abortSignal }) =>
+          completeManualIndex(services, payload, abortSignal),
+      },
+    },
+  ],
+  runMaintenance: () => resumeManuals(services),
 });

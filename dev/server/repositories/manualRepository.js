@@ -8,10 +8,10 @@ const hasFields = (row, fields) =>
 function createContentRepository(manuals) {
   const pagesByManual = new Map();
   const indexes = new Map();
-  const listPages = async manualId =>
-    [...(pagesByManual.get(manualId)?.values() ?? [])].sort(
-      (left, right) => left.page - right.page,
-    );
+  const listPages = async (manualId, filter = {}) =>
+    [...(pagesByManual.get(manualId)?.values() ?? [])]
+      .filter(page => hasFields(page, filter))
+      .sort((left, right) => left.page - right.page);
   const getChunks = ({ id, indexVersion }) =>
     manuals.get(id).indexVersion === indexVersion ? indexes.get(id).chunks : [];
 
@@ -40,7 +40,7 @@ function createContentRepository(manuals) {
       ),
     async saveEmbeddings(manual, embeddingModel, chunks) {
       chunks.forEach(({ id, embedding }) =>
-        Object.assign(getChunks(manual)[id] ?? {}, {
+        Object.assign(getChunks(manual).find(chunk => chunk.id === id) ?? {}, {
           embedding,
           embeddingModel,
         }),

@@ -1,17 +1,141 @@
-import { splitIntoBatches } from '../splitIntoBatches.js';
+import { findContentsLines } from './contentsPages.js';
+import { createBlockSplitter } from './headings.js';
+import { countCharacters } from './pageLayout.js';
+import { separateRunningLines } from './runningLines.js';
 
-const LINES_PER_CHUNK = 12;
-const CONTENTS_ENTRY = /(\. ?){5,}\s*\S+$/;
+const TARGET_CHUNK_LENGTH = 600;
+// A heading with less text than this below it, such as a figure label, stays in one section with the next heading.
+const MIN_SECTION_LENGTH = 40;
+const MAX_HEADING_PAGE_SPAN = 8;
+const CAPTION = /^(fig(ure)?|table)\b/i;
 
-/** Splits pages into chunks: `{page, sectionTitle, text, boxes, isCitable}`, with one box per line of `text`. */
-export const buildChunks = pages =>
-  pages.flatMap(({ page, lines, bookmarks }) =>
-    splitIntoBatches(lines, LINES_PER_CHUNK).map(chunkLines => ({
-      page,
-      sectionTitle: bookmarks[0]?.title ?? '',
-      text: chunkLines.map(line => line.text).join('\n'),
-      boxes: chunkLines.map(line => line.box),
-      isCitable:
-        lines.filter(line => CONTENTS_ENTRY.test(line.text)).length < 5,
-    })),
-  );
+/** Tracks the headings and bookmarks that enclose the current reading position, across pages. */
+function createSectionTracker() {
+  let headings = [];
+  let bookmarks = [];
+  return {
+    startPage(page) {
+      headings = headings.filter(
+        heading => page.page - heading.page <= heading.pageSpan,
+      );
+      const inherited = bookmarks.filter(
+        ({ depth }) => depth < (page.bookmarks[0]?.depth ?? Infinity),
+      );
+      for (const bookmark of page.bookmarks) {
+        bookmarks = [
+          ...bookmarks.filter(({ depth }) => depth < bookmark.depth),
+          bookmark,
+        ];
+      }
+      return inherited.map(bookmark => bookmark.title);
+    },
+    addHeading({ text, lines: [{ fontSize }] }, page) {
+      const pageSpan =
+        page === 1 || CAPTION.test(text) ? 0 : MAX_HEADING_PAGE_SPAN;
+      headings = [
+        ...headings.filter(heading => heading.fontSize > fontSize),
+        { text, fontSize, page, pageSpan },
+      ];
+    },
+    listTitles: () => headings.map(heading => heading.text),
+  };
+}
+
+/** Groups a page's blocks into sections: `{lines, headings, enclosingTitles, tableHeader}`. */
+function groupIntoSections(blocks, page, tracker) {
+  const sections = [];
+  for (const block of blocks) {
+    const isHeading = block.role === 'heading';
+    if (
+      sections.length === 0 ||
+      (isHeading && sections.at(-1).bodyLength >= MIN_SECTION_LENGTH)
+    ) {
+      sections.push({
+        lines: [],
+        headings: [],
+        enclosingTitles: tracker.listTitles(),
+        bodyLength: 0,
+      });
+    }
+    const section = sections.at(-1);
+    section.lines = section.lines.concat(block.lines);
+    if (isHeading) {
+      tracker.addHeading(block, page);
+      section.headings.push(block.text);
+      section.enclosingTitles = tracker.listTitles();
+    } else {
+      section.bodyLength += block.text.length;
+    }
+    if (block.role === 'tableHeader') {
+      section.tableHeader ??= block.text;
+    }
+  }
+  return sections;
+}
+
+/** Splits lines into parts of similar length, between sentences where possible. */
+function splitLines(lines) {
+  const totalLength = countCharacters(lines);
+  const targetLength =
+    totalLength / Math.max(1, Math.round(totalLength / TARGET_CHUNK_LENGTH));
+  const parts = [[]];
+  let partLength = 0;
+  lines.forEach((line, index) => {
+    const startsSentence =
+      /[.!?:]$/.test(lines[index - 1]?.text) && !/^[a-z]/.test(line.text);
+    if (partLength >= targetLength * (startsSentence ? 1 : 1.3)) {
+      parts.push([]);
+      partLength = 0;
+    }
+    parts.at(-1).push(line);
+    partLength += line.text.length;
+  });
+  return parts;
+}
+
+const joinLines = lines => ({
+  text: lines.map(line => line.text).join('\n'),
+  boxes: lines.flatMap(line => line.box),
+});
+
+/**
+ * Splits pages into chunks that never span pages or sections.
+ *
+ * A chunk has `text` with four `boxes` values per line, its `sectionTitle` and `tableHeader`, the `headings` that start
+ * in it, and as `context` the titles of what encloses it. A table of contents has `isCitable: false`.
+ */
+export function buildChunks(extractedPages) {
+  const pages = separateRunningLines(extractedPages);
+  const splitIntoBlocks = createBlockSplitter(pages);
+  const tracker = createSectionTracker();
+  return pages.flatMap(page => {
+    const contentsLines = findContentsLines(page, pages.length);
+    const pageTitles = [...page.runningTitles, ...tracker.startPage(page)];
+    const blocks = splitIntoBlocks({
+      ...page,
+      lines: page.lines.filter(line => !contentsLines.has(line)),
+    });
+    const chunks = groupIntoSections(blocks, page.page, tracker).flatMap(
+      ({ lines, headings, enclosingTitles, tableHeader }) =>
+        splitLines(lines).map((part, index) => ({
+          page: page.page,
+          isCitable: true,
+          sectionTitle: enclosingTitles.at(-1) ?? pageTitles.at(-1) ?? '',
+          tableHeader,
+          headings: index === 0 ? headings : [],
+          context: [...pageTitles, ...enclosingTitles.slice(0, -1)],
+          ...joinLines(part),
+        })),
+    );
+    return contentsLines.size > 0
+      ? [
+          ...chunks,
+          {
+            page: page.page,
+            isCitable: false,
+            ...joinLines([...contentsLines]),
+          },
+        ]
+      : chunks;
+  });
+}

@@ -1,14 +1,15 @@
 import { CodedError, createInvalidInputError } from '@sightglass/domain/errors';
 import pLimit from 'p-limit';
-import { enqueueRematching } from '../manualTasks.js';
+import { enqueueIndexCompletion, enqueueRematching } from '../manualTasks.js';
+import { splitIntoBatches } from '../splitIntoBatches.js';
+import { INGESTION_THREAD_COUNT } from './ingestionThreadPool.js';
+import { publishIndex } from './publishIndex.js';
 import {
   createDamagedPdfError,
-  EXTRACTION_THREAD_COUNT,
   extractPdfPages,
   readPdfStructure,
-} from '../pdf/readPdf.js';
-import { splitIntoBatches } from '../splitIntoBatches.js';
-import { publishIndex } from './publishIndex.js';
+} from './readPdf.js';
+import { needsOcr } from './textQuality.js';
 
 const PAGES_PER_BATCH = 16;
 const MAX_ATTEMPT_COUNT = 5;
@@ -20,10 +21,18 @@ const DAMAGED_PAGE = {
   textStatus: 'unreadable',
 };
 
+export const needsIngestion = manual =>
+  ['queued', 'processing'].includes(manual.status);
+
 const buildPage = (page, extracted, outline) => ({
   page,
   bookmarks: outline.filter(entry => entry.page === page),
-  ...(extracted ? { ...extracted, textStatus: 'read' } : DAMAGED_PAGE),
+  ...(extracted
+    ? {
+        ...extracted,
+        textStatus: needsOcr(extracted.lines) ? 'needs_ocr' : 'read',
+      }
+    : DAMAGED_PAGE),
 });
 
 async function extractAndSavePages(manuals, manualId, filePath) {
@@ -33,7 +42,7 @@ async function extractAndSavePages(manuals, manualId, filePath) {
     { length: pageCount },
     (_, index) => index + 1,
   );
-  const limitConcurrency = pLimit(EXTRACTION_THREAD_COUNT);
+  const limitConcurrency = pLimit(INGESTION_THREAD_COUNT);
   let processedPageCount = 0;
 
   async function processBatch(batch) {
@@ -91,10 +100,11 @@ export async function ingestManual(services, { manualId }) {
   } = services;
   const manual = await manuals.findManual(manualId);
   try {
-    if (['queued', 'processing'].includes(manual.status)) {
+    if (needsIngestion(manual)) {
       await processManual(services, manual);
     }
     await enqueueRematching(taskQueue);
+    await enqueueIndexCompletion(taskQueue, manualId);
   } catch (error) {
     if (!(error instanceof CodedError)) {
       throw error;

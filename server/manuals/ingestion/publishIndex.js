@@ -1,20 +1,18 @@
-import {
-  INDEX_FORMAT,
-  serializeManualIndex,
-} from '@sightglass/domain/manuals/manualIndex';
-import { buildChunks } from './buildChunks.js';
+import { INDEX_FORMAT } from '@sightglass/domain/manuals/manualIndex';
+import { runInIngestionThread } from './ingestionThreadPool.js';
 
 /** Builds the lexical index of `pages` and makes the manual ready. Returns the changed manual. */
-export function publishIndex(manuals, manualId, pages) {
-  const chunks = buildChunks(pages);
-  return manuals.replaceIndex(manualId, {
-    chunks: chunks.map(({ page, text }, id) => ({ id, page, text })),
-    content: serializeManualIndex(chunks),
+export const publishIndex = async (manuals, manualId, pages) =>
+  manuals.replaceIndex(manualId, {
+    ...(await runInIngestionThread('buildIndex', { pages })),
     changes: {
       status: 'ready',
-      indexFormat: INDEX_FORMAT,
-      indexComplete: true,
       processedPageCount: pages.length,
+      unreadablePages: pages
+        .filter(page => page.textStatus === 'unreadable')
+        .map(({ page }) => page),
+      indexFormat: INDEX_FORMAT,
+      indexComplete: false,
+      embeddingModel: null,
     },
   });
-}

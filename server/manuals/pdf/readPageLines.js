@@ -7,6 +7,21 @@ const LINE_FEED = 10;
 const LINE_END_HYPHEN = 2;
 const BOLD_FONT_NAME = /bold|black|heavy|demi|-bd/i;
 
+// The Symbol font's glyphs, which PDFs often map to the private use area.
+const SYMBOL_FONT_CHARACTERS = {
+  '\uf02d': '-',
+  '\uf057': 'Ω',
+  '\uf06d': 'µ',
+  '\uf0a3': '≤',
+  '\uf0b0': '°',
+  '\uf0b1': '±',
+  '\uf0b3': '≥',
+  '\uf0b4': '×',
+};
+
+// Some PDF producers position the letter after a ligature with a space.
+const SPACE_AFTER_LIGATURE = /((?<![Ww]i-?)fi|fl) (?!oz\b)(?=[a-z])/g;
+
 const isSpace = codePoint => codePoint <= 32 || codePoint === 0xa0;
 
 /** Returns `{text, firstIndex, lastIndex, endsLine}` for each word, in PDFium's reading order. */
@@ -135,13 +150,14 @@ function groupWordsIntoLines(words, reader) {
   return lines;
 }
 
-/** Expands ligatures and removes control, private-use and unassigned characters. */
+/** Expands ligatures. An unprintable character becomes a space, so that the digits around it never join. */
 const cleanText = text =>
   text
     .replace(/[\ufb00-\ufb06]/g, ligature => ligature.normalize('NFKC'))
     .replace(/\u00ad/g, '-')
-    .replace(/\p{C}/gu, '')
+    .replace(/\p{C}/gu, character => SYMBOL_FONT_CHARACTERS[character] ?? ' ')
     .replace(/\s+/g, ' ')
+    .replace(SPACE_AFTER_LIGATURE, '$1')
     .trim();
 
 /** Returns the visible lines of `page`: `{text, box, fontSize, isBold}`. A style applies to both ends of the line. */

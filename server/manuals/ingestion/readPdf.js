@@ -3,14 +3,10 @@ import fs from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { createInvalidInputError } from '@sightglass/domain/errors';
 import { LIMITS } from '@sightglass/domain/limits';
-import { createPdfThreads } from './pdfThreads.js';
+import { runInIngestionThread } from './ingestionThreadPool.js';
 
 const HEADER_BYTES = 1024;
 const TRAILER_BYTES = 64 * 1024;
-
-export const EXTRACTION_THREAD_COUNT = 4;
-
-const runInPdfThread = createPdfThreads(EXTRACTION_THREAD_COUNT);
 
 export const createDamagedPdfError = () =>
   createInvalidInputError(
@@ -40,9 +36,9 @@ export async function validateUploadedPdf(filePath) {
   if (!(await hasMarker(filePath, '%PDF-', { end: HEADER_BYTES }))) {
     throw createInvalidInputError('This file is not a PDF.');
   }
-  const pageCount = await runInPdfThread('countPages', { filePath }).catch(
-    () => 0,
-  );
+  const pageCount = await runInIngestionThread('countPages', {
+    filePath,
+  }).catch(() => 0);
   if (pageCount > LIMITS.manualPages) {
     throw createInvalidInputError(
       `The PDF has ${pageCount.toLocaleString('en-US')} pages. The limit is ${LIMITS.manualPages.toLocaleString('en-US')} pages.`,
@@ -60,10 +56,12 @@ export async function readPdfStructure(filePath) {
       'The PDF is truncated: the end of the file is missing. Download it again.',
     );
   }
-  return runInPdfThread('readStructure', { filePath }).catch(throwPdfError);
+  return runInIngestionThread('readStructure', { filePath }).catch(
+    throwPdfError,
+  );
 }
 
 export const extractPdfPages = (filePath, pageNumbers) =>
-  runInPdfThread('extractPages', { filePath, pageNumbers }).catch(
+  runInIngestionThread('extractPages', { filePath, pageNumbers }).catch(
     throwPdfError,
   );

@@ -1,4 +1,4 @@
-// Operations that pdfThreads.js runs in worker threads.
+// These operations block, so only worker threads import this module.
 import { removeUnstorableCharacters } from '@sightglass/domain/schemas';
 import {
   getPageSize,
