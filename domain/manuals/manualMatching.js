@@ -57,9 +57,12 @@ function areSimilarNames(leftWords, rightWords) {
   );
 }
 
+export const isManualAvailable = manual =>
+  manual.status === 'ready' && !manual.archivedAt;
+
 const listAvailableManuals = manuals =>
   manuals
-    .filter(manual => manual.status === 'ready' && !manual.archivedAt)
+    .filter(isManualAvailable)
     .sort((left, right) =>
       left.createdAt + left.id < right.createdAt + right.id ? 1 : -1,
     );

@@ -81,3 +81,9 @@ export const splitWords = normalizedText =>
   );
 
 export const isStopWord = stem => STOP_WORDS.has(stem);
+
+/** Returns the stems of the searchable words in `text`. */
+export const extractTerms = text =>
+  splitWords(normalizeText(text))
+    .map(stemWord)
+    .filter(stem => !isStopWord(stem));

@@ -16,7 +16,7 @@ import {
   requireManual,
 } from './manualRecords.js';
 import { enqueueIngestion, enqueueRematching } from './manualTasks.js';
-import { validateUploadedPdf } from './pdf/readPdf.js';
+import { validateUploadedPdf } from './ingestion/readPdf.js';
 
 const config = { access: 'admin' };
 

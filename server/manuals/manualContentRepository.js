@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { toSql } from 'pgvector';
-import { splitIntoBatches } from './splitIntoBatches.js';
+import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
 
 const INSERT_BATCH_SIZE = 1000;
 

@@ -1,7 +1,7 @@
 import { CodedError, createInvalidInputError } from '@sightglass/domain/errors';
 import pLimit from 'p-limit';
 import { enqueueIndexCompletion, enqueueRematching } from '../manualTasks.js';
-import { splitIntoBatches } from '../splitIntoBatches.js';
+import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
 import { INGESTION_THREAD_COUNT } from './ingestionThreadPool.js';
 import { publishIndex } from './publishIndex.js';
 import {
