@@ -12,8 +12,15 @@ import SyncBanner from './SyncBanner/SyncBanner.jsx';
  *
  * @param {object[]} [actions] header controls: IconButton props, or `{element}` with a keyed element
  * @param {boolean} [hasBottomInset] false when a tab bar inside the screen applies the inset
+ * @param {boolean} [hasSyncBanner] false on a screen that a customer holds, since the banner's list names other customers
  */
-const Screen = ({ title, actions, hasBottomInset = true, children }) => {
+const Screen = ({
+  title,
+  actions,
+  hasBottomInset = true,
+  hasSyncBanner = true,
+  children,
+}) => {
   const insets = useSafeAreaInsets();
   const isSignedIn = useWorkspace() !== null;
   const isFocused = useIsFocused();
@@ -25,7 +32,7 @@ const Screen = ({ title, actions, hasBottomInset = true, children }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={useTheme().styles.screen}>
       <Header title={title} actions={actions} />
-      {isSignedIn && isFocused && <SyncBanner />}
+      {hasSyncBanner && isSignedIn && isFocused && <SyncBanner />}
       <View style={[tw`flex-1`, padding]}>{children}</View>
     </KeyboardAvoidingView>
   );

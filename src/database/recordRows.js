@@ -1,5 +1,5 @@
 import { buildRecordSearchText } from '@sightglass/domain/jobSearch';
-import { ALL_RECORDS_TOPIC, OUTBOX_TOPIC } from './topics.js';
+import { ALL_RECORDS_TOPIC, DELETED_JOB_TOPIC_PREFIX } from './topics.js';
 
 const serializeJson = value => (value ? JSON.stringify(value) : null);
 
@@ -66,5 +66,9 @@ export const deleteRow = (batch, { collection, id }) =>
 /** Removes a job with its child records and unsent writes. */
 export function deleteJobRows(batch, jobId) {
   batch.add(ALL_RECORDS_TOPIC, 'delete from records where job_id = ?', [jobId]);
-  batch.add(OUTBOX_TOPIC, 'delete from outbox where job_id = ?', [jobId]);
+  batch.add(
+    `${DELETED_JOB_TOPIC_PREFIX}${jobId}`,
+    'delete from outbox where job_id = ?',
+    [jobId],
+  );
 }

@@ -2,3 +2,4 @@
 export const ALL_RECORDS_TOPIC = 'allRecords';
 export const OUTBOX_TOPIC = 'outbox';
 export const getValueTopic = key => `value:${key}`;
+export const DELETED_JOB_TOPIC_PREFIX = 'deletedJob:';

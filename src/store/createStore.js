@@ -1,10 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { DELETED_JOB_TOPIC_PREFIX } from '../database/topics.js';
 import { coalesceCalls } from '../utils/coalesceCalls.js';
 import { connectionSlice } from './connectionSlice.js';
 import { localApi, toTopicTags } from './localApi.js';
 import { replyRequestsSlice } from './replyRequestsSlice.js';
 import { serverApi } from './serverApi.js';
-import { userValuesSlice } from './userValuesSlice.js';
+import { removeJobValues, userValuesSlice } from './userValuesSlice.js';
 
 const MIN_REFRESH_INTERVAL_MS = 60;
 
@@ -22,6 +23,18 @@ function refreshQueriesOnWrite(store, database) {
     topics.forEach(topic => changedTopics.add(topic));
     refreshQueries();
   });
+}
+
+function removeDraftsOfDeletedJobs(store, database) {
+  database.subscribe(topics =>
+    topics
+      .filter(topic => topic.startsWith(DELETED_JOB_TOPIC_PREFIX))
+      .forEach(topic =>
+        store.dispatch(
+          removeJobValues(topic.slice(DELETED_JOB_TOPIC_PREFIX.length)),
+        ),
+      ),
+  );
 }
 
 /** Creates one user's store. Thunks and queries receive `workspace` as their extra argument. */
@@ -45,5 +58,6 @@ export function createStore(workspace, userValues) {
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   refreshQueriesOnWrite(store, workspace.database);
+  removeDraftsOfDeletedJobs(store, workspace.database);
   return store;
 }

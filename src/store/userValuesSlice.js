@@ -42,3 +42,11 @@ export const saveUserValue =
       ? keyValueStorage.removeItem(storageKey)
       : keyValueStorage.setItem(storageKey, JSON.stringify(value));
   };
+
+/** Removes the drafts and selections of a deleted job: the keys that have `jobId` as a colon-separated part. */
+export const removeJobValues = jobId => (dispatch, getState) =>
+  Promise.allSettled(
+    Object.keys(getState().userValues)
+      .filter(key => key.split(':').slice(1).includes(jobId))
+      .map(key => dispatch(saveUserValue(key, null))),
+  );
