@@ -5,7 +5,7 @@ import { estimateType } from '@sightglass/domain/records/estimates';
 import { timestampSchema } from '@sightglass/domain/schemas';
 import { z } from 'zod';
 import { receiveUpload } from '../http/uploads.js';
-import { validateUploadedPdf } from '../manuals/pdf/readPdf.js';
+import { validateUploadedPdf } from '../manuals/ingestion/readPdf.js';
 import { createJobMediaKey } from '../media/mediaKeys.js';
 import { idParamsSchema } from '../records/recordRoutes.js';
 import { requireWritableRecord, saveRecord } from '../records/recordWrites.js';
