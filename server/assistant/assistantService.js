@@ -40,18 +40,20 @@ export function createAssistantService(services) {
   /**
    * Yields, in order:
    * - `{type: 'passages', items}`: the pages that the model reads, as Citations
-   * - `{type: 'delta', text, citations, grounded}` per checked sentence, mixed with `{type: 'progress'}`
+   * - `{type: 'delta', text, citations, grounded}` per checked sentence
    * - `{type: 'reply', reply}`: the argument for `storeReply`
    *
    * @param {{jobId, equipmentId, channel, text, photoIds}} question a stored Message, or these fields of a future one
    * @param {Buffer[]} [frames] JPEG camera frames, which are read like attached photos
    * @param {string} [topic] the repair step being worked on; it guides retrieval and the model, but verifies no value
+   * @param {() => void} [onProgress] called for each chunk of model output, released or not
    */
   async function* generateReply({
     user,
     question,
     frames = [],
     topic,
+    onProgress,
     signal,
   }) {
     const { unit, previousQueries, suppliedTexts, ...history } =
@@ -107,9 +109,18 @@ export function createAssistantService(services) {
         photoDescription?.readings ?? '',
       ],
     });
+    async function* streamAnswer(correction) {
+      for await (const chunk of aiProvider.streamAnswer({
+        ...request,
+        correction,
+      })) {
+        onProgress?.();
+        yield chunk;
+      }
+    }
     const reply = yield* composeReply({
-      aiProvider,
-      request,
+      streamAnswer,
+      passages: request.passages,
       valueCheck,
       hasManual,
     });

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough } from 'node:stream';
 import {
   CodedError,
   createAssistantUnavailableError,
@@ -24,28 +24,37 @@ const formatStoredReply = reply => [
   formatEvent('done', reply),
 ];
 
-async function* streamNewReply({ assistant, request, question, signal }) {
+async function writeNewReply(stream, { assistant, request, question, signal }) {
   const { user } = request;
   let lastEventTime = Date.now();
+
+  function writeEvent(name, data) {
+    stream.write(formatEvent(name, data));
+    lastEventTime = Date.now();
+  }
+
+  /** While the model writes text that is not released yet, an empty delta restarts the client's timeout. */
+  function onProgress() {
+    if (Date.now() - lastEventTime > KEEP_ALIVE_INTERVAL_MS) {
+      writeEvent('delta', { text: '', citations: [] });
+    }
+  }
+
   try {
     for await (const { type, ...data } of assistant.generateReply({
       user,
       question,
+      onProgress,
       signal,
     })) {
       signal.throwIfAborted();
       if (type === 'reply') {
-        yield formatEvent(
+        writeEvent(
           'done',
           await assistant.storeReply(user, question, data.reply),
         );
-      } else if (type !== 'progress') {
-        yield formatEvent(type, data);
-        lastEventTime = Date.now();
-      } else if (Date.now() - lastEventTime > KEEP_ALIVE_INTERVAL_MS) {
-        // The model is writing text that is not released yet; an empty delta restarts the client's timeout.
-        yield formatEvent('delta', { text: '', citations: [] });
-        lastEventTime = Date.now();
+      } else {
+        writeEvent(type, data);
       }
     }
   } catch (error) {
@@ -58,8 +67,10 @@ async function* streamNewReply({ assistant, request, question, signal }) {
         { err: error },
         'reply failed',
       );
-      yield formatEvent('error', { error: { code, message } });
+      writeEvent('error', { error: { code, message } });
     }
+  } finally {
+    stream.end();
   }
 }
 
@@ -88,18 +99,21 @@ export function registerChatRoute(app, { assistant, repositories }) {
         );
       }
       const storedReply = await assistant.findReply(request.user, question);
-      const events = storedReply
-        ? formatStoredReply(storedReply)
-        : streamNewReply({
-            assistant,
-            request,
-            question,
-            signal: disconnection.signal,
-          });
+      const stream = new PassThrough();
+      if (storedReply) {
+        stream.end(formatStoredReply(storedReply).join(''));
+      } else {
+        writeNewReply(stream, {
+          assistant,
+          request,
+          question,
+          signal: disconnection.signal,
+        });
+      }
       return reply
         .type('text/event-stream; charset=utf-8')
         .header('x-accel-buffering', 'no')
-        .send(Readable.from(events, { objectMode: false }));
+        .send(stream);
     },
   );
 }

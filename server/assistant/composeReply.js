@@ -1,16 +1,14 @@
 import { createAssistantUnavailableError } from '@sightglass/domain/errors';
-import { removeUnstorableCharacters } from '@sightglass/domain/schemas';
 import { removeMarkers } from './citations.js';
+import { readModelOutput } from './modelOutput.js';
 import { createReplyDraft } from './replyDraft.js';
 import { createSentenceVerifier } from './sentenceVerifier.js';
-import { splitSentences } from './splitSentences.js';
 
 export const NOT_COVERED_TEXT = "This unit's manual doesn't cover that.";
 const DEFAULT_CLARIFICATION =
   'What is the unit doing, and does it show a fault code?';
 const QUOTE_INTRODUCTION = "Here is the manual's own wording:";
 
-const BLOCK_START_PATTERN = /^(?:\d+[.)] |[-*#])/;
 const MARKDOWN_PATTERN = /[\\`*_[\]<>~|&]|^[#+=-]|(?<=^\d+)[.)](?= )/gm;
 
 const appendDelta = (draft, text, grounded) => ({
@@ -19,89 +17,88 @@ const appendDelta = (draft, text, grounded) => ({
   grounded,
 });
 
-/** Yields `{kind, sentences}` for each chunk of model output. The unfinished sentence of a truncated reply is dropped. */
-async function* readSentences(chunks) {
-  let state = { kind: 'answer' };
-  let remainder = '';
-  for await (const { text = '', ...fields } of chunks) {
-    state = { ...state, ...fields };
-    const result = splitSentences(remainder + text.replaceAll('\r', ''));
-    remainder = result.remainder;
-    yield {
-      kind: state.kind,
-      sentences: result.sentences.map(removeUnstorableCharacters),
-    };
+/** Releases a grounded answer up to its first rejected sentence, and returns that rejection, if any. */
+async function* releaseGroundedAnswer(
+  sentences,
+  { passages, valueCheck, draft },
+) {
+  const verifier = createSentenceVerifier({ passages, valueCheck, draft });
+  const isContinuation = !draft.isEmpty();
+  for await (const sentence of sentences) {
+    if (!(isContinuation && draft.includesSentence(sentence))) {
+      const { released, rejection } = verifier.addSentence(sentence);
+      if (rejection) {
+        return rejection;
+      }
+      yield* released.map(text => appendDelta(draft, text, true));
+    }
   }
-  if (remainder.trim() && !state.isTruncated) {
-    yield {
-      kind: state.kind,
-      sentences: [removeUnstorableCharacters(remainder.trimEnd())],
-    };
+  return verifier.finish().rejection;
+}
+
+/** Next to a manual, even a labelled value would be taken for the manual's, so the advice ends before one. */
+async function* releaseGeneralAdvice(
+  sentences,
+  { valueCheck, draft, hasManual },
+) {
+  if (hasManual) {
+    yield appendDelta(draft, NOT_COVERED_TEXT, false);
+  }
+  for await (const sentence of sentences) {
+    const text = removeMarkers(sentence);
+    if (hasManual && !valueCheck.checkText(text, []).isVerified) {
+      return;
+    }
+    yield appendDelta(draft, text, false);
   }
 }
 
-/** Gives the first sentence of a model's output the whitespace that separates it from released text. */
-const addSeparator = sentence =>
-  /^\s/.test(sentence)
-    ? sentence
-    : (BLOCK_START_PATTERN.test(sentence) ? '\n\n' : ' ') + sentence;
+async function readThroughQuestion(sentences) {
+  const readItems = [];
+  for await (const sentence of sentences) {
+    readItems.push(sentence);
+    if (sentence.includes('?')) {
+      break;
+    }
+  }
+  return readItems;
+}
 
 /**
  * Runs the model once and releases what may be shown.
  *
  * @returns {{kind: string, rejection?: object}}
  */
-async function* runAttempt({
-  aiProvider,
-  request,
-  valueCheck,
-  draft,
-  hasManual,
-}) {
-  const { passages } = request;
-  const verifier = createSentenceVerifier({ passages, valueCheck, draft });
-  const isContinuation = !draft.isEmpty();
-  let kind = 'answer';
-
-  for await (const output of readSentences(aiProvider.streamAnswer(request))) {
-    yield { type: 'progress' };
-    kind =
-      output.kind === 'answer' && hasManual && passages.length === 0
-        ? 'not_covered'
-        : output.kind;
-    if (isContinuation && kind !== 'answer') {
-      return { kind: 'answer', rejection: request.correction };
+async function* runAttempt(chunks, context) {
+  const { passages, valueCheck, draft, hasManual } = context;
+  const output = readModelOutput(chunks);
+  try {
+    const { value: kind } = await output.next();
+    if (kind === 'answer' && passages.length > 0) {
+      return { kind, rejection: yield* releaseGroundedAnswer(output, context) };
     }
-    if (kind === 'not_covered' && hasManual && draft.isEmpty()) {
-      yield appendDelta(draft, NOT_COVERED_TEXT, false);
+    if (!draft.isEmpty()) {
+      return { kind: 'answer' };
     }
-    for (const sentence of output.sentences.map(addSeparator)) {
-      if (isContinuation && draft.includesSentence(sentence)) {
-        continue;
-      }
-      if (kind === 'answer' && passages.length > 0) {
-        const { released, rejection } = verifier.addSentence(sentence);
-        if (rejection) {
-          return { kind, rejection };
-        }
-        yield* released.map(text => appendDelta(draft, text, true));
-        continue;
-      }
-      // Next to a manual, even a labelled value would be taken for the manual's, so the reply ends before it.
-      const text = removeMarkers(sentence);
-      const sources = kind === 'clarification' ? passages : [];
-      if (
-        hasManual &&
-        !valueCheck.checkText(text, sources, { isCiting: false }).isVerified
-      ) {
-        return { kind };
-      }
-      yield appendDelta(draft, text, false);
+    const sentences =
+      kind === 'clarification' ? await readThroughQuestion(output) : output;
+    if (kind === 'clarification' && sentences.at(-1)?.includes('?')) {
+      const question = removeMarkers(sentences.join(''));
+      const { isVerified } = valueCheck.checkText(question, passages, {
+        isCiting: false,
+      });
+      yield appendDelta(
+        draft,
+        isVerified ? question : DEFAULT_CLARIFICATION,
+        false,
+      );
+      return { kind };
     }
+    yield* releaseGeneralAdvice(sentences, context);
+    return { kind: hasManual ? 'not_covered' : 'answer' };
+  } finally {
+    await output.return();
   }
-  return kind === 'answer' && passages.length > 0
-    ? { kind, ...verifier.finish() }
-    : { kind };
 }
 
 function formatQuote(passage, passageNumber) {
@@ -113,34 +110,28 @@ function formatQuote(passage, passageNumber) {
 }
 
 /**
- * Yields `delta` events, one per released sentence, and `progress` events while the model writes. Returns the reply.
- * A grounded answer that fails the value check or cites nothing is regenerated once from the failing sentence; after a
- * second failure the manual is quoted instead.
+ * Yields one `delta` event per released sentence and returns the reply. A grounded answer that fails the value check or
+ * cites nothing is regenerated once from the failing sentence; after a second failure the manual is quoted instead.
+ *
+ * @param {(correction?: object) => AsyncIterable} streamAnswer calls the model
  */
 export async function* composeReply({
-  aiProvider,
-  request,
+  streamAnswer,
+  passages,
   valueCheck,
   hasManual,
 }) {
-  const { passages } = request;
   const draft = createReplyDraft(passages);
-  const attempt = { aiProvider, valueCheck, draft, hasManual };
+  const context = { passages, valueCheck, draft, hasManual };
 
-  let result = yield* runAttempt({ ...attempt, request });
+  let result = yield* runAttempt(streamAnswer(), context);
   if (result.rejection) {
     const correction = {
       ...result.rejection,
-      acceptedText: draft.getModelText().trim(),
+      acceptedText: draft.getModelText(),
     };
-    result = yield* runAttempt({
-      ...attempt,
-      request: { ...request, correction },
-    });
-    const hasAddedNothing =
-      result.kind === 'answer' &&
-      draft.getModelText().trim() === correction.acceptedText;
-    if (result.rejection || hasAddedNothing) {
+    result = yield* runAttempt(streamAnswer(correction), context);
+    if (result.rejection || draft.getModelText() === correction.acceptedText) {
       const valueRejection = [result.rejection, correction].find(
         rejection => rejection?.unverifiedValues.length > 0,
       );
@@ -153,13 +144,9 @@ export async function* composeReply({
     }
   }
   if (draft.isEmpty()) {
-    if (result.kind === 'answer') {
-      throw createAssistantUnavailableError(
-        new Error('Model returned an empty reply'),
-      );
-    }
-    yield appendDelta(draft, DEFAULT_CLARIFICATION, false);
-    return draft.buildReply('clarification');
+    throw createAssistantUnavailableError(
+      new Error('Model returned an empty reply'),
+    );
   }
   return draft.buildReply(result.kind);
 }

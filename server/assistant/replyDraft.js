@@ -26,7 +26,7 @@ export function createReplyDraft(passages) {
     includesSentence: sentence => sentenceKeys.has(getComparisonKey(sentence)),
 
     /** The released text with the model's own passage numbers. */
-    getModelText: () => modelText,
+    getModelText: () => modelText.trim(),
 
     /** Appends `sentence` and returns its delta event, which holds the citations that it adds. */
     append(sentence) {

@@ -5,7 +5,7 @@ const ABBREVIATIONS =
 // stop after an abbreviation or a list number ends nothing, so a number is never separated from its unit.
 const SENTENCE_END_PATTERN = new RegExp(
   [
-    '\\S(?= *\\n\\s*[^\\s[])',
+    '\\S(?<!^\\s*\\[\\d+\\])(?= *\\n\\s*(?:[^\\s[]|\\[\\d+\\] +\\w))',
     `(?<!\\b(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|No|Figs?|Max|Min|Approx)|^[\\s*]*\\d{1,2})[.!?][*)"”]*(?: ?\\[[^\\]]{1,20}\\])*(?= +[*"“(]*\\p{Lu})`,
   ].join('|'),
   'u',

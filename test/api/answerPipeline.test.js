@@ -179,8 +179,22 @@ it('withholds passages that the reranker scores below the minimum', async () => 
   assert.doesNotMatch(getLastPrompt(), /<manual>/);
 });
 
+it('reads a marker that precedes its sentence, and stops at a second declaration', async () => {
+  const reply = await generateReply([
+    'ANSWER [3]\nThe gap is 1/8 inch.\n[1] Check the filter.\n\nNOT_COVERED\nAsk the maker.',
+  ]);
+  assert.equal(reply.text, 'The gap is 1/8 inch. [1]\nCheck the filter. [2]');
+});
+
+it('treats a clarification without a question as not covered', async () => {
+  const reply = await generateReply(['CLARIFICATION\nAsk the maker.']);
+  assert.equal(reply.kind, 'not_covered');
+});
+
 it('asks one question back, and checks its values too', async () => {
-  const reply = await generateReply(['CLARIFICATION\nDoes the fan run?']);
+  const reply = await generateReply([
+    'CLARIFICATION\nDoes the fan run? Is it loud?',
+  ]);
   assert.deepEqual(
     [reply.kind, reply.text],
     ['clarification', 'Does the fan run?'],

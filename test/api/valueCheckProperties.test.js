@@ -170,6 +170,7 @@ it('never releases an altered value, wherever the stream is split', async () => 
         const text = `Open the service valve. ${buildSentence(format(magnitude, unit))}.`;
         const alteredSentence = buildSentence(format(magnitude + 1, unit));
         async function* streamAnswer() {
+          yield { kind: 'answer' };
           const characters = [
             ...`Open the service valve [1]. ${alteredSentence}${isCited ? ' [1]' : ''}. Done.`,
           ];
@@ -183,14 +184,14 @@ it('never releases an altered value, wherever the stream is split', async () => 
         }
         const deltas = [];
         for await (const event of composeReply({
-          aiProvider: { streamAnswer },
-          request: { passages: [{ text, excerpt: text }] },
+          streamAnswer,
+          passages: [{ text, excerpt: text }],
           valueCheck: createValueCheck(),
           hasManual: true,
         })) {
           deltas.push(event.text);
         }
-        const [first, quote, ...others] = deltas.filter(Boolean);
+        const [first, quote, ...others] = deltas;
         assert.equal(first, 'Open the service valve [1].');
         assert.match(quote, /^\n\nHere is the manual's own wording/);
         assert.deepEqual(others, []);

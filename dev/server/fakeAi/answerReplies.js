@@ -5,7 +5,8 @@ const MAX_CHECK_COUNT = 3;
 const VAGUE_QUESTION_PATTERN =
   /^(help|(it'?s |it is |it |the unit is )?(broken|not working|does ?n[o']t work))\W*$/i;
 
-const LOOKUP_QUESTION_PATTERN = /^(what|which|where|how)\b|part number/i;
+const LOOKUP_QUESTION_PATTERN =
+  /^(what(?! does this show)|which|where|how)\b|part number/i;
 
 const CLARIFICATION =
   'What does the unit do when it is called to run: nothing at all, start and stop, or show a fault code?';

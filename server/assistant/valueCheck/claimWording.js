@@ -6,7 +6,7 @@ const CLAUSE_BOUNDARY_PATTERN = /[,;] |\b(?:but|while|whereas)\b/i;
 const PRESCRIPTION_PATTERN =
   /\b(?:should|must|needs?|expect\w*|require\w*|specif\w*|recommend\w*|target|correct|normal\w*|calls? for|manual|limit|maximum|minimum)\b|\b(?<!you (?:have )?)(?:set|adjust|tighten|torque|charge|raise|lower|increase|reduce)\b.* (?:to|at) /i;
 const ATTRIBUTION_PATTERN =
-  /\b(?:you(?:'ve|'re| have| are)? (?:\w+ed|\w+ing|read|see|saw|found|got|get|have|said|gave|set)|your (?:reading|measurement|gauge|meter)s?|your(?= (?:\S+ )?$)|measured|reported|observed|reading of|nameplate|(?:data|rating) plate|photos?|visits?)\b/gi;
+  /\b(?:you(?:'ve|'re| have| are)? (?:\w+ed|\w+ing|read|see|saw|found|got|get|have|said|gave|set)|your (?:reading|measurement|gauge|meter)s?|your(?= (?:\S+ |(?:\S+ ){1,3}(?:is|was|reads|of) )?$)|measured|reported|observed|reading of|nameplate|(?:data|rating) plate|photos?|visits?)\b/gi;
 const TRAILING_ATTRIBUTION_PATTERN =
   /^\.?(?: \S+){0,2}? \(?(?:you|reading|measured|(?:on|in|from|per) (?:the|your) (?:nameplate|photo|gauge|meter|display))\b/i;
 const EVALUATION_PATTERN =
@@ -62,5 +62,11 @@ export function isWordedAsDifference(sentence, claim) {
 /** "E5 means", "E5: open sensor" */
 export const isDefined = (sentence, claim) =>
   /^(?: (?:code|fault|error|alarm))?(?: ?[:=(-]| (?:\w+ly )?(?:is|means|indicates|signals|points|stands|refers|shows)\b)/i.test(
+    getContext(sentence, claim).after,
+  );
+
+/** "5 psi is within range", "5 psi is fine" */
+export const isCalledAcceptable = (sentence, claim) =>
+  /^(?: \S+){0,3}? (?:is|are|looks|falls) (?:within|inside|in (?:range|spec)|normal|fine|ok|good|correct|acceptable)\b/i.test(
     getContext(sentence, claim).after,
   );

@@ -18,6 +18,8 @@ const CODE_LABEL_PATTERN =
 const RANGE_SEPARATOR_PATTERN = /^ ?(?:-|~|\.\.\.|-?to-?|through|thru) ?\+?$/i;
 const LIST_SEPARATOR_PATTERN = /^(?: ?(?:\/|±|\+|x) ?|,? (?:and|or) \+?)$/i;
 const LIST_MARKER_PATTERN = /(?<=(?:^|\n) ?)\d{1,2}[.)] /y;
+const NOUN_PATTERN =
+  / (?!(?:and|or|to|on|in|at|for|with|is|when|if|but|then|of|before|after)\b)[a-z]/iy;
 const MAX_UNCHECKED_NUMBER_WORD = 10;
 const CONTEXT_LENGTH = 24;
 
@@ -87,6 +89,7 @@ function readNumber(text, index, previous) {
     magnitude: isNegative ? -number.magnitude : number.magnitude,
     units: unit?.units ?? [],
     isWord,
+    isFollowedByNoun: !unit && Boolean(matchAt(NOUN_PATTERN, text, endIndex)),
     isCode:
       !unit &&
       CODE_LABEL_PATTERN.test(
@@ -143,6 +146,9 @@ export function extractValues(text) {
         readNumber(text, index, previous) ??
         readIdentifier(LETTER_CODE_PATTERN, text, index));
     if (value) {
+      value.precedingText = text
+        .slice(previous?.endIndex, value.startIndex)
+        .slice(-CONTEXT_LENGTH);
       values.push(value);
     }
   }

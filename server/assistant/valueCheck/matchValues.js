@@ -59,7 +59,7 @@ export function matchesValue(claim, value) {
     value.units[0].dimension !== 'repetitionCount';
   return (
     isEqual(claim.magnitude, value.magnitude) &&
-    !(claim.isCode && isMeasurement)
+    !((claim.isCode || claim.isFollowedByNoun) && isMeasurement)
   );
 }
 
@@ -113,3 +113,26 @@ export const isDifferenceOf = (claim, leftValues, rightValues) =>
       }),
     );
   });
+
+/** True when `values` hold ranges of `claim`'s kind and none of them contains it. */
+export function isOutsideRanges(claim, values) {
+  const ranges = values
+    .filter(
+      value =>
+        value.rangePartner &&
+        value.units.length > 0 &&
+        isSameKind(claim, value),
+    )
+    .map(value =>
+      [value, value.rangePartner].map(end =>
+        convertMagnitude(end.magnitude, end.units[0], claim.units[0]),
+      ),
+    );
+  return (
+    ranges.length > 0 &&
+    !ranges.some(
+      ([low, high]) =>
+        low - EPSILON <= claim.magnitude && claim.magnitude <= high + EPSILON,
+    )
+  );
+}

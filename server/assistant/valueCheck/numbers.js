@@ -17,11 +17,11 @@ const BELOW_HUNDRED = `(?:(?:${TENS_WORDS.join('|')})(?:[ -]${DIGIT_WORD})?|${SM
 const BELOW_THOUSAND = `(?:(?:a|${BELOW_HUNDRED})[ -]hundred(?: (?:and )?${BELOW_HUNDRED})?|${BELOW_HUNDRED})`;
 const INTEGER_WORDS = `(?:(?:a|${BELOW_THOUSAND}) thousand(?: (?:and )?${BELOW_THOUSAND})?|${BELOW_THOUSAND})`;
 const FRACTION_WORDS = `(?:(?:an?|${BELOW_HUNDRED})[ -](?:${Object.keys(DENOMINATORS).join('|')})s?|half|quarter)\\b`;
-const NUMBER_WORDS = `(?:${INTEGER_WORDS}[ -]and[ -])?${FRACTION_WORDS}(?: (?:of )?an?\\b)?|${INTEGER_WORDS}(?: point(?: ${DIGIT_WORD})+)?|single(?=[ -]phase)`;
+const NUMBER_WORDS = `(?:${INTEGER_WORDS}[ -]and[ -])?${FRACTION_WORDS}(?: (?:of )?an?\\b)?|${INTEGER_WORDS}(?: point(?: ${DIGIT_WORD})+)?|single(?=[ -]phase)|(?<=\\b(?:wait|for|about|least) )an?(?= (?:hour|minute|inch)\\b)`;
 
 // Only proper fractions with a customary denominator, so that 208/230 and 50/60 stay two numbers.
 const FRACTION =
-  '(?:1/(?:[2-68]|1[025]|20)|2/3|3/4|[357]/8|1?[13579]/16|[1-3]?[13579]/32|[1-6]?[13579]/64)(?![\\d/]|\\.\\d)';
+  '(?:1/(?:[2-9]|1[025]|20)|2/3|3/4|[357]/8|1?[13579]/16|[1-3]?[13579]/32|[1-6]?[13579]/64)(?![\\d/]|\\.\\d)';
 const GROUPED_DIGITS = '[1-9]\\d{0,2}(?:,\\d{3}| 0\\d\\d)+(?!\\d)(?:\\.\\d+)?';
 const DECIMAL =
   '\\d+(?:\\.\\d+|(?<!\\d,\\d+),\\d+(?![\\d]|,\\d))?|(?<!\\.)\\.\\d+';

@@ -9,7 +9,7 @@ const IGNORED_WORDS = new Set(
   `the and for with that this these those from into its are was were has have had not but can may might will would could should
   must then than when while also any all each your you they them there which what how per about between likely probably cause
   caused check next expect expected value warning manual says states means indicates code fault error make sure verify
-  inspect ensure confirm first unit see read reads according passage`.split(
+  inspect ensure confirm first unit see read reads according passage within range reading measured too`.split(
     /\s+/,
   ),
 );
@@ -53,6 +53,29 @@ export function isMixedRange(claim, pageValues) {
     partnerMatches.length > 0 &&
     [...matches, ...partnerMatches].every(value => value.rangePartner) &&
     !matches.some(value => partnerMatches.includes(value.rangePartner))
+  );
+}
+
+const getLabel = value =>
+  [
+    ...listTerms(
+      /\p{L}{3,}:? (?:(?:at|is|of) )?$/u.exec(value.precedingText ?? '')?.[0] ??
+        '',
+    ),
+  ][0];
+
+/** True when the word before `claim` labels another value of its line, as for "opens 40, closes 90" and "opens at 90". */
+export function isMislabelled(claim, page) {
+  const label = claim.units.length > 0 && getLabel(claim);
+  const hasOtherLabel = value =>
+    getLabel(value) &&
+    getLabel(value) !== label &&
+    value.line.values.some(
+      rival => getLabel(rival) === label && isSameKind(claim, rival),
+    );
+  return (
+    Boolean(label) &&
+    page.values.filter(value => matchesValue(claim, value)).every(hasOtherLabel)
   );
 }
 

@@ -10,19 +10,21 @@ const AMBIGUOUS_UNIT_PATTERN =
 
 const LETTER_CODE_PATTERN = /\b[A-Za-z][A-Z]{1,2}\b/g;
 const SPACED_CODE_PATTERN = /\b[B-Z] \d{1,3}\b(?![.,]\d)/g;
+const POUNDS_AND_OUNCES_PATTERN = /^\d+ ?lbs?[., ]+[\d.]+ ?oz$/i;
 const SPACED_THOUSANDS_PATTERN = /^\d{1,3} \d{3}(?![\d.,])/;
 
 /** Returns the units in `line` that follow no number, such as those of "Pressure (psig)". */
 function listHeaderUnits(text, line) {
   const headerUnits = [];
   let endIndex = 0;
+  let valueIndex = 0;
   for (const match of line.text.matchAll(UNIT_START_PATTERN)) {
     const index = line.startIndex + match.index;
+    while (line.values[valueIndex]?.endIndex <= index) {
+      valueIndex++;
+    }
     const isConsumed =
-      index < endIndex ||
-      line.values.some(
-        value => value.startIndex <= index && index < value.endIndex,
-      );
+      index < endIndex || line.values[valueIndex]?.startIndex <= index;
     const unit = !isConsumed && matchUnit(text, index);
     if (!unit) {
       continue;
@@ -74,18 +76,20 @@ function assignHeaderUnits(text, lines) {
   }
 }
 
-/** Returns second readings of ambiguous text: "dF" and "E 01" as codes, and "1 450 rpm" as one number. */
+/** Returns second readings of ambiguous text: "dF" and "E 01" as codes, "1 450 rpm" and "7 lb 8 oz" as one number. */
 function listAlternativeValues(text, line) {
   const codes = [LETTER_CODE_PATTERN, SPACED_CODE_PATTERN]
     .flatMap(pattern => line.text.match(pattern) ?? [])
     .map(code => ({ key: getIdentifierKey(code), units: [] }));
-  const numbers = line.values.flatMap((value, index) => {
-    const previous = line.values[index - 1];
-    return previous &&
-      value.units.length > 0 &&
-      SPACED_THOUSANDS_PATTERN.test(
-        text.slice(previous.startIndex, value.endIndex),
-      )
+  const numbers = line.values.slice(1).flatMap((value, index) => {
+    const previous = line.values[index];
+    const pairText = text.slice(previous.startIndex, value.endIndex);
+    if (POUNDS_AND_OUNCES_PATTERN.test(pairText)) {
+      return [
+        { ...previous, magnitude: previous.magnitude + value.magnitude / 16 },
+      ];
+    }
+    return value.units.length > 0 && SPACED_THOUSANDS_PATTERN.test(pairText)
       ? [{ ...value, magnitude: previous.magnitude * 1000 + value.magnitude }]
       : [];
   });
@@ -96,7 +100,7 @@ function listAlternativeValues(text, line) {
 export function parseSource(sourceText) {
   // A line that starts in lower case continues the one before it, which may end between a number and its unit.
   const text = normalizeNotation(sourceText).replace(
-    / ?\n ?(?=[a-z°]{2})/g,
+    / ?\n ?(?=[a-z]{2}|(?:°[FC]|μ[AF]|V[AD]C|PSIG?|RPM|CFM)\b(?! ?[\d(-]))/g,
     ' ',
   );
   const values = extractValues(text);

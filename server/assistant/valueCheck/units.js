@@ -140,8 +140,18 @@ const SPELLINGS = [
   units,
 }));
 
+// Most words are no unit, which this one pattern shows faster than all of SPELLINGS.
+const ANY_UNIT_PATTERN = new RegExp(
+  SPELLINGS.map(({ pattern }) => pattern.source).join('|'),
+  'iuy',
+);
+
 /** Returns `{units, endIndex}` for the longest unit spelling that starts at `index` of `text`, or null. */
 export function matchUnit(text, index) {
+  ANY_UNIT_PATTERN.lastIndex = index;
+  if (!ANY_UNIT_PATTERN.test(text)) {
+    return null;
+  }
   let longest = null;
   for (const { pattern, units } of SPELLINGS) {
     pattern.lastIndex = index;

@@ -1,20 +1,28 @@
 import {
+  isCalledAcceptable,
   isDefined,
   isPrescribed,
   isReportedAsObservation,
   isWordedAsDifference,
 } from './claimWording.js';
 import { extractValues, isClaim } from './extractValues.js';
-import { isDifferenceOf, isSameKind, matchesValue } from './matchValues.js';
+import {
+  isDifferenceOf,
+  isOutsideRanges,
+  isSameKind,
+  matchesValue,
+} from './matchValues.js';
 import { normalizeNotation } from './normalizeNotation.js';
 import {
   isFromOtherRow,
+  isMislabelled,
   isMixedRange,
   listTerms,
   sharesSubject,
 } from './pageAgreement.js';
 import { parseSource } from './parseSource.js';
 
+const MAX_DIFFERENCE_READINGS = 12;
 const DIFFERENCE_NOUN_PATTERN = /\b(?:difference|differential|apart|spread)\b/i;
 
 const includesMatch = (values, claim) =>
@@ -32,6 +40,7 @@ function parseSentence(sentenceText) {
 const isStatedByPage = (sentence, claim, page) =>
   includesMatch(page.values, claim) &&
   !isMixedRange(claim, page.values) &&
+  !isMislabelled(claim, page) &&
   !isFromOtherRow(sentence, claim, page);
 
 /** A supplied value may be repeated, but not as what the manual specifies or defines. */
@@ -64,10 +73,13 @@ function isSupplied(
   );
   return (
     !isPrescribed(sentence, claim) &&
+    !(
+      isCalledAcceptable(sentence, claim) && isOutsideRanges(claim, pageValues)
+    ) &&
     (!isCiting ||
       isReportedAsObservation(sentence, claim) ||
       (isComparedWithPage &&
-        /\b(?:your?|but|below|above)\b/i.test(sentence.text)))
+        /\b(?:your?|but|not|below|above)\b/i.test(sentence.text)))
   );
 }
 
@@ -80,13 +92,14 @@ function isDerivedDifference(
   if (!isWordedAsDifference(sentence, claim)) {
     return false;
   }
-  const sourceValues = [...pageValues, ...nameplateValues, ...suppliedValues];
+  const recentReadings = suppliedValues.slice(-MAX_DIFFERENCE_READINGS);
+  const sourceValues = [...pageValues, ...nameplateValues, ...recentReadings];
   const statedValues = sentence.claims.filter(
     other => other !== claim && includesMatch(sourceValues, other),
   );
   const rivals = pageValues.filter(value => isSameKind(claim, value));
   return (
-    isDifferenceOf(claim, suppliedValues, sourceValues) ||
+    isDifferenceOf(claim, recentReadings, sourceValues) ||
     isDifferenceOf(claim, statedValues, statedValues) ||
     ((rivals.length === 2 || DIFFERENCE_NOUN_PATTERN.test(sentence.text)) &&
       rivals

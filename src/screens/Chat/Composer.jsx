@@ -1,4 +1,5 @@
-import { Keyboard, View } from 'react-native';
+import { useRef } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
@@ -25,6 +26,7 @@ const Composer = () => {
   const dispatch = useDispatch();
   const { styles, colors } = useTheme();
   const { job, equipment, selectedUnit } = useJob();
+  const inputRef = useRef(null);
   const isOnline = useIsOnline();
   const isReplying = useIsReplying(job.id);
   const { draft, isEmpty, textError, setText, togglePhoto, sendDraft } =
@@ -39,17 +41,20 @@ const Composer = () => {
   });
 
   return (
-    <View style={tw`w-full max-w-200 self-center px-4 pt-1 pb-3 gap-2`}>
-      <CameraDeniedNotice />
-      {!isOnline && !isEmpty && (
-        <Notice
-          icon="cloud-off-outline"
-          title={NEEDS_CONNECTION_MESSAGE}
-          message="Your question is kept as a draft."
-          action={searchAction}
-        />
-      )}
-      {equipment.length > 1 && <UnitSelector />}
+    <View style={tw`w-full max-w-200 self-center shrink px-4 pt-1 pb-3`}>
+      {/* The notices give way to the question when the keyboard leaves little height. */}
+      <ScrollView keyboardShouldPersistTaps="handled" style={tw`grow-0`}>
+        <CameraDeniedNotice style={tw`mb-2`} />
+        {!isOnline && !isEmpty && (
+          <Notice
+            icon="cloud-off-outline"
+            title={NEEDS_CONNECTION_MESSAGE}
+            message="Your question is kept as a draft."
+            action={searchAction}
+            style={tw`mb-2`}
+          />
+        )}
+      </ScrollView>
       <View
         style={[
           styles.card,
@@ -57,6 +62,7 @@ const Composer = () => {
           { borderColor: textError ? colors.danger : colors.inputBorder },
         ]}
       >
+        {equipment.length > 1 && <UnitSelector />}
         {draft.photoIds.length > 0 && (
           <View style={tw`flex-row gap-2 p-1.5`}>
             {draft.photoIds.map((id, index) => (
@@ -72,6 +78,7 @@ const Composer = () => {
           </View>
         )}
         <QuestionInput
+          ref={inputRef}
           value={draft.text}
           onChangeText={setText}
           onSubmitEditing={submitQuestion}
@@ -88,7 +95,11 @@ const Composer = () => {
         )}
         <View style={tw`flex-row items-center gap-1`}>
           <PhotoButtons />
-          <VoiceButton jobId={job.id} equipmentId={selectedUnit?.id} />
+          <VoiceButton
+            onDenied={() => inputRef.current?.focus()}
+            jobId={job.id}
+            equipmentId={selectedUnit?.id}
+          />
           <LiveButton jobId={job.id} equipmentId={selectedUnit?.id} />
           {isReplying ? (
             <IconButton

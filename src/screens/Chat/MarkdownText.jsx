@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext.jsx';
 import { FONTS } from '../../utils/themeStyles.js';
 
 const BOLD_STYLE = { fontFamily: FONTS.bold };
+const SPACE_BEFORE_UNIT_PATTERN = /(?<=\d) (?=[°µμΩa-z]{1,4}(?![a-z]))/gi;
 const WARNING_PATTERN = /^\**(warning|danger|caution)\**:\**\s+\S/i;
 
 // A tilde or an asterisk between digits is part of a value ("120~135", "16*25"), not formatting.
@@ -18,7 +19,7 @@ const parseMarkdown = text =>
 const renderPlainText = (text, { color }) =>
   splitAtCitationMarkers(text).map((part, index) =>
     index % 2 === 0 ? (
-      part
+      part.replace(SPACE_BEFORE_UNIT_PATTERN, '\u00A0')
     ) : (
       <AppText key={index} variant="badge" color={color ?? 'link'}>
         {`\u00A0[${part}]`}

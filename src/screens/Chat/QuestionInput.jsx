@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import tw from 'twrnc';
 import { useTheme } from '../../context/ThemeContext.jsx';
@@ -8,17 +8,16 @@ const MIN_HEIGHT = 48;
 const MAX_HEIGHT = 120;
 
 /** Grows with its text, and takes the focus on "Start diagnosis". */
-const QuestionInput = ({ value, ...props }) => {
+const QuestionInput = ({ ref: inputRef, value, ...props }) => {
   const { styles, colors, isDark } = useTheme();
   const focusRequestTime = useRoute().params?.focusRequestTime;
-  const inputRef = useRef(null);
   const [contentHeight, setContentHeight] = useState(MIN_HEIGHT);
 
   useEffect(() => {
     if (focusRequestTime) {
       inputRef.current.focus();
     }
-  }, [focusRequestTime]);
+  }, [inputRef, focusRequestTime]);
 
   if (!value && contentHeight !== MIN_HEIGHT) {
     setContentHeight(MIN_HEIGHT);

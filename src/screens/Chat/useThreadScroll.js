@@ -15,7 +15,6 @@ export function useThreadScroll(latestTurnId) {
     heightByTurnId: {},
     contentHeight: 0,
     viewportHeight: 0,
-    offset: 0,
     requestedOffset: 0,
     isFollowing: true,
     keptEndDistance: null,
@@ -47,19 +46,18 @@ export function useThreadScroll(latestTurnId) {
   function handleScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }) {
-    metrics.offset = contentOffset.y;
     const isCausedByLayout =
       Math.abs(contentSize.height - metrics.contentHeight) > 1 ||
       Math.abs(layoutMeasurement.height - metrics.viewportHeight) > 1;
     if (
       !isCausedByLayout &&
-      Math.abs(metrics.offset - metrics.requestedOffset) > FOLLOW_TOLERANCE
+      Math.abs(contentOffset.y - metrics.requestedOffset) > FOLLOW_TOLERANCE
     ) {
       Object.assign(metrics, { isFollowing: false, keptEndDistance: null });
     }
     setIsAboveLatest(
       !metrics.isFollowing &&
-        metrics.offset < getLatestOffset() - JUMP_BUTTON_DISTANCE,
+        contentOffset.y < getLatestOffset() - JUMP_BUTTON_DISTANCE,
     );
   }
 
@@ -84,11 +82,11 @@ export function useThreadScroll(latestTurnId) {
       }),
     scrollToLatest: () => updateMetrics({ isFollowing: true }),
 
-    /** Keeps the visible turns in place while earlier ones are inserted above them. */
+    /** Keeps the first loaded turn at the top of the viewport while earlier ones are inserted above it. */
     keepScrollPosition: () =>
       updateMetrics({
         isFollowing: false,
-        keptEndDistance: metrics.contentHeight - metrics.offset,
+        keptEndDistance: metrics.contentHeight,
       }),
   };
 }
