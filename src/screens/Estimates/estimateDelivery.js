@@ -120,12 +120,16 @@ export function createEstimateDelivery({ workspace, adapters, sender }) {
 
     /** Stores a prepared estimate with `outcome`: a status and any signature. Resolves the estimate with `outcome`. */
     async saveOutcome(prepared, outcome) {
-      const estimate = { ...prepared, ...outcome };
+      const estimate = { ...prepared, ...outcome, isPending: true };
       await patchRecord('estimates', estimate.id, buildStatusPatch(estimate));
       return estimate;
     },
 
-    /** Queues the upload of the PDF of an estimate that was just sent or signed. */
-    archivePdf: async estimate => uploadPdf(await attachPdf(estimate)),
+    /** Queues the upload of the PDF of an estimate that was just sent or signed. Resolves the estimate with its `pdfPath`. */
+    async archivePdf(saved) {
+      const estimate = await attachPdf(saved);
+      await uploadPdf(estimate);
+      return estimate;
+    },
   };
 }

@@ -24,8 +24,6 @@ const decimalFormatter = new Intl.NumberFormat('en-US', {
   maximumFractionDigits: 6,
 });
 
-export const getEstimateTitle = estimate => estimate.number ?? 'New estimate';
-
 /** dayjs reads a day without a time as local midnight, so the day is the same in every time zone. */
 export const formatDate = day => dayjs(day).format('MMMM D, YYYY');
 
@@ -96,3 +94,5 @@ export function describeDocument({ details, validUntil, scope, note }) {
     closingSections: listSections({ Note: note, Terms: company.terms }),
   };
 }
+
+export const isExpired = ({ validUntil }) => dayjs().isAfter(validUntil, 'day');

@@ -1,4 +1,5 @@
 import { renderSignatureSvg } from '@sightglass/domain/estimates/signature';
+import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
 import { describeDocument, formatSigningTime } from '../estimateText.js';
 import { buildLineTable } from './lineTable.js';
 import { html, trustMarkup } from './markup.js';
@@ -8,11 +9,6 @@ import { paginateSections, wrapText } from './pagination.js';
 const PHOTOS_PER_ROW = 3;
 // A text breaks across pages only between groups of this many lines.
 const LINES_PER_GROUP = 4;
-
-const splitIntoGroups = (items, size) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 
 const measureText = (text, { lineHeight = SIZES.lineHeight, ...style }) =>
   wrapText(text, { fontSize: SIZES.fontSize, ...style }).length * lineHeight;
@@ -88,7 +84,7 @@ function buildParties(parties, contentWidth) {
 
 const buildTextSection = ({ label, text }, width) => ({
   frameHeight: SIZES.gap,
-  items: splitIntoGroups(
+  items: splitIntoBatches(
     wrapText(text, { width, fontSize: SIZES.fontSize }),
     LINES_PER_GROUP,
   ).map(lines => ({ content: lines, height: lines.length * SIZES.lineHeight })),
@@ -97,7 +93,7 @@ const buildTextSection = ({ label, text }, width) => ({
 
 const buildPhotoSection = photoUris => ({
   frameHeight: SIZES.gap,
-  items: splitIntoGroups(photoUris, PHOTOS_PER_ROW).map(uris => ({
+  items: splitIntoBatches(photoUris, PHOTOS_PER_ROW).map(uris => ({
     height: SIZES.photoHeight + SIZES.photoGap,
     content: html`<div class="photos">
       ${uris.map(uri => html`<img src="${uri}" alt="" />`)}

@@ -71,7 +71,10 @@ export const buildStyleSheet = ({ contentWidth, contentHeight }) => `
   .party { padding-right: ${SIZES.gap}px; }
   .label { width: ${SIZES.labelWidth}px; }
   .photos { height: ${SIZES.photoHeight + SIZES.photoGap}px; display: flex; align-items: flex-start; }
-  .photos img { max-height: ${SIZES.photoHeight}px; max-width: calc((100% - ${2 * SIZES.photoGap}px) / 3); border-radius: 4px; }
+  .photos img {
+    height: ${SIZES.photoHeight}px; width: calc((100% - ${2 * SIZES.photoGap}px) / 3);
+    object-fit: contain; background: #f3f4f6; border-radius: 4px;
+  }
   .photos img + img { margin-left: ${SIZES.photoGap}px; }
   table { width: 100%; table-layout: fixed; border-spacing: 0; }
   tr { page-break-inside: avoid; }

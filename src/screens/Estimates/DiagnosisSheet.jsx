@@ -1,0 +1,176 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import Icon from '../../components/Icon.jsx';
+import Sheet from '../../components/Sheet.jsx';
+import TextField from '../../components/TextField.jsx';
+import Touchable from '../../components/Touchable.jsx';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { buildRow, parseRow } from './editor/draftForm.js';
+import { hasPartLine, useEstimateDrafts } from './useEstimateDrafts.js';
+
+const CHOICE_ICONS = {
+  radio: ['radiobox-blank', 'radiobox-marked'],
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+};
+
+const Choice = ({ role, label, isChecked, style, onPress }) => (
+  <Touchable
+    role={role}
+    aria-checked={isChecked}
+    aria-label={label}
+    onPress={onPress}
+    style={[tw`flex-row items-center gap-3`, style]}
+  >
+    <Icon
+      name={CHOICE_ICONS[role][Number(isChecked)]}
+      size={28}
+      color={isChecked ? 'link' : 'muted'}
+    />
+    <AppText numberOfLines={3} style={tw`flex-1`}>
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+/** Confirms the finding, parts and hours that go into the draft `estimate`, or into a new one. */
+const DiagnosisSheet = ({ jobId, findingId, estimate, onDrafted, onClose }) => {
+  const { settings } = useSettings();
+  const { addToDraft, buildPartLine } = useEstimateDrafts();
+  const findings = useRecords('findings', jobId, { isNewestFirst: true });
+  const parts = useRecords('parts', jobId);
+  const [chosenFindingId, setChosenFindingId] = useState(findingId);
+  const [editsByKey, setEditsByKey] = useState({});
+  const currency = estimate?.currency ?? settings.currency;
+  const finding =
+    findings.records.find(({ id }) => id === chosenFindingId) ??
+    findings.records[0];
+
+  if (findings.isLoading || parts.isLoading) {
+    return null;
+  }
+  if (!finding) {
+    return (
+      <Sheet title="Draft from diagnosis" onClose={onClose}>
+        <EmptyState
+          icon="clipboard-check-outline"
+          title="No findings yet"
+          hint="Save a reply as a finding, or add one on the Findings tab. It becomes the scope of work."
+        />
+      </Sheet>
+    );
+  }
+
+  const isOfOtherUnit = ({ equipmentId }) =>
+    equipmentId && finding.equipmentId && equipmentId !== finding.equipmentId;
+  const buildEditedRow = (key, line, isChosen) => ({
+    ...buildRow(line, key),
+    isChosen,
+    ...editsByKey[key],
+  });
+  const partRows = parts.records.map(part =>
+    buildEditedRow(
+      `part:${part.id}`,
+      buildPartLine(part),
+      !isOfOtherUnit(part) && !(estimate && hasPartLine(estimate, part)),
+    ),
+  );
+  const laborRow = buildEditedRow(
+    'labor',
+    {
+      kind: 'labor',
+      description: 'Repair labour',
+      qty: 1,
+      unitPrice: settings.laborRate || null,
+    },
+    true,
+  );
+  const results = [...partRows, laborRow]
+    .filter(row => row.isChosen)
+    .map(parseRow);
+
+  const editRow = ({ key }, changes) =>
+    setEditsByKey(edits => ({
+      ...edits,
+      [key]: { ...edits[key], ...changes },
+    }));
+  const renderField = (row, field, props) => (
+    <TextField
+      inputMode="decimal"
+      selectTextOnFocus
+      value={row[field]}
+      error={parseRow(row).errors?.[field]}
+      onChangeText={text => editRow(row, { [field]: text })}
+      style={tw`flex-1`}
+      {...props}
+    />
+  );
+
+  async function submitDraft() {
+    const lines = results.map(result => result.line);
+    onDrafted(await addToDraft({ jobId, estimate, lines, finding }));
+  }
+
+  return (
+    <Sheet
+      title="Draft from diagnosis"
+      onClose={onClose}
+      footer={
+        <Button
+          label={estimate ? 'Add lines' : 'Create estimate'}
+          disabled={results.some(result => result.errors)}
+          onPress={submitDraft}
+        />
+      }
+    >
+      <Card title="Scope of work" role="radiogroup" style={tw`gap-1`}>
+        {(findingId ? [finding] : findings.records).map(({ id, summary }) => (
+          <Choice
+            key={id}
+            role="radio"
+            label={summary}
+            isChecked={id === finding.id}
+            onPress={() => setChosenFindingId(id)}
+          />
+        ))}
+      </Card>
+      <Card title="Labour">
+        <View style={tw`flex-row gap-3`}>
+          {renderField(laborRow, 'qty', { label: 'Hours' })}
+          {renderField(laborRow, 'unitPrice', { label: `Rate (${currency})` })}
+        </View>
+      </Card>
+      {partRows.length > 0 && (
+        <Card title="Parts" style={tw`gap-2`}>
+          <AppText variant="caption" color="muted">
+            The customer's prices, in {currency}
+          </AppText>
+          {partRows.map(row => (
+            <View key={row.key} style={tw`flex-row items-start gap-3`}>
+              <Choice
+                role="checkbox"
+                label={row.description}
+                isChecked={row.isChosen}
+                onPress={() => editRow(row, { isChosen: !row.isChosen })}
+                style={tw`flex-1`}
+              />
+              {row.isChosen &&
+                renderField(row, 'unitPrice', {
+                  'aria-label': `Price of ${row.description}`,
+                  style: tw`w-28`,
+                  inputStyle: tw`text-right`,
+                })}
+            </View>
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+};
+
+export default DiagnosisSheet;

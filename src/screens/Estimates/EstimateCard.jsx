@@ -1,0 +1,52 @@
+import { formatMoney } from '@sightglass/domain/money';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Chip from '../../components/Chip.jsx';
+import ListCard from '../../components/ListCard.jsx';
+import { useWorkspace } from '../../context/WorkspaceContext.jsx';
+import { formatCount, formatDay } from '../../utils/formatting.js';
+import { showErrorToast } from '../../utils/toasts.js';
+import { saveForm, selectHasFormError } from './editor/formStorage.js';
+import EstimateChips from './EstimateChips.jsx';
+import { ESTIMATE_STATUSES, formatDate } from './estimateText.js';
+
+const EstimateCard = ({ estimate, onPress }) => {
+  const { id, number, scope, lines, total, currency, validUntil } = estimate;
+  const workspace = useWorkspace();
+  const hasFormError = useSelector(state => selectHasFormError(state, id));
+
+  // The app may have stopped between a keystroke and its save.
+  useEffect(() => {
+    saveForm(workspace, id).catch(showErrorToast);
+  }, [workspace, id]);
+
+  return (
+    <ListCard
+      testID="estimate-card"
+      icon="file-document-outline"
+      tone={ESTIMATE_STATUSES[estimate.status].tone}
+      title={number ?? 'No number yet'}
+      subtitle={`${formatCount(lines.length, 'line')} · valid until ${formatDate(validUntil)}`}
+      trailingText={formatDay(estimate.createdAt)}
+      onPress={onPress}
+    >
+      {scope && <AppText numberOfLines={2}>{scope}</AppText>}
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+        <EstimateChips estimate={estimate}>
+          {estimate.conflictSourceId && (
+            <Chip label="Second version" tone="warning" icon="source-branch" />
+          )}
+          {hasFormError && estimate.status === 'draft' && (
+            <Chip label="Unfinished" tone="warning" icon="alert-outline" />
+          )}
+        </EstimateChips>
+        <AppText variant="title">{formatMoney(total, currency)}</AppText>
+      </View>
+    </ListCard>
+  );
+};
+
+export default EstimateCard;

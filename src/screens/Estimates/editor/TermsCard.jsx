@@ -1,0 +1,44 @@
+import { LIMITS } from '@sightglass/domain/limits';
+import Card from '../../../components/Card.jsx';
+import FieldFrame from '../../../components/FieldFrame.jsx';
+import FieldRow from '../../../components/FieldRow.jsx';
+import TextField from '../../../components/TextField.jsx';
+import { useAdapters } from '../../../context/AdaptersContext.js';
+import { isExpired } from '../estimateText.js';
+
+const TermsCard = ({ values, taxRateError, editValues }) => {
+  const { DatePicker } = useAdapters();
+  return (
+    <Card>
+      <FieldRow>
+        <TextField
+          label="Tax rate (%)"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={values.taxRate}
+          error={taxRateError}
+          onChangeText={taxRate => editValues({ taxRate })}
+        />
+        <FieldFrame
+          label="Valid until"
+          error={isExpired(values) && 'This date has passed'}
+        >
+          <DatePicker
+            label="Valid until"
+            value={values.validUntil}
+            onChange={validUntil => editValues({ validUntil })}
+          />
+        </FieldFrame>
+      </FieldRow>
+      <TextField
+        label="Note for the customer"
+        multiline
+        maxLength={LIMITS.textLength}
+        value={values.note}
+        onChangeText={note => editValues({ note })}
+      />
+    </Card>
+  );
+};
+
+export default TermsCard;

@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { mergeContent } from '@sightglass/domain/estimates/content';
+import { detailsSchema } from '@sightglass/domain/estimates/schemas';
+import fc from 'fast-check';
+import { createPdfPrinter } from '../../dev/pdfPrinter.js';
+import { formatDate } from '../../src/screens/Estimates/estimateText.js';
+import { buildPrintJob } from '../../src/screens/Estimates/pdf/buildPrintJob.js';
+import { buildEstimateInput, buildLine } from '../support/estimateFactories.js';
+import { readPdfText } from '../support/readPdfText.js';
+
+const printer = createPdfPrinter();
+const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'sightglass-pdf-'));
+after(() =>
+  Promise.all([printer.close(), fs.rm(directory, { recursive: true })]),
+);
+
+/** Returns the text of each page, after asserting that no page overflowed onto another. */
+async function printPages(fields, detailFields) {
+  const details = detailsSchema.parse({
+    number: 'E-20270001',
+    issuedOn: '2027-01-07',
+    customerName: 'Lakeside Diner',
+    equipment: [],
+    company: { name: 'North Ridge Mechanical' },
+    ...detailFields,
+  });
+  const estimate = buildEstimateInput(
+    {},
+    { currency: 'USD', details, ...fields },
+  );
+  const filePath = path.join(directory, 'estimate.pdf');
+  await fs.writeFile(
+    filePath,
+    await printer.printPdf(buildPrintJob(mergeContent(estimate, {}), [])),
+  );
+  const pages = readPdfText(filePath);
+  pages.forEach((text, index) =>
+    assert.match(text, new RegExp(`Page ${index + 1} of ${pages.length}\\b`)),
+  );
+  return pages;
+}
+
+test('prints text as typed, in any script, with a row for the rounding difference', async () => {
+  const markup = '<b>Relay</b> &amp; <img src=x> $& "24 V"';
+  const pages = await printPages(
+    {
+      currency: 'EUR',
+      lines: [buildLine(markup, 1, 0.125), buildLine('', 1, 0.125, 'labor')],
+    },
+    { customerName: 'Société Müller', siteLabel: '東京', address: 'Москва' },
+  );
+  assert.equal(pages.length, 1);
+  for (const expected of [
+    `${markup} Part 1 €0.125 €0.13`,
+    'Labour Labour 1',
+    'Rounding -€0.01 Subtotal €0.25 Tax (8%) €0.02 Total (EUR) €0.27',
+    'Société Müller',
+    '東京',
+    'Москва',
+  ]) {
+    assert.ok(pages[0].includes(expected), `${expected} in ${pages[0]}`);
+  }
+});
+
+test('repeats the header on each page of 60 lines and splits no row', async () => {
+  const lines = Array.from({ length: 60 }, (_, index) =>
+    buildLine(
+      `start${index}: ${'copper tube '.repeat((index % 4) * 6)}end${index}.`,
+      1,
+      10,
+    ),
+  );
+  const pages = await printPages({ lines });
+  assert.ok(pages.length > 2);
+  for (const index of lines.keys()) {
+    const page = pages.find(text => text.includes(`start${index}:`));
+    assert.ok(page.includes(`end${index}.`));
+    assert.match(
+      page,
+      /Estimate E-20270001.*DESCRIPTION TYPE QTY UNIT PRICE AMOUNT/,
+    );
+  }
+  assert.match(
+    pages.find(text => text.includes('end59.')),
+    /Total \(USD\) \$648\.00/,
+  );
+});
+
+test('overflows no page, whatever the text', async () => {
+  const words = [
+    'W',
+    'MOTOR ',
+    'condenser ',
+    'a-b/',
+    'Щит ',
+    'Ηλεκτρικός ',
+    '圧縮機。',
+    '압축기 ',
+    'مضخة ',
+    '🔧',
+    '\t',
+    '———',
+    'short line\n',
+  ];
+  const createText = maxLength =>
+    fc
+      .tuple(
+        fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 3 }),
+        fc.integer({ min: 1, max: maxLength }),
+      )
+      .map(([chosen, length]) =>
+        ''.padEnd(length, chosen.join('')).toWellFormed(),
+      );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.record({
+        currency: fc.constantFrom('USD', 'CHF'),
+        scope: createText(3000),
+        lines: fc.array(
+          fc
+            .tuple(
+              createText(500),
+              fc.constantFrom(1, 12.125),
+              fc.constantFrom(5, 1234567),
+            )
+            .map(values => buildLine(...values)),
+          { minLength: 5, maxLength: 15 },
+        ),
+      }),
+      fc.record({
+        customerName: createText(120),
+        address: createText(200),
+        company: fc.record({ name: createText(120), terms: createText(3000) }),
+      }),
+      async (fields, details) => {
+        await printPages(fields, details);
+      },
+    ),
+    {
+      seed: 3,
+      numRuns: Number(process.env.PDF_RUN_COUNT ?? 6),
+      endOnFailure: true,
+    },
+  );
+});
+
+test('shows the same validity day in every time zone', () => {
+  for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+    process.env.TZ = timeZone;
+    assert.equal(formatDate('2027-03-01'), 'March 1, 2027');
+  }
+});
