@@ -1,1 +1,12 @@
-export const keepAwake = {};
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+
+export const keepAwake = {
+  /** Keeps the screen on until the returned function is called. */
+  acquireLock() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
+};

@@ -1,1 +1,44 @@
-export const microphone = {};
+import { CHUNK_SAMPLE_COUNT } from '@sightglass/domain/realtime/audioLevels';
+import { SAMPLE_RATE } from '@sightglass/domain/realtime/protocol';
+import { toByteArray } from 'base64-js';
+import LiveAudioStream from 'react-native-live-audio-stream';
+import Sound from 'react-native-sound';
+
+const ANDROID_VOICE_RECOGNITION_SOURCE = 6;
+// Android's recording thread ends up to one buffer after stop(), and would then stop a recorder started in between.
+const RELEASE_DELAY_MS = 300;
+
+let pendingRelease;
+
+async function releaseMicrophone() {
+  // Not awaited: on Android its promise never settles.
+  LiveAudioStream.stop();
+  await new Promise(resolve => setTimeout(resolve, RELEASE_DELAY_MS));
+  // On iOS other apps stay ducked until the audio session ends.
+  Sound.setActive(false);
+}
+
+export const microphone = {
+  /** Calls `onChunk(pcmBytes)` until `signal` aborts. */
+  async startRecording(onChunk, signal) {
+    await pendingRelease;
+    if (signal.aborted) {
+      return;
+    }
+    LiveAudioStream.init({
+      sampleRate: SAMPLE_RATE,
+      channels: 1,
+      bitsPerSample: 16,
+      audioSource: ANDROID_VOICE_RECOGNITION_SOURCE,
+      bufferSize: 2 * CHUNK_SAMPLE_COUNT,
+    });
+    const subscription = LiveAudioStream.on('data', base64 =>
+      onChunk(toByteArray(base64)),
+    );
+    LiveAudioStream.start();
+    signal.addEventListener('abort', () => {
+      subscription.remove();
+      pendingRelease = releaseMicrophone();
+    });
+  },
+};

@@ -1,1 +1,35 @@
-export const createVoiceReplies = () => ({});
+import { SAMPLE_RATE } from '@sightglass/domain/realtime/protocol';
+import { encodeWav } from '../../../server/realtime/audio/wav.js';
+
+export const FAKE_TRANSCRIPT =
+  'The compressor keeps short cycling. What should I check?';
+
+// Two seconds hold one word with the silence around it.
+const MAX_COMMAND_BYTES = 2 * 2 * SAMPLE_RATE;
+const SAMPLES_PER_WORD = SAMPLE_RATE / 10;
+const TONE_AMPLITUDE = 4000;
+
+/** Returns one short, soft tone per word. */
+function synthesizeTones(words) {
+  return Int16Array.from(
+    { length: words.length * SAMPLES_PER_WORD },
+    (_, index) => {
+      const frequency =
+        200 + 20 * words[Math.floor(index / SAMPLES_PER_WORD)].length;
+      const envelope = Math.sin((Math.PI * index) / SAMPLES_PER_WORD) ** 2;
+      const phase = (2 * Math.PI * frequency * index) / SAMPLE_RATE;
+      return TONE_AMPLITUDE * envelope * Math.sin(phase);
+    },
+  );
+}
+
+export const createVoiceReplies = () => ({
+  /** While a repair plan is being read, any single word is "Done". */
+  transcribeAudio: async ({ wav, vocabulary }) =>
+    vocabulary.includes('done') && wav.length < MAX_COMMAND_BYTES
+      ? 'Done.'
+      : FAKE_TRANSCRIPT,
+
+  synthesizeSpeech: async ({ text }) =>
+    encodeWav(synthesizeTones(text.split(' '))),
+});

@@ -1,0 +1,146 @@
+import { CodedError } from '@sightglass/domain/errors';
+import { LIVE_LIMITS } from '@sightglass/domain/realtime/protocol';
+import { messageType } from '@sightglass/domain/records/messages';
+import { answerTranscript } from '../answers.js';
+import { createConversation } from '../conversation.js';
+import { narrateReply } from '../speech/narration.js';
+import { createTokenBucket } from '../tokenBucket.js';
+import { isSameGuidance } from './isSameGuidance.js';
+import { isBlankScene, isSameScene, readScene } from './scenes.js';
+
+// The technician gets this long to ask a question before the assistant looks again.
+const MIN_IDLE_MS = 2000;
+const MAX_COMPARED_MESSAGES = 30;
+
+/** Guidance on camera frames, and answers to spoken questions about them. Only the newest frame is kept, in memory. */
+export function openLiveChannel(baseSession) {
+  const { services, connection, user, reader, messageFields } = baseSession;
+  // The second token absorbs network jitter.
+  const takeFrameToken = createTokenBucket({
+    capacity: 2,
+    tokensPerSecond: 1000 / LIVE_LIMITS.frameIntervalMs,
+  });
+  let sessionStartedAt;
+  let frames = [];
+  let guidedScene = null;
+  let isGuiding = false;
+  let guidanceError;
+
+  const session = { ...baseSession, getQuestionContext: () => ({ frames }) };
+  const conversation = createConversation(session, (turn, transcript) =>
+    answerTranscript(session, turn, transcript),
+  );
+
+  /** Reads the chat rather than memory, so that nothing is repeated after a reconnection either. */
+  async function findEarlierGuidance(reply) {
+    const messages = await reader.list(messageType.collection, {
+      jobId: messageFields.jobId,
+      limit: MAX_COMPARED_MESSAGES,
+      isNewestFirst: true,
+    });
+    return messages.find(
+      message =>
+        message.role === 'assistant' &&
+        message.createdAt >= sessionStartedAt &&
+        isSameGuidance(message, reply),
+    );
+  }
+
+  async function presentGuidance(turn, reply) {
+    const earlierGuidance = await findEarlierGuidance(reply);
+    turn.signal.throwIfAborted();
+    if (earlierGuidance) {
+      connection.sendRecord(messageType, earlierGuidance);
+      return;
+    }
+    turn.commit();
+    turn.deliver(async () =>
+      connection.sendRecord(
+        messageType,
+        await services.assistant.storeReply(user, messageFields, reply),
+      ),
+    );
+    turn.speakSentences(narrateReply(reply));
+  }
+
+  async function guideScene(turn, scene) {
+    isGuiding = true;
+    try {
+      for await (const { reply } of services.assistant.generateReply({
+        user,
+        question: { ...messageFields, text: '' },
+        frames,
+        signal: turn.signal,
+      })) {
+        if (reply) {
+          await presentGuidance(turn, reply);
+          guidedScene = scene;
+          guidanceError = undefined;
+        }
+      }
+    } catch (error) {
+      // The next frame is the retry, so the failure is shown but not spoken.
+      if (!turn.signal.aborted) {
+        guidanceError = connection.reportError(error);
+      }
+    } finally {
+      isGuiding = false;
+    }
+  }
+
+  async function acceptFrame(jpeg) {
+    if (!takeFrameToken()) {
+      throw new CodedError(
+        429,
+        'rate_limited',
+        'The limit is 1 frame a second.',
+      );
+    }
+    const scene = await readScene(jpeg);
+    frames = isBlankScene(scene) ? [] : [jpeg];
+    if (
+      frames.length > 0 &&
+      !isGuiding &&
+      conversation.getIdleMs() >= MIN_IDLE_MS &&
+      !(guidedScene && isSameScene(scene, guidedScene))
+    ) {
+      conversation.startTurn(turn => guideScene(turn, scene));
+    }
+  }
+
+  return {
+    handlers: {
+      ...conversation.handlers,
+      async frame({ payload }) {
+        const error = await acceptFrame(payload).catch(connection.reportError);
+        connection.sendMessage({
+          type: 'frameReceived',
+          isGuiding,
+          guidanceError,
+          error,
+        });
+      },
+    },
+
+    begin(startedAt) {
+      sessionStartedAt = startedAt;
+      const remainingMs =
+        Date.parse(startedAt) + LIVE_LIMITS.durationMs - Date.now();
+      const endedError = new CodedError(
+        410,
+        'live_ended',
+        'Live sessions end after 10 minutes.',
+      );
+      if (remainingMs <= 0) {
+        throw endedError;
+      }
+      connection.scheduleClose(remainingMs, endedError);
+      connection.sendMessage({
+        type: 'ready',
+        startedAt,
+        remainingMs,
+        canListen: session.canListen,
+      });
+    },
+  };
+}

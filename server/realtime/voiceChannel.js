@@ -1,0 +1,42 @@
+import { createConflictError } from '@sightglass/domain/errors';
+import { answerTranscript } from './answers.js';
+import { createConversation } from './conversation.js';
+import { openPlanReader } from './planReader.js';
+import { parsePlanCommand, PLAN_COMMANDS } from './speech/planCommands.js';
+
+/** A spoken conversation. With `planId`, it also reads that repair plan's steps and follows the plan commands. */
+export async function openVoiceChannel(baseSession, { planId, stepOrder }) {
+  const { connection, canListen, canSpeak, vocabulary } = baseSession;
+  if (!canListen || !canSpeak) {
+    throw createConflictError(
+      'voice_unavailable',
+      'Voice mode is not set up on this server.',
+    );
+  }
+  const planReader = planId
+    ? await openPlanReader(baseSession, planId, stepOrder)
+    : null;
+  const session = {
+    ...baseSession,
+    vocabulary: planReader ? [...PLAN_COMMANDS, ...vocabulary] : vocabulary,
+    getQuestionContext: () => ({ topic: planReader?.getStepText() }),
+  };
+  const conversation = createConversation(session, (turn, transcript) => {
+    const command = planReader && parsePlanCommand(transcript);
+    return command
+      ? planReader.runCommand(turn, command)
+      : answerTranscript(session, turn, transcript);
+  });
+
+  return {
+    handlers: conversation.handlers,
+    begin(startedAt) {
+      connection.sendMessage({ type: 'ready', startedAt, canListen });
+      if (planReader) {
+        conversation.startCommittedTurn(turn =>
+          planReader.runCommand(turn, 'repeat'),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { useIsAppActive } from '../../hooks/useIsAppActive.js';
+import { showToast } from '../../utils/toasts.js';
+
+/** The state of a CameraView, which takes `viewProps`. The camera is released in the background and unless `isEnabled`. */
+export function useCamera({ isEnabled = true } = {}) {
+  const isActive = useIsAppActive() && isEnabled;
+  const cameraRef = useRef(null);
+  const [capabilities, setCapabilities] = useState(null);
+  const [hasError, setHasError] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  return {
+    cameraRef,
+    capabilities,
+    isTorchOn,
+    // A running camera also reports harmless errors, such as a zoom change that the next one cancelled.
+    hasFailedToStart: hasError && !capabilities,
+    retryStart: () => setHasError(false),
+    toggleTorch: () =>
+      capabilities.hasTorch
+        ? setIsTorchOn(!isTorchOn)
+        : showToast('This camera has no torch.', 'info'),
+    viewProps: {
+      ref: cameraRef,
+      isActive,
+      isTorchOn: isTorchOn && isActive,
+      onReady: setCapabilities,
+      onError: () => setHasError(true),
+    },
+  };
+}

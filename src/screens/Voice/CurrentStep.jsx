@@ -1,0 +1,35 @@
+import { countDoneSteps } from '@sightglass/domain/records/plans';
+import { View } from 'react-native';
+import tw from 'twrnc';
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import Chip from '../../components/Chip.jsx';
+import ProgressBar from '../../components/ProgressBar.jsx';
+import ReplySources from '../Chat/ReplySources.jsx';
+
+/** The repair plan step that Voice mode is on. */
+const CurrentStep = ({ plan, order }) => {
+  const { text, manualRef, done } = plan.steps[order - 1];
+  return (
+    <Card testID="current-step">
+      <View style={tw`flex-row items-center justify-between min-h-8`}>
+        <AppText variant="strong" color="link">
+          Step {order} of {plan.steps.length}
+        </AppText>
+        {done && <Chip label="Done" icon="check" tone="success" />}
+      </View>
+      <ProgressBar
+        label="Steps done"
+        tone="success"
+        fraction={countDoneSteps(plan) / plan.steps.length}
+      />
+      <AppText variant="title">{text}</AppText>
+      <ReplySources message={{ citations: manualRef ? [manualRef] : [] }} />
+      <AppText color="muted">
+        Say “done”, “next”, “back” or “repeat”, or ask a question.
+      </AppText>
+    </Card>
+  );
+};
+
+export default CurrentStep;

@@ -1,0 +1,22 @@
+import Notice from '../../components/Notice.jsx';
+
+/** Says why a session ended or its last turn failed, and offers the way on. */
+const SessionNotice = ({ session, onRestart, style }) => {
+  const { phase, question, retryQuestion } = session;
+  const error = session.error ?? session.frameError;
+  const isEnded = phase === 'ended';
+  const action = isEnded
+    ? { label: 'Start again', onPress: onRestart }
+    : session.error &&
+      question && { label: 'Try again', onPress: retryQuestion };
+  return error ? (
+    <Notice
+      tone={isEnded ? 'warning' : 'danger'}
+      title={error.message}
+      action={action}
+      style={style}
+    />
+  ) : null;
+};
+
+export default SessionNotice;

@@ -1,0 +1,110 @@
+import {
+  LIVE_LIMITS,
+  PAYLOAD_TYPES,
+} from '@sightglass/domain/realtime/protocol';
+import sharp from 'sharp';
+import { FAKE_TRANSCRIPT } from '../../dev/server/fakeAi/voiceReplies.js';
+import { listChatMessages } from '../support/voiceScenarios.js';
+import { expect, getButton, getVisibleText } from './fixtures.js';
+import { inspectScreen } from './inspectScreen.js';
+import { expectOpenDevices, expectPhase, test } from './realtimeFixtures.js';
+
+async function openLive(tablet) {
+  await tablet.signIn();
+  await tablet.openJob();
+  await getButton(tablet.page, 'Live').click();
+}
+
+test('guides from frames, answers aloud, pauses and saves a snapshot', async ({
+  page,
+  tablet,
+  backend: { technician },
+  jobId,
+}) => {
+  test.slow();
+  const frames = [];
+  page.on('websocket', socket =>
+    socket.on(
+      'framesent',
+      ({ payload }) =>
+        payload[0] === PAYLOAD_TYPES.frame && frames.push(payload.subarray(1)),
+    ),
+  );
+  await openLive(tablet);
+  await expectPhase(page, 'Speaking');
+  await expect(
+    page.getByTestId('spoken-reply').getByTestId('citation-chip'),
+  ).not.toHaveCount(0);
+  await expect(page.getByRole('timer')).toContainText(/[89]:\d\d left/);
+  expect(await sharp(frames[0]).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 768,
+  });
+  await expect
+    .poll(() => listChatMessages(technician, jobId), { timeout: 40_000 })
+    .toContainEqual(
+      expect.objectContaining({ channel: 'live', text: FAKE_TRANSCRIPT }),
+    );
+  await inspectScreen(page, 'live');
+
+  await getButton(page, 'Snapshot').click();
+  await expect
+    .poll(async () => (await technician.get(`/photos?jobId=${jobId}`)).items)
+    .toMatchObject([{ kind: 'live_snapshot' }]);
+
+  await getButton(page, 'Pause').click();
+  await expectPhase(page, 'Paused');
+  await expectOpenDevices(page, []);
+  const pausedFrameCount = frames.length;
+  await getButton(page, 'Resume').click();
+  await expectOpenDevices(page, ['audio', 'video']);
+  await expect.poll(() => frames.length).toBeGreaterThan(pausedFrameCount);
+
+  await getButton(page, 'Stop').click();
+  await expectOpenDevices(page, []);
+  await expect(page.getByTestId('question').first()).toContainText(
+    'Live camera',
+  );
+});
+
+test('shows only captions with voice off, and ends at the time limit', async ({
+  page,
+  tablet,
+  backend: { technician, services },
+}) => {
+  await technician.patch('/settings', { isVoiceEnabled: false });
+  await openLive(tablet);
+  await expect(page.getByTestId('spoken-reply')).toContainText(/contact/i);
+  await expectOpenDevices(page, ['video']);
+
+  services.repositories.connections.claimConnection = async () => ({
+    startedAt: new Date(Date.now() - LIVE_LIMITS.durationMs).toISOString(),
+  });
+  await tablet.setNetwork('online');
+  await expect(
+    getVisibleText(page, 'Live sessions end after 10 minutes.'),
+  ).toBeVisible();
+  await expectOpenDevices(page, []);
+  await inspectScreen(page, 'live-ended');
+
+  await getButton(page, 'Stop').click();
+  await expect(page.getByTestId('reply')).toHaveCount(1);
+  await expect(getButton(page, 'Voice mode')).toBeHidden();
+});
+
+test.describe('with the camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('Live shows a disabled notice with a Settings link', async ({
+    page,
+    tablet,
+  }) => {
+    await openLive(tablet);
+    await expect(
+      page.getByRole('heading', { name: 'Live camera' }),
+    ).toBeVisible();
+    await expect(getVisibleText(page, /Live are disabled/)).toBeVisible();
+    await getButton(page, 'Open Settings').click();
+    await expect(getVisibleText(page, /site settings/)).toBeVisible();
+  });
+});
