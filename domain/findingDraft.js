@@ -21,13 +21,19 @@ const listPlainLines = markdown =>
       (_, first, rest) => first + rest.replace(/\n>/g, ''),
     )
     .replace(/^\s*(?:[>*-]|#+|\d+[.)]) +/gm, '')
+    .replace(/^\*\*([^*.:\n]+)\*\*$/gm, '$1:')
     .replace(/\\(.)|[*`]/g, '$1')
     .split('\n')
     .map(line => line.trim())
     .filter(Boolean);
 
 function findCause(reply) {
-  const lines = listPlainLines(reply.text);
+  // The first sentence of a `not_covered` reply only says that the manual has no answer.
+  const lines = listPlainLines(
+    reply.kind === 'not_covered'
+      ? reply.text.replace(/^[^.]*manual[^.]*\./, '')
+      : reply.text,
+  );
   const labelIndex = lines.findIndex(line => CAUSE_LABEL_PATTERN.test(line));
   return (
     lines

@@ -1,6 +1,8 @@
 import { NAMEPLATE_FIELDS } from '@sightglass/domain/records/equipment';
+import { photoType } from '@sightglass/domain/records/photos';
 import { idSchema } from '@sightglass/domain/schemas';
 import { z } from 'zod';
+import { requireRecord } from '../records/recordWrites.js';
 
 const PARTIAL_VALUE_PATTERN = /[?…\uFFFD]|\.{3}|illegible|unreadable/i;
 
@@ -21,7 +23,7 @@ function cleanValue(output) {
 
 export default async function registerNameplateRoutes(
   app,
-  { aiProvider, photos },
+  { aiProvider, photos, repositories: { records } },
 ) {
   app.post(
     '/ai/nameplate',
@@ -33,11 +35,13 @@ export default async function registerNameplateRoutes(
         body: z.object({ photoId: idSchema }),
       },
     },
-    async request => {
-      const image = await photos.loadModelImage(
-        request.user,
-        request.body.photoId,
+    async ({ user, body }) => {
+      const photo = await requireRecord(
+        records.forOwner(user.id),
+        photoType,
+        body.photoId,
       );
+      const image = await photos.loadModelImage(user, photo.id);
       const output = await aiProvider.readNameplate({ image });
       return Object.fromEntries(
         NAMEPLATE_FIELDS.map(field => [field, cleanValue(output[field])]),

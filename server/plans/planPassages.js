@@ -100,7 +100,7 @@ export async function retrievePlanPassages(
   );
   const [procedureHits, faultHits, safetyHits] = await Promise.all(
     [
-      `replacing checking adjusting ${cause || summary}`,
+      `How to replace or adjust: ${cause || summary}`,
       `${summary}\n${cause}`,
       'safety warning danger before servicing',
     ].map(query =>

@@ -12,7 +12,7 @@ import { usePermission } from '../../hooks/usePermission.js';
 /** The zoomable photo, or the control that takes it. It stays in view while the fields scroll. */
 const NameplatePhoto = ({ photoId, onTakePhoto }) => {
   const { styles, tones } = useTheme();
-  const { isWide, isCompact, height } = useLayout();
+  const { isWide } = useLayout();
   const isCameraDenied = usePermission('camera').status === 'denied';
   const frameStyle = isWide
     ? tw`flex-1 m-4 mr-0`
@@ -20,12 +20,7 @@ const NameplatePhoto = ({ photoId, onTakePhoto }) => {
 
   if (photoId) {
     return (
-      <View
-        style={[
-          frameStyle,
-          !isWide && { height: height * (isCompact ? 0.26 : 0.34) },
-        ]}
-      >
+      <View style={[frameStyle, !isWide && tw`h-1/3`]}>
         <View style={tw`flex-1`}>
           <ZoomablePhoto
             key={photoId}

@@ -5,9 +5,11 @@ import Button from '../../components/Button.jsx';
 import CitationChip from '../../components/CitationChip.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
 
 const SafetyWarnings = ({ plan, unreferencedLabel, onAcknowledge }) => {
   const { colors, tones } = useTheme();
+  const { isCompact } = useLayout();
   const { fill, text } = tones.danger;
   return (
     <View
@@ -33,8 +35,11 @@ const SafetyWarnings = ({ plan, unreferencedLabel, onAcknowledge }) => {
         {plan.warnings.map((warning, index) => {
           const citation = plan.warningRefs[index];
           return (
-            <View key={index} style={tw`flex-row items-start gap-3`}>
-              <View style={tw`flex-1`}>
+            <View
+              key={index}
+              style={isCompact ? tw`gap-2` : tw`flex-row items-start gap-3`}
+            >
+              <View style={!isCompact && tw`flex-1`}>
                 <AppText variant="strong" color={text}>
                   {warning}
                 </AppText>

@@ -7,17 +7,19 @@ import CitationChip from '../../components/CitationChip.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useLayout } from '../../hooks/useLayout.js';
 
 /** The whole row is the checkbox's touch target and its accessibility element. */
 const StepRow = ({ step, isLocked, isNext, unreferencedLabel, onToggle }) => {
   const { styles, colors, tones } = useTheme();
+  const { isCompact } = useLayout();
   const [toggleStep] = useAsyncAction(onToggle);
   const { order, text, manualRef, done } = step;
   return (
     <View
       style={[
         styles.card,
-        tw`p-0 flex-row items-center border-2`,
+        tw.style('p-0 border-2', !isCompact && 'flex-row items-center'),
         isNext && { borderColor: tones.primary.accent },
       ]}
     >
@@ -27,7 +29,10 @@ const StepRow = ({ step, isLocked, isNext, unreferencedLabel, onToggle }) => {
         aria-label={`Step ${order}: ${text}${manualRef ? '' : ` ${unreferencedLabel}`}`}
         disabled={isLocked}
         onPress={() => toggleStep()}
-        style={tw`flex-1 flex-row items-center gap-4 min-h-20 px-4 py-3`}
+        style={tw.style(
+          'flex-row items-center gap-4 min-h-20 px-4 py-3',
+          !isCompact && 'flex-1',
+        )}
       >
         <View inert aria-hidden style={tw`pointer-events-none`}>
           <Checkbox
@@ -55,7 +60,7 @@ const StepRow = ({ step, isLocked, isNext, unreferencedLabel, onToggle }) => {
         </View>
       </Touchable>
       {manualRef && (
-        <View style={tw`pr-3`}>
+        <View style={isCompact ? tw`pl-17 pb-3` : tw`pr-3`}>
           <CitationChip citation={manualRef} isCompact />
         </View>
       )}

@@ -1,0 +1,229 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import fc from 'fast-check';
+import { createValueCheck } from '../../server/assistant/valueCheck/valueCheck.js';
+import {
+  extractWarnings,
+  formatWarning,
+} from '../../server/plans/manualWarnings.js';
+import { retrievePlanPassages } from '../../server/plans/planPassages.js';
+import { verifyPlan } from '../../server/plans/verifyPlan.js';
+
+/** An empty string in `lines` is a vertical gap. */
+function buildPassage(page, sectionTitle, lines) {
+  const text = lines.filter(Boolean).join('\n');
+  const rectangles = lines
+    .map((line, index) => ({
+      x: 0.1,
+      y: index * 0.02,
+      width: line.length / 100,
+      height: 0.015,
+    }))
+    .filter(({ width }) => width > 0);
+  return {
+    manualId: 'manual',
+    manualTitle: 'Pump manual',
+    page,
+    sectionTitle,
+    text,
+    excerpt: text,
+    rectangles,
+  };
+}
+
+const SEAL_WARNING =
+  'Hot liquid can scald. Close both valves and let the pump cool.';
+const procedure = buildPassage(20, 'Replacing the shaft seal', [
+  'WARNING',
+  SEAL_WARNING,
+  'Tools: 13 mm socket, seal puller.',
+  '1. Drain the casing and remove the coupling guard.',
+  '2. Never lubricate the seal faces with grease.',
+  '3. Tighten the flange bolts in a cross pattern to',
+  '35 Nm.',
+]);
+const PASSAGES = [
+  { ...procedure, warnings: extractWarnings(procedure) },
+  buildPassage(2, 'Safety', [
+    'DANGER: Electric shock. Switch off the supply and wait 5 minutes.',
+  ]),
+];
+
+const verifyOutput = (output, passages = PASSAGES) =>
+  verifyPlan(
+    {
+      warnings: [],
+      tools: [],
+      steps: [{ text: 'Tidy the site.', passage: null }],
+      ...output,
+    },
+    passages,
+    createValueCheck({ nameplate: 'voltage: 460 V' }),
+  );
+
+const verifyStep = (text, passage) =>
+  verifyOutput({ steps: [{ text, passage }] }).steps[0];
+
+it('highlights only the lines that a reworded step rests on', () => {
+  const { text, manualRef } = verifyStep(
+    '4. Tighten flange bolts to 35 Nm, crosswise [1].',
+    1,
+  );
+  assert.equal(text, 'Tighten flange bolts to 35 Nm, crosswise.');
+  assert.equal(
+    manualRef.excerpt,
+    '3. Tighten the flange bolts in a cross pattern to\n35 Nm.',
+  );
+  assert.deepEqual(manualRef.rectangles, procedure.rectangles.slice(-2));
+});
+
+it('quotes the manual in place of a step that alters a value or a prohibition', () => {
+  assert.equal(
+    verifyStep('Tighten the flange bolts to 53 Nm.', 1).text,
+    'Tighten the flange bolts in a cross pattern to 35 Nm.',
+  );
+  assert.equal(
+    verifyStep('Lubricate the seal faces with grease.', 1).text,
+    'Never lubricate the seal faces with grease.',
+  );
+});
+
+for (const [text, passage] of [
+  ['Align the motor with a laser tool and check the pump.', 1],
+  ['Drain the casing.', 2],
+  ['Drain the casing.', 9],
+  ['Drain the casing.', 0],
+  ['Confirm 460 V at the starter.', null],
+]) {
+  it(`keeps "${text}" without a reference to passage ${passage}`, () => {
+    assert.deepEqual(verifyStep(text, passage), { text, manualRef: null });
+  });
+}
+
+it('removes unverified values from unsupported steps, warnings and tools', () => {
+  const { warnings, tools, steps } = verifyOutput({
+    warnings: [{ text: 'Keep clear above 12 bar.', passage: 1 }],
+    tools: [
+      '13 mm socket',
+      '19 mm spanner',
+      'Spanner',
+      'torque wrench (20-80 Nm)',
+      '',
+    ],
+    steps: [{ text: 'Charge the tank to 2 to 2.5 bar.', passage: null }],
+  });
+  assert.equal(warnings.at(-1).text, 'Keep clear above [look up this value].');
+  assert.deepEqual(tools, ['13 mm socket', 'Spanner', 'Torque wrench']);
+  assert.equal(steps[0].text, 'Charge the tank to [look up this value].');
+});
+
+it('never shows an altered value, whichever passage is cited', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 600, max: 999 }),
+      fc.constantFrom(
+        ' Nm',
+        'Nm',
+        ' N·m',
+        ' ft-lb',
+        '.5 Nm',
+        ' minutes',
+        '\u00A0°F',
+        '½ in.',
+      ),
+      fc.constantFrom(
+        'Tighten the flange bolts to',
+        'Switch off the supply and wait',
+        'Set the relay to',
+      ),
+      fc.constantFrom(null, 1, 2, 3),
+      (number, unit, action, passage) => {
+        const items = [{ text: `${action} ${number}${unit}.`, passage }];
+        const { warnings, tools, steps } = verifyOutput({
+          warnings: items,
+          steps: items,
+          tools: [`Gauge, ${number}${unit}`],
+        });
+        const shownText = [
+          ...tools,
+          ...[...warnings, ...steps].map(item => item.text),
+        ].join('\n');
+        assert.doesNotMatch(shownText, new RegExp(number));
+      },
+    ),
+    { seed: 6, numRuns: 200 },
+  );
+});
+
+it("adds the cited section's warning, and shows a restated warning whole", () => {
+  const { warnings } = verifyOutput({
+    warnings: [
+      { text: 'Risk of electric shock.', passage: 2 },
+      { text: 'Hot liquid can scald.', passage: 1 },
+    ],
+    steps: [{ text: 'Drain the casing.', passage: 1 }],
+  });
+  assert.deepEqual(
+    warnings.map(({ text, manualRef }) => [text, manualRef.page]),
+    [
+      [SEAL_WARNING, 20],
+      ['Electric shock. Switch off the supply and wait 5 minutes.', 2],
+    ],
+  );
+});
+
+it('has a warning when neither model nor manual gives one, and fails without steps', () => {
+  assert.match(verifyOutput({}, []).warnings[0].text, /lock out/);
+  assert.throws(() => verifyStep('[1]', 1), { code: 'assistant_unavailable' });
+});
+
+it('ends a warning at a gap or the next signal word, and ignores other uses of the word', () => {
+  const passage = buildPassage(1, '', [
+    'Warning light flashes when the tank is empty.',
+    '! CAUTION',
+    '',
+    'The casing stays hot after the pump',
+    'has stopped.',
+    '',
+    'The pump is now ready for service.',
+    'WARNING Keep hands clear of the shaft.',
+    'Danger! Vent the casing before you open it.',
+  ]);
+  assert.deepEqual(extractWarnings(passage).map(formatWarning), [
+    'The casing stays hot after the pump has stopped.',
+    'Keep hands clear of the shaft.',
+    'Vent the casing before you open it.',
+  ]);
+});
+
+it('follows a procedure onto the next page, which keeps its warning', async () => {
+  const chunks = [
+    procedure,
+    buildPassage(21, procedure.sectionTitle, ['4. Prime the pump.']),
+    buildPassage(21, 'Storage', ['Keep the pump dry.']),
+  ];
+  const passages = await retrievePlanPassages(
+    {
+      retrievePassages: async () => [procedure],
+      listPagePassages: async ({ page }) =>
+        chunks.filter(chunk => chunk.page === page),
+    },
+    {
+      manualId: 'manual',
+      finding: { summary: 'Seal leaks', probableCause: '', citations: [] },
+      tokenBudget: 1000,
+    },
+  );
+  assert.deepEqual(
+    passages.map(passage => passage.text),
+    [procedure.text, '4. Prime the pump.'],
+  );
+  const { warnings, steps } = verifyOutput(
+    { steps: [{ text: 'Prime the pump.', passage: 2 }] },
+    passages,
+  );
+  assert.deepEqual(
+    [warnings[0].text, steps[0].manualRef.page],
+    [SEAL_WARNING, 21],
+  );
+});

@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { before, it } from 'node:test';
+import { planType } from '@sightglass/domain/records/plans';
+import { nanoid } from 'nanoid';
+import { seedManual } from '../../dev/seed/seedManual.js';
+import { describeEachStorage } from '../support/describeEachStorage.js';
+import { createEquipment, createJob } from '../support/recordFactories.js';
+import {
+  createDiagnosis,
+  createFinding,
+  createPlan,
+} from '../support/repairFactories.js';
+
+const buildTick = (order, done = true) => ({ steps: [{ order, done }] });
+
+describeEachStorage('repair plans', backend => {
+  before(() => seedManual(backend.admin));
+
+  async function createUnitFinding(unitFields, findingFields) {
+    const job = await createJob(backend.technician);
+    await createEquipment(backend.technician, job, unitFields);
+    return createFinding(backend.technician, job, findingFields);
+  }
+
+  it("follows the manual's procedure, with its warnings and the lines of each step", async () => {
+    const finding = await createUnitFinding();
+    const plan = await createPlan(backend.technician, finding);
+    assert.deepEqual(
+      [plan.jobId, plan.findingId, plan.acknowledgedSafety],
+      [finding.jobId, finding.id, false],
+    );
+    assert.match(plan.warnings[0], /^Lock out all power.*terminals\.$/);
+    assert.deepEqual(
+      plan.warningRefs.map(({ page }) => page),
+      [10, 3],
+    );
+    assert.ok(plan.tools.includes('5/16 in. nut driver'));
+    assert.equal(plan.steps.length, 6);
+    for (const { order, text, manualRef, done } of plan.steps) {
+      assert.deepEqual(
+        [manualRef.page, manualRef.excerpt, manualRef.rectangles.length, done],
+        [10, `${order}. ${text}`, 1, false],
+      );
+    }
+  });
+
+  it('finds the procedure for the cause that a troubleshooting page gave', async () => {
+    const { technician } = backend;
+    const { job, reply } = await createDiagnosis(technician);
+    const messageId = reply.id;
+    const summary = await technician.post('/ai/finding', { messageId });
+    const plan = await createPlan(
+      technician,
+      await createFinding(technician, job, { ...summary, messageId }),
+    );
+    assert.deepEqual(
+      [reply.citations[0].page, plan.steps[0].manualRef.page],
+      [8, 11],
+    );
+    assert.match(plan.warnings[0], /frostbite/);
+  });
+
+  it('gives a unit without a manual warnings and unreferenced steps', async () => {
+    const plan = await createPlan(
+      backend.technician,
+      await createUnitFinding({ model: 'XZ-1' }),
+    );
+    assert.match(plan.warnings[0], /lock out/);
+    assert.deepEqual(
+      new Set([...plan.warningRefs, ...plan.steps.map(step => step.manualRef)]),
+      new Set([null]),
+    );
+  });
+
+  it('locks steps until the warnings are acknowledged, then merges ticks by step', async () => {
+    const { technician } = backend;
+    const plan = await createPlan(technician, await createUnitFinding());
+    const url = `/plans/${plan.id}`;
+    const refusal = await technician.request('PATCH', url, buildTick(1));
+    assert.deepEqual(
+      [refusal.status, refusal.body.error.code],
+      [409, 'safety_not_acknowledged'],
+    );
+
+    await technician.patch(url, { acknowledgedSafety: true });
+    const headers = { 'idempotency-key': 'tick-2' };
+    await Promise.all([
+      technician.patch(url, {
+        warnings: [],
+        steps: [{ order: 1, done: true, text: 'Rewritten' }],
+      }),
+      technician.patch(url, buildTick(2), headers),
+      technician.patch(url, buildTick(3)),
+    ]);
+    await technician.patch(url, buildTick(2, false));
+    const { warnings, steps } = await technician.patch(
+      url,
+      buildTick(2),
+      headers,
+    );
+    assert.deepEqual(warnings, plan.warnings);
+    assert.deepEqual(
+      steps,
+      plan.steps.map(step => ({ ...step, done: [1, 3].includes(step.order) })),
+    );
+    assert.equal(
+      (await technician.request('PATCH', url, buildTick(7))).status,
+      422,
+    );
+  });
+
+  it('generates once per id, and outlives its finding but not its job', async context => {
+    const { technician, services } = backend;
+    const { mock } = context.mock.method(
+      services.aiProvider,
+      'generateRepairPlan',
+    );
+    const finding = await createUnitFinding();
+    const body = {
+      id: nanoid(),
+      findingId: finding.id,
+      acknowledgedSafety: true,
+    };
+    const plan = await technician.post('/plans', body);
+    assert.equal(plan.acknowledgedSafety, false);
+    await technician.delete(`/findings/${finding.id}`);
+    assert.deepEqual(await technician.post('/plans', body), plan);
+    assert.deepEqual(
+      (await technician.get(`/plans?jobId=${plan.jobId}`)).items,
+      [plan],
+    );
+    assert.equal(mock.callCount(), 1);
+    await technician.delete(`/jobs/${plan.jobId}`);
+    assert.equal(
+      (await technician.request('GET', `/plans/${plan.id}`)).status,
+      404,
+    );
+  });
+
+  it('accepts writes during generation, and stores no plan in a job that was deleted meanwhile', async context => {
+    const { technician, services } = backend;
+    const finding = await createUnitFinding();
+    const { generateRepairPlan } = services.aiProvider;
+    context.mock.method(
+      services.aiProvider,
+      'generateRepairPlan',
+      async request => {
+        await technician.delete(`/jobs/${finding.jobId}`);
+        return generateRepairPlan(request);
+      },
+    );
+    await assert.rejects(createPlan(technician, finding), /returned 410/);
+  });
+
+  it('restores a plan with its progress into another job', async () => {
+    const { technician } = backend;
+    const { id } = await createPlan(technician, await createUnitFinding());
+    const plan = await technician.patch(`/plans/${id}`, {
+      acknowledgedSafety: true,
+      ...buildTick(2),
+    });
+    const [body, patch] = planType.getRestoreWrites({
+      ...plan,
+      id: nanoid(),
+      jobId: (await createJob(technician)).id,
+    });
+    await technician.post('/plans', body);
+    const restored = await technician.patch(`/plans/${body.id}`, patch);
+    assert.deepEqual(
+      restored.steps,
+      plan.steps.map(step => ({ ...step, manualRef: null })),
+    );
+  });
+
+  it("refuses a missing finding, a deleted plan and another user's records", async () => {
+    const { technician, otherTechnician } = backend;
+    const finding = await createUnitFinding();
+    const { id } = await createPlan(technician, finding);
+    await assert.rejects(createPlan(technician, {}), /returned 422/);
+    await assert.rejects(createPlan(otherTechnician, finding), /returned 404/);
+    await assert.rejects(
+      otherTechnician.patch(`/plans/${id}`, { acknowledgedSafety: true }),
+      /returned 404/,
+    );
+    await technician.delete(`/plans/${id}`);
+    await assert.rejects(
+      technician.post('/plans', { id, findingId: finding.id }),
+      /returned 410/,
+    );
+  });
+});

@@ -1,0 +1,231 @@
+import { createAssistantUnavailableError } from '@sightglass/domain/errors';
+import { seedManual } from '../../dev/seed/seedManual.js';
+import { createJob } from '../support/recordFactories.js';
+import { createDiagnosis } from '../support/repairFactories.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  test,
+} from './fixtures.js';
+import { inspectScreen } from './inspectScreen.js';
+
+const UNAVAILABLE_TEXT = 'Assistant unavailable, try again';
+
+test.use({ permissions: ['camera'] });
+
+const getStep = (page, order) =>
+  page.getByRole('checkbox', { name: `Step ${order}:` });
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const expectText = (scope, text) =>
+  expect(getVisibleText(scope, text).first()).toBeVisible();
+
+async function pressButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}
+
+/** Handles the next call of one AI operation with `handler`. */
+function replaceNextCall({ services: { aiProvider } }, operationName, handler) {
+  const operation = aiProvider[operationName];
+  aiProvider[operationName] = () => {
+    aiProvider[operationName] = operation;
+    return handler();
+  };
+}
+
+const rejectCall = () => Promise.reject(createAssistantUnavailableError());
+
+test('goes from a nameplate photo to a cited answer, a finding and a repair plan', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  const manual = await seedManual(backend.admin);
+  const job = await createJob(backend.technician);
+  await tablet.signIn();
+  await tablet.openJob();
+  await pressButtons(page, 'Add equipment');
+  await inspectScreen(page, 'equipment-empty');
+
+  await test.step('the nameplate fills the fields and matches the manual', async () => {
+    await pressButtons(page, 'Photograph nameplate', 'Shutter');
+    await expect(getField(page, 'Model')).toHaveValue('RT-48C');
+    await expect(getField(page, 'Refrigerant')).toHaveValue('R-410A');
+    await inspectScreen(page, 'equipment-read');
+    expect(
+      (await backend.technician.get(`/equipment?jobId=${job.id}`)).items,
+    ).toEqual([]);
+    await pressButtons(page, 'Confirm');
+    await expectText(page, manual.title);
+    await inspectScreen(page, 'equipment-confirmed');
+  });
+
+  await test.step("a late summary keeps the technician's text", async () => {
+    await pressButtons(page, 'Start diagnosis');
+    await getField(page, 'Question').fill('compressor short cycling');
+    const summaryCall = new Promise(resolveCall =>
+      replaceNextCall(
+        backend,
+        'summarizeFinding',
+        () => new Promise(resolveCall),
+      ),
+    );
+    await pressButtons(page, 'Send', 'Save as finding');
+    await expect(getField(page, 'Summary')).toHaveValue(
+      'Compressor short cycling',
+    );
+    await getField(page, 'Summary').fill('Short cycles every two minutes');
+    (await summaryCall)({
+      summary: 'Short cycling',
+      probableCause: 'Low refrigerant charge.',
+      confidence: 'medium',
+    });
+    await expect(getField(page, 'Probable cause')).toHaveValue(
+      'Low refrigerant charge.',
+    );
+    await inspectScreen(page, 'finding');
+    await pressButtons(page, 'Save finding');
+    await openTab(page, 'Findings');
+    await expect(page.getByTestId('finding-card')).toContainText(
+      /every two minutes.*Medium confidence.*p\. 8/,
+    );
+    await inspectScreen(page, 'findings');
+  });
+
+  await test.step('steps stay locked until the warnings are acknowledged', async () => {
+    await pressButtons(page, 'Make repair plan');
+    await expectText(
+      page.getByRole('group', { name: 'Safety warnings' }),
+      'frostbite',
+    );
+    await expect(page.getByRole('checkbox', { disabled: true })).toHaveCount(6);
+    await inspectScreen(page, 'plan-locked');
+    await pressButtons(page, 'I have read the warnings');
+    await expect(getStep(page, 1)).toBeEnabled();
+    await getButton(page, `${manual.title}, page 11`).last().click();
+    await expect(page.getByTestId('manual-highlight').first()).toBeVisible();
+    await expectText(page, 'Page 11 of');
+    await pressButtons(page, 'Back');
+  });
+
+  await test.step("an offline tick survives a restart and merges with another tablet's", async () => {
+    const getPlan = async () =>
+      (await backend.technician.get(`/plans?jobId=${job.id}`)).items[0];
+    await tablet.setNetwork('offline');
+    await getStep(page, 1).click();
+    await expect(getStep(page, 1)).toBeChecked();
+    await backend.technician.patch(`/plans/${(await getPlan()).id}`, {
+      acknowledgedSafety: true,
+      steps: [{ order: 2, done: true }],
+    });
+    await tablet.startApp();
+    await tablet.openJob();
+    await openTab(page, 'Repair plans');
+    const card = page.getByTestId('plan-card');
+    await expect(card).toContainText(/Pending.*1 of 6 steps done/);
+    await tablet.setNetwork('online');
+    await expect(card).toContainText('2 of 6 steps done');
+    await expect
+      .poll(
+        async () => (await getPlan()).steps.filter(step => step.done).length,
+      )
+      .toBe(2);
+    await inspectScreen(page, 'plans');
+    await card.click();
+    await inspectScreen(page, 'plan');
+  });
+});
+
+test('captures a unit offline, reads its nameplate later and removes it', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  const manual = await seedManual(backend.admin);
+  const job = await createJob(backend.technician);
+  const listUnits = async () =>
+    (await backend.technician.get(`/equipment?jobId=${job.id}`)).items;
+  await tablet.signIn();
+  await tablet.openJob();
+  await tablet.setNetwork('offline');
+  await pressButtons(page, 'Add equipment', 'Confirm');
+  await expectText(page, 'Enter the model or photograph the nameplate');
+  await pressButtons(page, 'Photograph nameplate', 'Shutter');
+  await expectText(page, 'Needs connection');
+  await getField(page, 'Manufacturer').fill('ACME CO., LTD.');
+  await pressButtons(page, 'Confirm');
+  await expectText(page, 'Enter the model to look up its manual');
+  await pressButtons(page, 'Done');
+
+  await tablet.setNetwork('online');
+  replaceNextCall(backend, 'readNameplate', rejectCall);
+  await pressButtons(page, 'Edit ACME CO., LTD.', 'Read nameplate');
+  await expectText(page, UNAVAILABLE_TEXT);
+  await pressButtons(page, 'Read nameplate');
+  await expect(getField(page, 'Model')).toHaveValue('RT-48C');
+  await expect(getButton(page, 'Use “Acme” from the photo')).toBeVisible();
+  await inspectScreen(page, 'equipment-edit');
+  await pressButtons(page, 'Confirm');
+  await expectText(
+    page,
+    'No manual found — answers will not be manual-grounded',
+  );
+  await pressButtons(page, 'Use this manual');
+  await expect.poll(listUnits).toMatchObject([
+    {
+      manufacturer: 'ACME CO., LTD.',
+      voltage: '208/230 V',
+      manualId: manual.id,
+      nameplatePhotoId: expect.any(String),
+    },
+  ]);
+
+  await pressButtons(page, 'Edit', 'Remove unit', 'Remove');
+  await expect.poll(listUnits).toEqual([]);
+});
+
+test('plans straight from an ungrounded reply, and manages findings offline', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  const { job } = await createDiagnosis(backend.technician);
+  await tablet.signIn();
+  await tablet.openJob();
+  replaceNextCall(backend, 'generateRepairPlan', rejectCall);
+  await pressButtons(page, 'Make repair plan');
+  await expectText(page, UNAVAILABLE_TEXT);
+  await pressButtons(page, 'Try again');
+  await expect(getStep(page, 1)).toContainText('Not from the manual');
+  await inspectScreen(page, 'plan-ungrounded');
+
+  await tablet.setNetwork('offline');
+  await pressButtons(page, 'Delete repair plan', 'Delete', 'Edit finding');
+  await expect(page.getByRole('radio')).toHaveText([/Low/]);
+  await getField(page, 'Probable cause').fill('Tripped limit switch');
+  await pressButtons(page, 'Save finding');
+  await openTab(page, 'Findings');
+  await expect(page.getByTestId('finding-card')).toContainText(
+    /Tripped limit switch.*Low confidence.*Not manual-grounded/,
+  );
+  await pressButtons(page, 'Delete finding', 'Delete');
+  await expectText(page, 'No findings yet');
+  await pressButtons(page, 'Add finding', 'Save finding');
+  await expectText(page, 'Enter what you found');
+  await getField(page, 'Summary').fill('Belt is glazed');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await pressButtons(page, 'Save finding', 'Make repair plan');
+  await expectText(page, 'Needs connection');
+
+  await tablet.setNetwork('online');
+  await expect(getStep(page, 1)).toBeDisabled();
+  expect(
+    (await backend.technician.get(`/findings?jobId=${job.id}`)).items,
+  ).toMatchObject([{ summary: 'Belt is glazed', confidence: 'high' }]);
+  expect(
+    (await backend.technician.get(`/plans?jobId=${job.id}`)).items,
+  ).toMatchObject([{ title: 'Belt is glazed' }]);
+});
