@@ -3,6 +3,16 @@
 import isEqual from 'fast-deep-equal';
 import { createConflictError, createInvalidInputError } from '../errors.js';
 import { hasSameContent, mergeContent, pickContent } from './content.js';
+import { signatureSchema } from './schemas.js';
+
+const STATUS_PATCH_FIELDS = [
+  'jobId',
+  'createdAt',
+  'status',
+  'sentAt',
+  'details',
+];
+const SIGNATURE_FIELDS = Object.keys(signatureSchema.shape);
 
 export const createReadOnlyError = estimate =>
   createConflictError(
@@ -16,22 +26,24 @@ export const buildEditPatch = (estimate, changes) => ({
   base: pickContent(estimate),
 });
 
-/** Builds the patch that stores `estimate` as the customer saw it, with its status, details and any signature. */
-export function buildStatusPatch(estimate) {
-  const { status, sentAt, details, signerName, signedAt, signatureStrokes } =
-    estimate;
-  return buildEditPatch(estimate, {
-    status,
-    sentAt,
-    details,
-    ...(signerName && { signerName, signedAt }),
-    ...(signatureStrokes && { signatureStrokes }),
-  });
-}
+/** Builds the patch that stores `estimate` as the customer saw it. It is complete enough to rebuild the record. */
+export const buildStatusPatch = estimate =>
+  buildEditPatch(
+    estimate,
+    Object.fromEntries(
+      [...STATUS_PATCH_FIELDS, ...SIGNATURE_FIELDS]
+        .filter(field => estimate[field])
+        .map(field => [field, estimate[field]]),
+    ),
+  );
+
+export const isStatusPatch = patch =>
+  patch.status !== 'draft' &&
+  ['base', ...STATUS_PATCH_FIELDS].every(field => patch[field]);
 
 const hasOtherSignature = (estimate, patch) =>
   estimate.signerName !== null &&
-  ['signerName', 'signedAt', 'signatureStrokes'].some(
+  SIGNATURE_FIELDS.some(
     field => patch[field] && patch[field] !== estimate[field],
   );
 
@@ -48,7 +60,7 @@ export function canMergePatch(estimate, patch) {
   return (
     Boolean(status) &&
     hasSameContent(estimate, base) &&
-    isEqual(estimate.details, patch.details ?? estimate.details) &&
+    isEqual(estimate.details, patch.details) &&
     (estimate.status === 'sent' ||
       ['sent', estimate.status].includes(status)) &&
     !hasOtherSignature(estimate, patch)

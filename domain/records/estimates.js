@@ -7,7 +7,7 @@ import {
   detailsSchema,
   signatureSchema,
 } from '../estimates/schemas.js';
-import { timestampSchema } from '../schemas.js';
+import { idSchema, timestampSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
 
 export const estimateType = defineRecordType({
@@ -29,6 +29,8 @@ export const estimateType = defineRecordType({
     ...contentSchema.shape,
     ...signatureSchema.shape,
     status: z.enum(['draft', 'sent', 'accepted', 'declined']),
+    jobId: idSchema.describe('Used only to restore a deleted draft'),
+    createdAt: timestampSchema.describe('Used only to restore a deleted draft'),
     sentAt: timestampSchema,
     details: detailsSchema,
     base: contentSchema.describe(

@@ -202,6 +202,17 @@ describeEachStorage('estimates on two tablets', backend => {
     assert.deepEqual(await Promise.all(estimates.map(readPdf)), pdfs);
   });
 
+  test('restores a signed estimate whose draft was deleted elsewhere', async () => {
+    await first.deleteRecord('estimates', original.id);
+    const pdf = await deliverEstimate(second, 'Elena');
+    const [estimate] = await listConvergedEstimates();
+    assert.deepEqual(
+      [estimate.id, estimate.number, estimate.signerName],
+      [original.id, original.number, 'Elena'],
+    );
+    assert.deepEqual(await readPdf(estimate), pdf);
+  });
+
   test('restores a signed estimate of a job that was deleted elsewhere', async () => {
     const pdf = await deliverEstimate(second, 'Elena');
     await client.delete(`/jobs/${job.id}`);

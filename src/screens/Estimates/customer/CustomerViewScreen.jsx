@@ -36,6 +36,9 @@ const CustomerViewScreen = ({ route, navigation }) => {
   const { isWide } = useLayout();
   const delivery = useEstimateDelivery();
   const [estimate, setEstimate] = useState(route.params.estimate);
+  // Held here because rotating the tablet remounts the card.
+  const [name, setName] = useState('');
+  const [strokes, setStrokes] = useState('');
   const canSign = !estimate.signerName && estimate.status !== 'declined';
 
   async function signEstimate(signature) {
@@ -48,24 +51,36 @@ const CustomerViewScreen = ({ route, navigation }) => {
     );
   }
 
+  const card = canSign ? (
+    <SigningCard
+      estimate={estimate}
+      name={name}
+      strokes={strokes}
+      onChangeName={setName}
+      onChangeStrokes={setStrokes}
+      onSign={signEstimate}
+    />
+  ) : (
+    <OutcomeCard
+      estimate={estimate}
+      onShare={() => delivery.shareEstimate(estimate)}
+      onDone={() => navigation.pop()}
+    />
+  );
+
   return (
     <Screen title="Your estimate" hasSyncBanner={false}>
-      <ScrollColumn contentStyle={isWide && tw`max-w-320 flex-row items-start`}>
-        <View style={isWide && tw`flex-1`}>
+      <View style={tw`flex-1 flex-row`}>
+        <ScrollColumn tabIndex={0} style={tw`flex-1`}>
           <EstimateDocument estimate={estimate} />
-        </View>
-        <View style={isWide && tw`w-2/5`}>
-          {canSign ? (
-            <SigningCard estimate={estimate} onSign={signEstimate} />
-          ) : (
-            <OutcomeCard
-              estimate={estimate}
-              onShare={() => delivery.shareEstimate(estimate)}
-              onDone={() => navigation.pop()}
-            />
-          )}
-        </View>
-      </ScrollColumn>
+          {!isWide && card}
+        </ScrollColumn>
+        {isWide && (
+          <ScrollColumn style={tw`grow-0 w-2/5`} contentStyle={tw`pl-0`}>
+            {card}
+          </ScrollColumn>
+        )}
+      </View>
     </Screen>
   );
 };

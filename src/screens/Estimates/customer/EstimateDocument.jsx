@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import tw from 'twrnc';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
@@ -11,6 +11,7 @@ import {
   formatSigningTime,
 } from '../estimateText.js';
 import EstimateTotals from '../EstimateTotals.jsx';
+import CompanyLogo from './CompanyLogo.jsx';
 import SignatureDrawing from './SignatureDrawing.jsx';
 
 const Section = ({ label, name, text, style, children }) => (
@@ -60,14 +61,7 @@ const EstimateDocument = ({ estimate }) => {
   return (
     <Card style={tw`p-5 gap-4`}>
       {details.company.logoDataUri ? (
-        <View style={tw`self-start p-1 rounded-lg bg-white`}>
-          <Image
-            aria-label="Company logo"
-            source={{ uri: details.company.logoDataUri }}
-            resizeMode="contain"
-            style={tw`w-32 h-12`}
-          />
-        </View>
+        <CompanyLogo uri={details.company.logoDataUri} />
       ) : null}
       <View
         style={[

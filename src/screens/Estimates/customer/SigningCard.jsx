@@ -17,11 +17,16 @@ import SignaturePad from './SignaturePad.jsx';
 const MIN_SEGMENT_COUNT = 3;
 
 /** Takes the customer's name and signature, and calls `onSign` with the signature fields. */
-const SigningCard = ({ estimate, onSign }) => {
+const SigningCard = ({
+  estimate,
+  name,
+  strokes,
+  onChangeName,
+  onChangeStrokes,
+  onSign,
+}) => {
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
-  const [name, setName] = useState('');
-  const [strokes, setStrokes] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsedName = signatureSchema.shape.signerName.safeParse(name);
   const hasSignature = strokes.split('L').length > MIN_SEGMENT_COUNT;
@@ -67,7 +72,7 @@ const SigningCard = ({ estimate, onSign }) => {
         maxLength={LIMITS.nameLength}
         value={name}
         error={isSubmitted && parsedName.error?.issues[0].message}
-        onChangeText={setName}
+        onChangeText={onChangeName}
       />
       <FieldFrame
         label="Signature"
@@ -75,14 +80,14 @@ const SigningCard = ({ estimate, onSign }) => {
         hint="Sign with a finger or a stylus."
         error={isSubmitted && !hasSignature && 'Sign in the box above'}
       >
-        <SignaturePad strokes={strokes} onChange={setStrokes} />
+        <SignaturePad strokes={strokes} onChange={onChangeStrokes} />
       </FieldFrame>
       <View style={tw`flex-row gap-2`}>
         <Button
           label="Clear"
           variant="secondary"
           disabled={!strokes}
-          onPress={() => setStrokes('')}
+          onPress={() => onChangeStrokes('')}
         />
         <Button
           label="Accept and sign"
