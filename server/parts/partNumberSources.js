@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@sightglass/domain/jobSearch';
 import { buildCitation } from '../assistant/citations.js';
+import { sliceLines } from '../plans/passageLines.js';
 
 const MIN_PART_NUMBER_LENGTH = 3;
 const MAX_PART_NUMBER_WORDS = 5;
@@ -40,51 +41,55 @@ const listNameWords = text =>
     .flatMap(word => word.match(/\p{L}{3,}/gu) ?? [])
     .map(word => word.replace(/s$/, ''));
 
-/** Whether `text` lists `mpn` for the part `name`: no other line with a number fits `name` better than its line does. */
-function isListedForPart(text, { mpn, name }) {
+/** Returns the line of a page that lists `mpn` for the part `name`, unless another row fits `name` better. */
+function findPartRow(pagePassages, { mpn, name }) {
   const nameWords = new Set(listNameWords(name));
-  const lines = text.split('\n').map(line => {
-    const words = new Set(listNameWords(line));
-    return {
-      hasPartNumber: findPrintedPartNumber(line, mpn) !== null,
-      hasDigit: /\d/.test(line),
-      hasWords: words.size > 0,
-      score: [...words].filter(word => nameWords.has(word)).length,
-    };
-  });
+  const lines = pagePassages.flatMap(passage =>
+    passage.excerpt.split('\n').map((text, index) => {
+      const words = [...new Set(listNameWords(text))];
+      return {
+        ...sliceLines(passage, index, index + 1),
+        hasWords: words.length > 0,
+        score: words.filter(word => nameWords.has(word)).length,
+      };
+    }),
+  );
   const getBestScore = candidates =>
     Math.max(0, ...candidates.map(({ score }) => score));
-  const bestRowScore = getBestScore(lines.filter(({ hasDigit }) => hasDigit));
+  const bestRowScore = getBestScore(
+    lines.filter(({ text }) => /\d/.test(text)),
+  );
   // A line of numbers alone takes its meaning from the headings around it.
-  return lines.some(
-    ({ hasPartNumber, hasWords, score }) =>
-      hasPartNumber &&
-      (hasWords ? score > 0 && score >= bestRowScore : getBestScore(lines) > 0),
+  return lines.find(
+    ({ text, hasWords, score }) =>
+      (hasWords
+        ? score > 0 && score >= bestRowScore
+        : getBestScore(lines) > 0) && findPrintedPartNumber(text, mpn),
   );
 }
 
 /** Finds `part.mpn` in the manual of `unit`. Resolves `{mpn, citation}`, with `mpn` as the manual prints it, or null. */
 export async function findInManual(retrieval, unit, part, signal) {
-  if (!unit?.manualId) {
+  const manualId = unit?.manualId;
+  if (!manualId) {
     return null;
   }
-  const [passages, namedPassages] = await Promise.all(
-    [part.mpn, part.name].map(query =>
-      retrieval.retrievePassages({ manualId: unit.manualId, query, signal }),
-    ),
-  );
-  // A parts table spans passages, so the row that fits the name best may be elsewhere on the page.
-  const passage = passages.find(({ page, text }) => {
-    const named = namedPassages.find(other => other.page === page);
-    return (
-      findPrintedPartNumber(text, part.mpn) &&
-      isListedForPart(`${text}\n${named?.text ?? ''}`, part)
+  const query = `${part.mpn} ${part.name}`;
+  for (const { page } of await retrieval.retrievePassages({
+    manualId,
+    query,
+    signal,
+  })) {
+    const row = findPartRow(
+      await retrieval.listPagePassages({ manualId, page }),
+      part,
     );
-  });
-  return passage
-    ? {
-        mpn: findPrintedPartNumber(passage.text, part.mpn),
-        citation: buildCitation(passage),
-      }
-    : null;
+    if (row) {
+      return {
+        mpn: findPrintedPartNumber(row.text, part.mpn),
+        citation: buildCitation(row),
+      };
+    }
+  }
+  return null;
 }

@@ -1,5 +1,5 @@
 import { THUMBNAIL_SIZE } from '@sightglass/domain/records/photos';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -40,6 +40,8 @@ const CameraView = ({
   onError,
 }) => {
   const cameraRef = useRef(null);
+  // CameraX rejects zoom and torch changes while the session is not running.
+  const [isStarted, setIsStarted] = useState(false);
   const device = useCameraDevice('back', { physicalDevices: ['wide-angle'] });
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
 
@@ -75,11 +77,13 @@ const CameraView = ({
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={device.hasTorch ? torchMode : undefined}
-      zoom={zoom}
-      onStarted={() =>
-        onReady?.({ hasTorch: device.hasTorch, maxZoom: device.maxZoom })
-      }
+      torchMode={isStarted && device.hasTorch ? torchMode : undefined}
+      zoom={isStarted ? zoom : undefined}
+      onStarted={() => {
+        setIsStarted(true);
+        onReady?.({ hasTorch: device.hasTorch, maxZoom: device.maxZoom });
+      }}
+      onStopped={() => setIsStarted(false)}
       onError={onError}
     />
   ) : null;

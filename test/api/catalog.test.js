@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import writeExcelFile from 'write-excel-file/node';
 import { buildUploadForm } from '../../dev/apiClient.js';
 import { seedCatalog } from '../../dev/seed/seedCatalog.js';
 import { describeEachStorage } from '../support/describeEachStorage.js';
@@ -40,6 +41,18 @@ describeEachStorage('catalog', backend => {
     for (const mpn of ['CAP-4505', '4417', '', '%', '\0']) {
       assert.deepEqual(await listOffers(mpn), [], mpn);
     }
+  });
+
+  it("finds a workbook's numeric part number with its leading zeros", async () => {
+    const workbook = await writeExcelFile([
+      ['MPN', 'Price', 'Supplier'],
+      [815, 2.5, 'Workbook'],
+    ]).toBuffer();
+    await backend.admin.post(
+      '/catalog/import',
+      buildUploadForm({}, workbook, 'prices.xlsx'),
+    );
+    assert.deepEqual(await listPrices('000815'), [2.5]);
   });
 
   it('searches descriptions by words in any order, with wildcards as text', async () => {

@@ -72,7 +72,8 @@ function definePartTests(backend) {
         ['CON-2P40-24', 'manual'],
       ],
     );
-    assert.match(candidates[1].citation.excerpt, /CON-2P40-24/);
+    assert.match(candidates[1].citation.excerpt, /^CON-2P40-24.*Contactor.*$/);
+    assert.equal(candidates[1].citation.rectangles.length, 1);
     const [labelPrompt, candidatePrompt] = mock.requests.map(({ body }) =>
       JSON.stringify(body.messages),
     );

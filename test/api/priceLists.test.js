@@ -50,6 +50,7 @@ describe('price lists as people save them', () => {
       'sep=;\nArtikel-Nr.;Bezeichnung;Preis (€);Bestand\n00417;Fuse, 30 A;6,40 €;1.200\nCMP-48;Compressor 5 µF;1.184 €;',
     'tabs, padding and reordered columns':
       'QTY ON HAND\tunit_price\tMfr Part #\tItem\n1,200+\t$6.40\t="00417"\t Fuse, 30 A \nn/a\t$1,184\tCMP-48\tCompressor\u00a05 µF',
+    'exponents, full-width digits, padding with NUL and a formula error': `${HEADER}\n00417,"Fuse, 30 A\0",6.400E+00,１２００\nCMP-48,Compressor 5 µF,1.184e+3,#DIV/0!`,
     'list and net prices beside a stock code':
       'SKU|MPN|Name|List price|Your price|Available\nx|00417|Fuse, 30 A|9|6.4|1200 pcs|\ny|CMP-48|Compressor 5 µF|2000|1184|-|',
   };

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { CodedError } from '@sightglass/domain/errors';
-import { splitIntoBatches } from '../../manuals/splitIntoBatches.js';
+import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
 import { countFilledCells } from './detectColumns.js';
 import { findTables } from './findTables.js';
 import { readText } from './readCells.js';

@@ -8,6 +8,8 @@ const MAX_STOCK = 1_000_000_000;
 // Spreadsheets keep 15 significant digits.
 const MAX_EXACT_NUMBER = 1e15;
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d+$/i;
+const FORMULA_ERROR_PATTERN = /^#.*!$/;
 const SOLD_OUT_PATTERN = /^(out of stock|no stock|sold out|none|no|nil)$/i;
 // "10+", "> 50" and "12 pcs" each state a quantity that is available.
 const STOCK_DECORATION =
@@ -44,15 +46,18 @@ export function readPartNumber(cell) {
   return text;
 }
 
-/** Returns null for a cell without a digit, such as "Call" or "n/a". */
+/** Returns null for a cell that states no number, such as "Call", "n/a" or "#DIV/0!". */
 function readNumber(cell, label, decimalSeparator) {
   rejectDate(cell, label);
   if (typeof cell === 'number') {
     return cell;
   }
-  const text = readText(cell);
-  if (!/\p{Nd}/u.test(text)) {
+  const text = readText(cell).normalize('NFKC');
+  if (!/\p{Nd}/u.test(text) || FORMULA_ERROR_PATTERN.test(text)) {
     return null;
+  }
+  if (EXPONENT_PATTERN.test(text)) {
+    return Number(text.replace(',', '.'));
   }
   const { value, error, isAmbiguous } = parseAmount(text, { decimalSeparator });
   if (isAmbiguous) {

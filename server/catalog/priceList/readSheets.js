@@ -19,7 +19,8 @@ const MAX_PARSED_ROWS = 1_100_000;
 const MAX_EXPANDED_WORKBOOK_BYTES = 500 * 1024 * 1024;
 // The signatures of .xlsx (ZIP) and of .xls or an encrypted workbook (OLE).
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
-const UNDECODABLE_CHARACTER = /[\0\uFFFD]/;
+// The decoder's replacement character, or the NUL that UTF-16 puts beside each Latin letter.
+const UNDECODABLE_CHARACTER = /\uFFFD|\0\w\0/;
 
 /** Title rows and decimal commas mislead a guess from field counts, so the delimiter that yields a header wins. */
 const selectDelimiter = text =>

@@ -10,6 +10,7 @@ import Notice from '../../components/Notice.jsx';
 import ScrollColumn from '../../components/ScrollColumn.jsx';
 import TextField from '../../components/TextField.jsx';
 import { useConfirm } from '../../context/ConfirmContext.jsx';
+import { useTheme } from '../../context/ThemeContext.jsx';
 import ColumnChoices from './ColumnChoices.jsx';
 import ImportProgress from './ImportProgress.jsx';
 import ImportSummary from './ImportSummary.jsx';
@@ -33,6 +34,7 @@ const REPLACE_CONFIRMATION = {
 };
 
 const ImportForm = ({ file, preview, progress, importFile, cancelImport }) => {
+  const { styles } = useTheme();
   const requestConfirmation = useConfirm();
   const [options, setOptions] = useState({
     columns: preview.columns,
@@ -66,69 +68,72 @@ const ImportForm = ({ file, preview, progress, importFile, cancelImport }) => {
   };
 
   return (
-    <ScrollColumn>
-      <Card title={file.name}>
-        <AppText color="muted">
-          Check the columns. Tap one to change it.
-        </AppText>
-        <ColumnChoices
-          preview={preview}
-          columns={columns}
-          onChange={bindOption('columns')}
-        />
-      </Card>
-      <Card>
-        {(!hasSupplierColumn || isSupplierError || supplier !== '') && (
-          <TextField
-            label="Supplier name"
-            isRequired
-            hint="Use the same name as in earlier imports to update their prices."
-            error={isSupplierError ? error.message : null}
-            autoCapitalize="words"
-            maxLength={LIMITS.nameLength}
-            value={supplier}
-            onChangeText={bindOption('supplier')}
+    <>
+      <ScrollColumn>
+        <Card title={file.name}>
+          <AppText color="muted">
+            Check the columns. Tap one to change it.
+          </AppText>
+          <ColumnChoices
+            preview={preview}
+            columns={columns}
+            onChange={bindOption('columns')}
           />
-        )}
-        <ChoiceChips
-          label="Parts already in the catalog"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={bindOption('mode')}
-        />
-        {(error?.code === 'ambiguous_number' || decimalSeparator) && (
+        </Card>
+        <Card>
+          {(!hasSupplierColumn || isSupplierError || supplier !== '') && (
+            <TextField
+              label="Supplier name"
+              isRequired
+              hint="Use the same name as in earlier imports to update their prices."
+              autoCapitalize="words"
+              maxLength={LIMITS.nameLength}
+              value={supplier}
+              onChangeText={bindOption('supplier')}
+            />
+          )}
           <ChoiceChips
-            label="Decimal separator"
-            isRequired
-            options={SEPARATOR_OPTIONS}
-            value={decimalSeparator}
-            onChange={bindOption('decimalSeparator')}
+            label="Parts already in the catalog"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={bindOption('mode')}
           />
+          {(error?.code === 'ambiguous_number' || decimalSeparator) && (
+            <ChoiceChips
+              label="Decimal separator"
+              isRequired
+              options={SEPARATOR_OPTIONS}
+              value={decimalSeparator}
+              onChange={bindOption('decimalSeparator')}
+            />
+          )}
+        </Card>
+        {!error && preview.summary && columns === preview.columns && (
+          <ImportSummary summary={preview.summary} verb="ready to import" />
         )}
-      </Card>
-      {error && !isSupplierError && (
-        <Notice tone="danger" message={error.message} />
-      )}
-      {!error && preview.summary && columns === preview.columns && (
-        <ImportSummary summary={preview.summary} verb="ready to import" />
-      )}
-      <ImportProgress progress={progress} processingLabel="Importing…" />
-      <View style={tw`flex-row gap-3`}>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          disabled={progress !== null}
-          onPress={cancelImport}
-          style={tw`flex-1`}
-        />
-        <Button
-          label="Import"
-          icon="check"
-          onPress={submitImport}
-          style={tw`flex-1`}
-        />
+      </ScrollColumn>
+      <View style={[tw`border-t`, styles.border]}>
+        <View style={tw`w-full max-w-180 self-center p-4 gap-3`}>
+          {error && <Notice tone="danger" message={error.message} />}
+          <ImportProgress progress={progress} processingLabel="Importing…" />
+          <View style={tw`flex-row gap-3`}>
+            <Button
+              label="Cancel"
+              variant="secondary"
+              disabled={progress !== null}
+              onPress={cancelImport}
+              style={tw`flex-1`}
+            />
+            <Button
+              label="Import"
+              icon="check"
+              onPress={submitImport}
+              style={tw`flex-1`}
+            />
+          </View>
+        </View>
       </View>
-    </ScrollColumn>
+    </>
   );
 };
 

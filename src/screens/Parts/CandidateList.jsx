@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
@@ -32,10 +32,9 @@ const CandidateList = ({ origin }) => {
     candidate => !chosenParts.some(part => isSamePart(part, candidate)),
   );
 
-  const chooseCandidate = async candidate => {
-    await createRecord('parts', { ...candidate, ...origin });
-    scrollRef.current?.scrollTo({ y: 0 });
-  };
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [chosenParts.length]);
 
   return (
     <ScrollColumn ref={scrollRef} contentStyle={tw`gap-3`}>
@@ -84,7 +83,7 @@ const CandidateList = ({ origin }) => {
                 ? 'primary'
                 : 'secondary'
             }
-            onPress={() => chooseCandidate(candidate)}
+            onPress={() => createRecord('parts', { ...candidate, ...origin })}
           />
         </Card>
       ))}

@@ -1,19 +1,20 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import Notice from '../../components/Notice.jsx';
 import { useAdapters } from '../../context/AdaptersContext.js';
-import { useIsAppActive } from '../../hooks/useIsAppActive.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { PHOTO_KINDS } from '../../utils/photoKinds.js';
 import { showToast } from '../../utils/toasts.js';
 import CameraChoices from './CameraChoices.jsx';
+import CameraErrorNotice from './CameraErrorNotice.jsx';
 import FramingGuide from './FramingGuide.jsx';
 import PreviewGestures from './PreviewGestures.jsx';
 import ShutterBar from './ShutterBar.jsx';
+import TorchButton from './TorchButton.jsx';
+import { useCamera } from './useCamera.js';
 
 const ZOOM_STEPS = [1, 2, 4];
 const MAX_USEFUL_ZOOM = 8;
@@ -27,18 +28,13 @@ const Viewfinder = ({ isAllowed, fixedKind, onCapture, onClose }) => {
   const { CameraView } = useAdapters();
   const insets = useSafeAreaInsets();
   const { width, height } = useLayout();
-  const isAppActive = useIsAppActive();
-  const cameraRef = useRef(null);
-  const [capabilities, setCapabilities] = useState(null);
-  const [hasError, setHasError] = useState(false);
+  const camera = useCamera({ isEnabled: isAllowed });
+  const { cameraRef, capabilities } = camera;
   const [kind, setKind] = useState(fixedKind ?? 'component');
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(1);
   const [savedPhotos, setSavedPhotos] = useState([]);
   const isLandscape = width > height;
   const maxZoom = Math.min(capabilities?.maxZoom ?? 1, MAX_USEFUL_ZOOM);
-  // A running camera also reports harmless errors, such as a zoom change that the next one cancelled.
-  const hasFailedToStart = hasError && !capabilities;
 
   const takePhoto = async () => {
     try {
@@ -49,23 +45,11 @@ const Viewfinder = ({ isAllowed, fixedKind, onCapture, onClose }) => {
     }
   };
 
-  const toggleTorch = () =>
-    capabilities.hasTorch
-      ? setIsTorchOn(!isTorchOn)
-      : showToast('This camera has no torch.', 'info');
-
   return (
     <View style={tw.style('flex-1', isLandscape && 'flex-row')}>
       <View style={tw`flex-1`}>
-        {isAllowed && !hasFailedToStart && (
-          <CameraView
-            ref={cameraRef}
-            isActive={isAppActive}
-            isTorchOn={isTorchOn && isAppActive}
-            zoom={zoom}
-            onReady={setCapabilities}
-            onError={() => setHasError(true)}
-          />
+        {isAllowed && !camera.hasFailedToStart && (
+          <CameraView {...camera.viewProps} zoom={zoom} />
         )}
         {capabilities && (
           <PreviewGestures
@@ -98,29 +82,9 @@ const Viewfinder = ({ isAllowed, fixedKind, onCapture, onClose }) => {
               {PHOTO_KINDS[kind].hint}
             </AppText>
           </View>
-          <IconButton
-            icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-            label="Torch"
-            role="switch"
-            aria-checked={isTorchOn}
-            color={isTorchOn ? 'black' : 'white'}
-            disabled={!capabilities}
-            onPress={toggleTorch}
-            style={tw.style(
-              'w-14 h-14',
-              isTorchOn ? 'bg-amber-300' : 'bg-white/20',
-            )}
-          />
+          <TorchButton camera={camera} />
         </View>
-        {hasFailedToStart && (
-          <Notice
-            icon="camera-off-outline"
-            title="The camera could not start"
-            message="Close other apps that use it, then try again."
-            action={{ label: 'Retry', onPress: () => setHasError(false) }}
-            style={tw`m-4`}
-          />
-        )}
+        <CameraErrorNotice camera={camera} style={tw`m-4`} />
         <View
           style={[
             tw`mt-auto self-center items-center gap-2`,

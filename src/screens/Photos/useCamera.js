@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive.js';
 import { showToast } from '../../utils/toasts.js';
+
+const START_TIMEOUT_MS = 20_000;
 
 /** The state of a CameraView, which takes `viewProps`. The camera is released in the background and unless `isEnabled`. */
 export function useCamera({ isEnabled = true } = {}) {
@@ -9,6 +11,16 @@ export function useCamera({ isEnabled = true } = {}) {
   const [capabilities, setCapabilities] = useState(null);
   const [hasError, setHasError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+
+  // A tablet without a back camera reports no error.
+  const isStarting = isActive && !capabilities && !hasError;
+  useEffect(() => {
+    if (isStarting) {
+      const timer = setTimeout(() => setHasError(true), START_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isStarting]);
+
   return {
     cameraRef,
     capabilities,
