@@ -27,3 +27,10 @@ export const waitForManual = (
     },
     { timeoutMs, intervalMs },
   );
+
+export const fetchPassages = async (client, manualId, query, limit = 5) =>
+  (
+    await client.get(
+      `/manuals/${manualId}/search?${new URLSearchParams({ q: query, limit })}`,
+    )
+  ).items;

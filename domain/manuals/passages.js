@@ -2,15 +2,20 @@ import { convertBoxToRectangle } from './boxes.js';
 import { findLeadingCodeTerms } from './faultCodes.js';
 import { listPageChunks } from './manualIndex.js';
 
-export const LENGTHS = {
-  minExcerpt: 350,
+// In characters.
+const LENGTHS = {
+  minExcerpt: 450,
   maxExcerpt: 700,
-  text: 1400,
+  minRow: 12,
+  minSection: 120,
+  sectionLead: 600,
   lead: 250,
-  win: 1,
-  chunk: 1,
-  line: 0.3,
+  text: 1400,
 };
+// Of the windows that hold the same matches, this selects the one that starts at a match.
+const FIRST_LINE_WEIGHT = 0.1;
+
+const CODE_ROW_START = /^\S+( [A-Z\d(–-]| flash| blink|$)/;
 
 const listLines = chunk =>
   chunk.text.split('\n').map((text, offset) => ({
@@ -33,9 +38,9 @@ const continuesSentence = line =>
 function findAnchor(index, lines, scores) {
   const lineScores = lines.map(
     ({ id }) =>
-      LENGTHS.chunk * (scores.chunks.get(index.chunkIdsByLine[id]) ?? 0) +
-      LENGTHS.win * (scores.windows.get(id) ?? 0) +
-      LENGTHS.line * (scores.lines.get(id) ?? 0) +
+      (scores.chunks.get(index.chunkIdsByLine[id]) ?? 0) +
+      (scores.windows.get(id) ?? 0) +
+      FIRST_LINE_WEIGHT * (scores.lines.get(id) ?? 0) +
       (scores.codeRows.get(id) ?? 0),
   );
   return lineScores.reduce(
@@ -73,30 +78,44 @@ function findRangeStart(lines, end, maxLength, isBoundary = () => false) {
 const getCodeShape = line =>
   findLeadingCodeTerms(line.text)[0]?.replace(/[\d.]+/, '');
 
-/** The excerpt covers whole sentences from the anchor, and ends with its section or its row of a fault table. */
-function findExcerptRange(lines, anchor, isCodeRow) {
-  const start = findRangeStart(
+/** Returns the start of the anchor's section where that is near and its title matches, otherwise of its sentence. */
+function findExcerptStart(lines, anchor, hasMatchingTitle) {
+  const sectionStart = findRangeStart(
     lines,
     anchor,
-    LENGTHS.lead,
-    line => isCodeRow || !continuesSentence(line),
+    LENGTHS.sectionLead,
+    line => line.startsSection,
   );
-  const startsNextRow = line =>
-    isCodeRow &&
-    getCodeShape(line) === getCodeShape(lines[anchor]) &&
-    /^\S+( [A-Z\d]|$)/.test(line.text);
-  const end = findRangeEnd(
-    lines,
-    anchor,
-    LENGTHS.maxExcerpt,
-    (line, length) =>
-      startsNextRow(line) ||
-      (line.startsSection && length >= LENGTHS.minExcerpt / 4) ||
-      (length >= LENGTHS.minExcerpt &&
-        !continuesSentence(line) &&
-        !(lines[start].startsSection && line.chunk === lines[start].chunk)),
-  );
-  return [start, end];
+  return hasMatchingTitle && lines[sectionStart].startsSection
+    ? sectionStart
+    : findRangeStart(
+        lines,
+        anchor,
+        LENGTHS.lead,
+        line => !continuesSentence(line),
+      );
+}
+
+/** Returns the range of a fault table's row: it ends at the next line that starts with a code of the same form. */
+function findCodeRowRange(lines, anchor) {
+  const codeShape = getCodeShape(lines[anchor]);
+  const endsRow = (line, length) =>
+    length >= LENGTHS.minRow &&
+    getCodeShape(line) === codeShape &&
+    CODE_ROW_START.test(line.text);
+  return [anchor, findRangeEnd(lines, anchor, LENGTHS.maxExcerpt, endsRow)];
+}
+
+/** Returns the range of whole sentences around the anchor, within its section. */
+function findSentenceRange(lines, anchor, hasMatchingTitle) {
+  const endsExcerpt = (line, length) =>
+    line.startsSection
+      ? length >= LENGTHS.minSection
+      : length >= LENGTHS.minExcerpt && !continuesSentence(line);
+  return [
+    findExcerptStart(lines, anchor, hasMatchingTitle),
+    findRangeEnd(lines, anchor, LENGTHS.maxExcerpt, endsExcerpt),
+  ];
 }
 
 /** A table row keeps its header in `text`. */
@@ -121,11 +140,14 @@ function formatPassage(
 export function buildPassage(index, page, scores) {
   const lines = listCitableChunks(index, page).flatMap(listLines);
   const anchor = findAnchor(index, lines, scores);
-  const [start, end] = findExcerptRange(
-    lines,
-    anchor,
-    scores.codeRows.has(lines[anchor].id),
-  );
+  const { id, chunk } = lines[anchor];
+  const [start, end] = scores.codeRows.has(id)
+    ? findCodeRowRange(lines, anchor)
+    : findSentenceRange(
+        lines,
+        anchor,
+        scores.titles.has(index.chunkIdsByLine[id]),
+      );
   const leadStart = findRangeStart(
     lines,
     start,
@@ -138,7 +160,7 @@ export function buildPassage(index, page, scores) {
     findRangeStart(lines, textEnd, LENGTHS.text),
   );
   return formatPassage(
-    lines[anchor].chunk,
+    chunk,
     lines.slice(textStart, textEnd),
     lines.slice(start, end),
   );

@@ -18,6 +18,8 @@ export const TERM_WEIGHTS = {
 };
 const MIN_PREFIX_LENGTH = 4;
 const MAX_WORD_COUNT = 200;
+const DISPLAY_WORDING =
+  /\b(show(s|ing)|display(s|ing)|says|throw(s|ing)|message)\b/;
 
 function buildConcept(term, weight, variants = []) {
   const entries = findVocabularyEntries(term);
@@ -96,7 +98,10 @@ function extractCodeConcepts(text) {
     ]),
   );
   // These find the code table where the code itself is printed as a picture.
-  const tableWords = codes.length > 0 ? ['error', 'code', 'error code'] : [];
+  const tableWords =
+    codes.length > 0 || DISPLAY_WORDING.test(text)
+      ? ['error', 'code', 'error code']
+      : [];
   return [
     ...codes,
     ...tableWords.map(term =>

@@ -32,6 +32,12 @@ const COMPOUND_NUMBER = new RegExp(
 
 const SIMPLE_NUMBER = new RegExp(`\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'g');
 
+const DIGIT_WORD = `(?:oh|${NUMBER_WORDS.slice(0, 10).join('|')})`;
+const DIGIT_SEQUENCE = new RegExp(
+  `\\b${DIGIT_WORD}(?:[ -]${DIGIT_WORD})+\\b`,
+  'g',
+);
+
 const BASE_FORMS = new Map([
   ...splitList(
     'no never cannot cant wont doesnt dont didnt isnt arent wasnt aint unable',
@@ -56,7 +62,7 @@ export function stemWord(word) {
   );
 }
 
-/** Lowercases, removes accents, apostrophes and thousands separators, and writes "thirty one" as 31. */
+/** Lowercases, removes accents, apostrophes and thousands separators, and writes "thirty one" and "three one" as 31. */
 export const normalizeText = text =>
   text
     .replace(/[µμ]/g, 'u')
@@ -71,6 +77,12 @@ export const normalizeText = text =>
       COMPOUND_NUMBER,
       (_, tens, ones = 'zero') =>
         (TENS_WORDS.indexOf(tens) + 2) * 10 + NUMBER_WORDS.indexOf(ones),
+    )
+    .replace(DIGIT_SEQUENCE, digits =>
+      digits
+        .split(/[ -]/)
+        .map(word => Math.max(0, NUMBER_WORDS.indexOf(word)))
+        .join(''),
     )
     .replace(SIMPLE_NUMBER, word => NUMBER_WORDS.indexOf(word));
 

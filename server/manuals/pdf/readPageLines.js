@@ -2,6 +2,7 @@ import { BOX_SCALE, mergeBoxes } from '@sightglass/domain/manuals/boxes';
 import { pdfium, runtime, withMemory } from './pdfium.js';
 
 const SCRATCH_BYTES = 256;
+const ROTATION_SAMPLE_STEP = 16;
 const LINE_FEED = 10;
 // PDFium reports a hyphen that breaks a word at the end of a line as U+0002, with no line feed after it.
 const LINE_END_HYPHEN = 2;
@@ -160,9 +161,40 @@ const cleanText = text =>
     .replace(SPACE_AFTER_LIGATURE, '$1')
     .trim();
 
+/** Returns the clockwise quarter turns that make most of the text upright, from a sample of its characters. */
+function findUprightRotation(textPage) {
+  const characterCount = pdfium.FPDFText_CountChars(textPage);
+  const votes = [0, 0, 0, 0];
+  for (let index = 0; index < characterCount; index += ROTATION_SAMPLE_STEP) {
+    const quarterTurns = Math.round(
+      pdfium.FPDFText_GetCharAngle(textPage, index) / (Math.PI / 2),
+    );
+    votes[(4 - quarterTurns) % 4] += !pdfium.FPDFText_IsGenerated(
+      textPage,
+      index,
+    );
+  }
+  return votes.indexOf(Math.max(...votes));
+}
+
+/** PDFium orders text by its displayed position, so sideways text is read with the page turned upright. */
+function loadTextPage(page) {
+  const textPage = pdfium.FPDFText_LoadPage(page);
+  const displayedRotation = pdfium.FPDFPage_GetRotation(page);
+  const uprightRotation = findUprightRotation(textPage);
+  if (uprightRotation === displayedRotation) {
+    return textPage;
+  }
+  pdfium.FPDFText_ClosePage(textPage);
+  pdfium.FPDFPage_SetRotation(page, uprightRotation);
+  const uprightTextPage = pdfium.FPDFText_LoadPage(page);
+  pdfium.FPDFPage_SetRotation(page, displayedRotation);
+  return uprightTextPage;
+}
+
 /** Returns the visible lines of `page`: `{text, box, fontSize, isBold}`. A style applies to both ends of the line. */
 export function readPageLines(page) {
-  const textPage = pdfium.FPDFText_LoadPage(page);
+  const textPage = loadTextPage(page);
   try {
     return withMemory(SCRATCH_BYTES, scratch => {
       const reader = createCharacterReader(page, textPage, scratch);
