@@ -1,18 +1,20 @@
 import { DOWNLOAD_STATES_KEY } from '../services/manuals/manualFiles.js';
 import { useReadStoredValueQuery } from '../store/localApi.js';
 
-/** Follows a manual's download state: `{indexVersion, pdfProgress, isDownloaded, isKept, isRemoved}`. */
+/** Follows a manual's download state (see DOWNLOAD_STATES_KEY), with `isDownloaded`. */
 export const useManualDownload = manualId =>
   useReadStoredValueQuery(DOWNLOAD_STATES_KEY, {
     selectFromResult({ data: states }) {
       const {
         indexVersion,
         pdfProgress = 0,
+        hasFailed = false,
         isKept = false,
         isRemoved = false,
       } = states?.[manualId] ?? {};
       return {
         indexVersion,
+        hasFailed,
         pdfProgress,
         isKept,
         isRemoved,

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import {
-  PointerType,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -15,7 +14,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   clampOffset,
-  getMaxOffset,
+  getOffsetRanges,
   scaleTransform,
 } from '../utils/zoomGeometry.js';
 
@@ -82,48 +81,37 @@ export function useZoomGestures(frame, initialTransform, onSwipe) {
   const pan = usePanGesture({
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
-    onBegin: ({ pointerType }) => {
+    onBegin: () => {
       'worklet';
       // A touch stops a fling, but not a zoom animation, which would leave the content out of bounds.
       if (scale.get() === settledScale) {
         cancelAnimation(offsetX);
         cancelAnimation(offsetY);
       }
-      canSwipe.set(
-        pointerType !== PointerType.OTHER &&
-          getMaxOffset(frame, scale.get()).x < 1,
-      );
+      canSwipe.set(getOffsetRanges(frame, scale.get()).x[1] < 1);
     },
-    onUpdate: ({ changeX, changeY, pointerType }) => {
+    onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      // A scroll event reports the movement of the viewport, not of the content.
-      const direction = pointerType === PointerType.OTHER ? -1 : 1;
       const current = getTransform();
       setTransform(
         clampOffset(frame, {
           scale: current.scale,
-          x: current.x + changeX * direction,
-          y: current.y + changeY * direction,
+          x: current.x + changeX,
+          y: current.y + changeY,
         }),
       );
     },
-    onDeactivate: ({
-      translationX,
-      translationY,
-      velocityX,
-      velocityY,
-      pointerType,
-    }) => {
+    onDeactivate: ({ translationX, translationY, velocityX, velocityY }) => {
       'worklet';
       const isHorizontal =
         Math.abs(translationX) >
         Math.max(MIN_SWIPE_DISTANCE, 2 * Math.abs(translationY));
       if (onSwipe && canSwipe.get() && isHorizontal) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
-      } else if (pointerType !== PointerType.OTHER) {
-        const { x, y } = getMaxOffset(frame, scale.get());
-        offsetX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }));
-        offsetY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }));
+      } else {
+        const ranges = getOffsetRanges(frame, scale.get());
+        offsetX.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
+        offsetY.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
       }
     },
   });

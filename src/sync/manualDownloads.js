@@ -67,7 +67,7 @@ function createManualDownloader(workspace) {
         }
         await downloadItem(item).catch(error => {
           isComplete = false;
-          if (error.isOffline) {
+          if (error.isOffline || error.status === 401) {
             throw error;
           }
         });

@@ -1,6 +1,9 @@
 // A transform is `{scale, x, y}`: the scale relative to the fitted size, and the offset in points of the content's
 // centre from the viewport's centre. A frame is `{viewport, fittedSize, maxScale}`.
 
+// The bottom edge of overflowing content can be moved above the zoom buttons.
+const CONTROLS_HEIGHT = 76;
+
 export function clampValue(value, min, max) {
   'worklet';
   return Math.min(max, Math.max(min, value));
@@ -15,21 +18,24 @@ export function getFittedSize(
   return { width, height: width / aspectRatio };
 }
 
-export function getMaxOffset({ viewport, fittedSize }, scale) {
+/** Returns the `[min, max]` of each offset at `scale`. */
+export function getOffsetRanges({ viewport, fittedSize }, scale) {
   'worklet';
+  const maxX = Math.max(0, (fittedSize.width * scale - viewport.width) / 2);
+  const maxY = Math.max(0, (fittedSize.height * scale - viewport.height) / 2);
   return {
-    x: Math.max(0, (fittedSize.width * scale - viewport.width) / 2),
-    y: Math.max(0, (fittedSize.height * scale - viewport.height) / 2),
+    x: [-maxX, maxX],
+    y: [-maxY - Math.min(maxY, CONTROLS_HEIGHT), maxY],
   };
 }
 
 export function clampOffset(frame, { scale, x, y }) {
   'worklet';
-  const maxOffset = getMaxOffset(frame, scale);
+  const ranges = getOffsetRanges(frame, scale);
   return {
     scale,
-    x: clampValue(x, -maxOffset.x, maxOffset.x),
-    y: clampValue(y, -maxOffset.y, maxOffset.y),
+    x: clampValue(x, ranges.x[0], ranges.x[1]),
+    y: clampValue(y, ranges.y[0], ranges.y[1]),
   };
 }
 

@@ -38,9 +38,9 @@ const UnitManual = ({ unit }) => {
   const { patchRecord } = useRecordWrites();
   const { manual, suggestions, isLoading } = useUnitManual(unit);
   const [isChoosing, setIsChoosing] = useState(false);
-  const [chooseManual] = useAsyncAction(async chosenId => {
-    await patchRecord('equipment', unit.id, { manualId: chosenId });
+  const [chooseManual] = useAsyncAction(chosenId => {
     setIsChoosing(false);
+    return patchRecord('equipment', unit.id, { manualId: chosenId });
   });
   const manualId = unit.manualId ?? manual?.id;
 

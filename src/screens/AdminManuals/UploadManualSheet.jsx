@@ -120,7 +120,7 @@ const UploadManualSheet = ({ library, request, onUploaded, onClose }) => {
     >
       <Card style={tw`flex-row flex-wrap items-center justify-end`}>
         <IconTile icon="file-pdf-box" tone={file ? 'primary' : 'neutral'} />
-        <View style={tw`grow shrink basis-48`}>
+        <View style={tw`grow shrink basis-24`}>
           <AppText variant="strong" numberOfLines={2}>
             {file?.name ?? 'No file chosen'}
           </AppText>

@@ -43,7 +43,7 @@ const ReaderToolbar = ({
       style={[
         styles.surface,
         styles.border,
-        tw`flex-row items-center pl-3 pr-1 pt-1 pb-2 border-b`,
+        tw`flex-row items-center pl-3 pr-1 py-1.5 border-b`,
       ]}
     >
       <SearchBox

@@ -1,4 +1,8 @@
-import { normalizeSearchText } from '@sightglass/domain/jobSearch';
+const normalizeLabel = label =>
+  label
+    .replace(/\s/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .toLowerCase();
 
 /** Returns the page's printed label where it differs from the physical page number, or null. */
 export function getPrintedLabel(manual, page) {
@@ -9,10 +13,10 @@ export function getPrintedLabel(manual, page) {
 /** Lists the pages that `text` can mean: the physical page with that number, then those printed with that label. */
 export function findPages(manual, text) {
   const number = /^\d+$/.test(text.trim()) ? Number(text) : null;
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeLabel(text);
   const labelledPages = manual.pages.filter(
     ({ page, label }) =>
-      page !== number && label && normalizeSearchText(label) === normalizedText,
+      page !== number && label && normalizeLabel(label) === normalizedText,
   );
   return [manual.pages[number - 1], ...labelledPages]
     .filter(Boolean)

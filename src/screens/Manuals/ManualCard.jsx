@@ -4,6 +4,7 @@ import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Chip from '../../components/Chip.jsx';
+import IconButton from '../../components/IconButton.jsx';
 import ListCard from '../../components/ListCard.jsx';
 import { useConfirm } from '../../context/ConfirmContext.jsx';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
@@ -15,12 +16,33 @@ import {
   formatManualSize,
 } from '../../utils/manualLists.js';
 
+function describeDownload({ isDownloaded, hasFailed, pdfProgress }, isOnline) {
+  if (isDownloaded) {
+    return { label: 'On this tablet', icon: 'check', tone: 'success' };
+  }
+  if (!isOnline) {
+    return { label: 'Waiting for connection', icon: 'cloud-off-outline' };
+  }
+  return hasFailed
+    ? {
+        label: 'Failed, will try again',
+        icon: 'alert-outline',
+        tone: 'warning',
+      }
+    : {
+        label: `Downloading ${Math.round(pdfProgress * 100)}%`,
+        icon: 'progress-download',
+        tone: 'primary',
+      };
+}
+
 /** A manual with its download state. `canRemove` offers to remove the download. */
 const ManualCard = ({ manual, canRemove = false, onOpen }) => {
   const downloader = getManualDownloader(useWorkspace());
   const requestConfirmation = useConfirm();
   const isOnline = useIsOnline();
-  const { isDownloaded, isKept, pdfProgress } = useManualDownload(manual.id);
+  const download = useManualDownload(manual.id);
+  const { isDownloaded, isKept } = download;
 
   const removeDownload = async () => {
     const isConfirmed =
@@ -34,31 +56,6 @@ const ManualCard = ({ manual, canRemove = false, onOpen }) => {
     if (isConfirmed) {
       await downloader.removeManual(manual.id);
     }
-  };
-
-  const renderDownloadState = () => {
-    if (isDownloaded) {
-      return (
-        <Chip
-          label="On this tablet"
-          icon="check"
-          tone="success"
-          style={tw`self-center`}
-        />
-      );
-    }
-    return (
-      <Chip
-        label={
-          isOnline
-            ? `Downloading ${Math.round(pdfProgress * 100)}%`
-            : 'Waiting for connection'
-        }
-        icon="progress-download"
-        tone={isOnline ? 'primary' : 'neutral'}
-        style={tw`self-center`}
-      />
-    );
   };
 
   const isRequested = isDownloaded || isKept;
@@ -78,7 +75,10 @@ const ManualCard = ({ manual, canRemove = false, onOpen }) => {
             </AppText>
           </View>
           {isRequested ? (
-            renderDownloadState()
+            <Chip
+              {...describeDownload(download, isOnline)}
+              style={tw`self-center`}
+            />
           ) : (
             <Button
               label="Keep on this tablet"
@@ -88,9 +88,10 @@ const ManualCard = ({ manual, canRemove = false, onOpen }) => {
             />
           )}
           {isRequested && canRemove && (
-            <Button
+            <IconButton
+              icon={isDownloaded ? 'trash-can-outline' : 'close'}
               label={isDownloaded ? 'Remove download' : 'Cancel download'}
-              variant="text"
+              color="muted"
               onPress={removeDownload}
             />
           )}

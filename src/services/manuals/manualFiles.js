@@ -9,8 +9,9 @@ import {
 
 /**
  * Key of the stored download states, by manual id:
- * `indexVersion` of the downloaded index, `pdfProgress` (1 once the PDF is complete), `isKept` when the user asked for
- * the manual, and `isRemoved` when the user removed it, which suspends its automatic download.
+ * `indexVersion` of the downloaded index, `pdfProgress` (1 once the PDF is complete), `hasFailed` after a failed PDF
+ * download, `isKept` when the user asked for the manual, and `isRemoved` when the user removed it, which suspends its
+ * automatic download.
  */
 export const DOWNLOAD_STATES_KEY = 'manualDownloads';
 export const MANUALS_DIRECTORY = 'manuals';
@@ -95,18 +96,23 @@ export async function downloadPdf(
   signal,
 ) {
   const saveProgress = pdfProgress =>
-    updateDownloadState(database, id, { pdfProgress });
+    updateDownloadState(database, id, { pdfProgress, hasFailed: false });
   let savedStep = 0;
-  await files.download(`/media/${fileKey}`, getPdfPath(id), {
-    signal,
-    onProgress(fraction) {
-      const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
-      if (step > savedStep && step < PROGRESS_STEP_COUNT) {
-        savedStep = step;
-        saveProgress(step / PROGRESS_STEP_COUNT).catch(() => {});
-      }
-    },
-  });
+  await files
+    .download(`/media/${fileKey}`, getPdfPath(id), {
+      signal,
+      onProgress(fraction) {
+        const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
+        if (step > savedStep && step < PROGRESS_STEP_COUNT) {
+          savedStep = step;
+          saveProgress(step / PROGRESS_STEP_COUNT).catch(() => {});
+        }
+      },
+    })
+    .catch(async error => {
+      await updateDownloadState(database, id, { hasFailed: !signal.aborted });
+      throw error;
+    });
   savedStep = PROGRESS_STEP_COUNT;
   await saveProgress(1);
 }

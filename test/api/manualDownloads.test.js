@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
+import { listCitedPages } from '../../src/database/manualQueries.js';
+import { createEmptyRow, putRow } from '../../src/database/recordRows.js';
+import { readDownloadStates } from '../../src/services/manuals/manualFiles.js';
+import { refreshManualLibrary } from '../../src/services/manuals/manualLibrary.js';
+import { planManualDownloads } from '../../src/sync/manualDownloadPlan.js';
+import { startFaultyLink } from '../support/faultyLink.js';
+import { createManualClient } from '../support/manualClient.js';
+import {
+  createCitedJob,
+  createManualCopy,
+} from '../support/manualFactories.js';
+import { createEquipment, createJob } from '../support/recordFactories.js';
+import { createTechnician } from '../support/syncClient.js';
+import { startTestBackend } from '../support/testBackend.js';
+
+describe('manual downloads', () => {
+  let backend, link, technician, tablet, rooftopManual, pumpManual;
+
+  const listFileNames = ({ id }) =>
+    [...tablet.storedFiles.keys()]
+      .filter(path => path.includes(id))
+      .map(path => path.split('/').pop())
+      .sort();
+  const getExpectedFileNames = ({ indexVersion }) => [
+    `index-${indexVersion}.json`,
+    'manual.pdf',
+  ];
+  const assertDownloaded = manual =>
+    assert.deepEqual(listFileNames(manual), getExpectedFileNames(manual));
+
+  async function createJobWithModel(model) {
+    const job = await createJob(technician);
+    await createEquipment(technician, job, { model });
+    return job;
+  }
+
+  before(async () => {
+    backend = await startTestBackend();
+    [rooftopManual, pumpManual] = await Promise.all(
+      ['RT-48*', 'P-1*'].map(modelPatterns =>
+        createManualCopy(backend.admin, {
+          title: modelPatterns,
+          manufacturer: 'Acme',
+          modelPatterns,
+        }),
+      ),
+    );
+  });
+  after(() => backend.close());
+  beforeEach(async () => {
+    link = await startFaultyLink(backend.app);
+    technician = await createTechnician(backend);
+    tablet = await createManualClient(link.url, technician);
+  });
+  afterEach(() => {
+    link.close();
+    return tablet.close();
+  });
+
+  it('downloads the manual and cited page of an open job once, and nothing for a closed job', async () => {
+    const { page } = await createCitedJob(technician);
+    const closedJob = await createJobWithModel('P-10');
+    await technician.patch(`/jobs/${closedJob.id}`, { status: 'closed' });
+    await tablet.syncManuals();
+    for (const fileName of [
+      ...getExpectedFileNames(rooftopManual),
+      `page-${page}-standard.webp`,
+    ]) {
+      assert.ok(listFileNames(rooftopManual).includes(fileName), fileName);
+    }
+    assert.deepEqual(listFileNames(pumpManual), []);
+
+    const requestedUrls = [];
+    link.selectFault = ({ url }) => {
+      requestedUrls.push(url);
+      return 'none';
+    };
+    await createJobWithModel('RT-48D');
+    await tablet.syncManuals();
+    assert.deepEqual(
+      requestedUrls.filter(url => !url.startsWith('/sync')),
+      [],
+    );
+  });
+
+  it('lists the pages that findings and plan steps cite', async () => {
+    const job = await tablet.createRecord('jobs', {
+      customerName: 'Diner',
+      siteLabel: 'Roof',
+    });
+    const records = {
+      findings: { citations: [{ manualId: 'a', page: 2 }] },
+      plans: {
+        steps: [{ manualRef: null }, { manualRef: { manualId: 'b', page: 3 } }],
+      },
+    };
+    await tablet.database.write(batch =>
+      Object.entries(records).forEach(([collection, record]) =>
+        putRow(batch, { ...createEmptyRow(collection, 'id', job.id), record }),
+      ),
+    );
+    const pages = await listCitedPages(tablet.database, 1);
+    assert.deepEqual(
+      pages.map(({ manualId, page }) => `${manualId}${page}`).sort(),
+      ['a2', 'b3'],
+    );
+  });
+
+  for (const fault of ['lostResponse', 'captivePortal', 'errorBeforeCommit']) {
+    it(`stores no PDF after ${fault}, and retries with the next pull`, async () => {
+      await createJobWithModel('RT-48C');
+      link.selectFault = ({ url }) =>
+        url.startsWith('/media') ? fault : 'none';
+      await tablet.syncManuals();
+      assert.ok(!listFileNames(rooftopManual).includes('manual.pdf'));
+      assert.ok(
+        (await readDownloadStates(tablet.database))[rooftopManual.id].hasFailed,
+      );
+      link.selectFault = () => 'none';
+      await tablet.syncManuals();
+      assertDownloaded(rooftopManual);
+    });
+  }
+
+  it('downloads other manuals while the server fails on one', async () => {
+    await createJobWithModel('RT-48C');
+    await createJobWithModel('P-10');
+    link.selectFault = ({ url }) =>
+      url.includes(pumpManual.id) ? 'errorBeforeCommit' : 'none';
+    await tablet.syncManuals();
+    assertDownloaded(rooftopManual);
+  });
+
+  it('replaces an outdated index', async () => {
+    await createJobWithModel('P-10');
+    await tablet.syncManuals();
+    pumpManual.indexVersion += 1;
+    await backend.services.repositories.manuals.updateManual(pumpManual.id, {
+      indexVersion: pumpManual.indexVersion,
+    });
+    await refreshManualLibrary(tablet);
+    await tablet.syncManuals();
+    assertDownloaded(pumpManual);
+  });
+
+  it('cancels a running download on removal, and does not repeat it until it is resumed', async () => {
+    await createJobWithModel('RT-48C');
+    const pdfRequest = new Promise(resolve => {
+      link.selectFault = ({ url }) =>
+        url.startsWith('/media') ? new Promise(() => resolve()) : 'none';
+    });
+    await Promise.all([
+      tablet.syncManuals(),
+      pdfRequest.then(tablet.downloader.removeAllManuals),
+    ]);
+    link.selectFault = () => 'none';
+    await tablet.syncManuals();
+    assert.equal(tablet.storedFiles.size, 0);
+
+    await tablet.downloader.resumeManual(rooftopManual.id);
+    await tablet.syncManuals();
+    assertDownloaded(rooftopManual);
+  });
+});
+
+describe('planManualDownloads', () => {
+  it('puts kept manuals first and limits only the automatic downloads', () => {
+    const manuals = Array.from({ length: 30 }, (_, id) => ({
+      id,
+      indexVersion: 1,
+      fileBytes: 200 * 1024 ** 2,
+    }));
+    const { pdfs } = planManualDownloads(manuals, {
+      0: { pdfProgress: 1 },
+      1: { isRemoved: true },
+      29: { isKept: true },
+    });
+    assert.deepEqual(
+      pdfs.map(({ id }) => id),
+      [29, 2, 3, 4, 5, 6, 7, 8, 9, 10],
+    );
+  });
+});
