@@ -2,7 +2,7 @@ import { splitSentences } from '../assistant/splitSentences.js';
 import { listTerms } from '../assistant/valueCheck/pageAgreement.js';
 import {
   LIST_MARKER_PATTERN,
-  sliceLines,
+  selectLines,
   unwrapLines,
 } from './passageLines.js';
 
@@ -63,10 +63,12 @@ export function findSupport(text, passage) {
   return isSupported
     ? {
         quote: bestSpan.map(sentence => sentence.text).join(' '),
-        passage: sliceLines(
+        passage: selectLines(
           passage,
-          bestSpan[0].firstLineIndex,
-          bestSpan.at(-1).lastLineIndex + 1,
+          [...passage.rectangles.keys()].slice(
+            bestSpan[0].firstLineIndex,
+            bestSpan.at(-1).lastLineIndex + 1,
+          ),
         ),
       }
     : null;

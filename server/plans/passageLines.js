@@ -12,17 +12,15 @@ export const mergeChunks = ([first, ...rest]) => ({
   rectangles: [first, ...rest].flatMap(chunk => chunk.rectangles),
 });
 
-/** Returns the passage that consists of the excerpt's lines from `startIndex` up to `endIndex`, exclusive. */
-export function sliceLines(passage, startIndex, endIndex) {
-  const text = passage.excerpt
-    .split('\n')
-    .slice(startIndex, endIndex)
-    .join('\n');
+/** Returns the passage that consists of the excerpt's lines at `lineIndexes`. */
+export function selectLines(passage, lineIndexes) {
+  const lines = passage.excerpt.split('\n');
+  const text = lineIndexes.map(index => lines[index]).join('\n');
   return {
     ...passage,
     text,
     excerpt: text,
-    rectangles: passage.rectangles.slice(startIndex, endIndex),
+    rectangles: lineIndexes.map(index => passage.rectangles[index]),
   };
 }
 

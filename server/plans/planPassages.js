@@ -7,6 +7,8 @@ import {
 import { extractWarnings } from './manualWarnings.js';
 import { mergeChunks } from './passageLines.js';
 
+const SAFETY_QUERY =
+  'Safety precautions before servicing: power off, electric shock, personal injury';
 const HITS_PER_QUERY = 3;
 const MAX_QUERY_TOKENS = 100;
 
@@ -35,33 +37,47 @@ const mergeByPage = chunks =>
     mergeChunks(chunks.filter(chunk => chunk.page === page)),
   );
 
-/** Returns the chunks of the section around `hit`, as far as the adjacent pages, and the index of the hit's chunk. */
+/**
+ * Loads the section around `hit`, as far as the adjacent pages.
+ *
+ * @returns {{chunks, hitIndex, warnings, pageWarnings}} `warnings` are those of the section, the hit's page first. A PDF's reading
+ *   order can move a warning out of its section, so a section without any takes `pageWarnings`.
+ */
 async function loadSection(retrieval, { manualId, page, excerpt }) {
-  const pages = await Promise.all(
+  const [previousPage, hitPage, nextPage] = await Promise.all(
     [page - 1, page, page + 1].map(pageNumber =>
       retrieval.listPagePassages({ manualId, page: pageNumber }),
     ),
   );
   const countHitLines = chunk =>
     excerpt.split('\n').filter(line => chunk.excerpt.includes(line)).length;
-  const [hitChunk] = pages[1].toSorted(
+  const [hitChunk] = hitPage.toSorted(
     (left, right) => countHitLines(right) - countHitLines(left),
   );
-  const chunks = pages
-    .flat()
-    .filter(chunk => chunk.sectionTitle === hitChunk?.sectionTitle);
+  const chunks = [...previousPage, ...hitPage, ...nextPage].filter(
+    chunk => chunk.sectionTitle === hitChunk?.sectionTitle,
+  );
+  const allWarnings = mergeByPage([
+    ...hitPage,
+    ...previousPage,
+    ...nextPage,
+  ]).flatMap(extractWarnings);
+  const isInSection = ({ rectangles: [signalWord, firstLine = signalWord] }) =>
+    chunks.some(chunk => chunk.rectangles.includes(firstLine));
+  const sectionWarnings = allWarnings.filter(isInSection);
+  const pageWarnings = allWarnings.filter(warning => warning.page === page);
   return {
-    page,
-    pageChunks: pages[1],
     chunks,
     hitIndex: chunks.indexOf(hitChunk),
+    warnings: sectionWarnings.length > 0 ? sectionWarnings : pageWarnings,
+    pageWarnings,
   };
 }
 
-/** Returns one passage per page of each section. `warnings` are those of its section, the nearest first. */
+/** Returns one passage per page of each section, with that section's `warnings`. No chunk is used twice. */
 function listProcedurePassages(sections) {
   const usedChunkKeys = new Set();
-  return sections.flatMap(({ page, chunks, hitIndex }) => {
+  return sections.flatMap(({ chunks, hitIndex, warnings }) => {
     const newChunks = chunks
       .slice(
         Math.max(0, hitIndex - CHUNKS_BEFORE_HIT),
@@ -69,26 +85,13 @@ function listProcedurePassages(sections) {
       )
       .filter(chunk => !usedChunkKeys.has(getPassageKey(chunk)));
     newChunks.forEach(chunk => usedChunkKeys.add(getPassageKey(chunk)));
-    const warnings = mergeByPage(chunks)
-      .flatMap(extractWarnings)
-      .sort(
-        (left, right) =>
-          Math.abs(left.page - page) - Math.abs(right.page - page),
-      );
     return mergeByPage(newChunks).map(passage => ({ ...passage, warnings }));
   });
 }
 
-const listPageWarnings = section =>
-  mergeByPage(section.pageChunks).flatMap(extractWarnings);
-
 /** Safety instructions without a signal word are offered as they are. */
-function listSafetyPassages(section) {
-  const warnings = listPageWarnings(section);
-  return warnings.length > 0
-    ? warnings
-    : section.chunks.slice(section.hitIndex, section.hitIndex + 1);
-}
+const listSafetyPassages = ({ pageWarnings, chunks, hitIndex }) =>
+  pageWarnings.length > 0 ? pageWarnings : chunks.slice(hitIndex, hitIndex + 1);
 
 /** Returns the passages that a plan for `finding` may cite: procedures, then warnings. Together they fit `tokenBudget`. */
 export async function retrievePlanPassages(
@@ -102,7 +105,7 @@ export async function retrievePlanPassages(
     [
       `How to replace or adjust: ${cause || summary}`,
       `${summary}\n${cause}`,
-      'safety warning danger before servicing',
+      SAFETY_QUERY,
     ].map(query =>
       retrieval.retrievePassages({ manualId, query, limit: HITS_PER_QUERY }),
     ),
@@ -121,12 +124,12 @@ export async function retrievePlanPassages(
     listProcedurePassages(sections),
     tokenBudget * (1 - WARNING_BUDGET_SHARE),
   );
-  // PDF reading order can move a warning box out of its section, so the model also sees the rest of the page's warnings.
-  const warnings = removeDuplicates([
-    ...safetySections.slice(0, 1).flatMap(listSafetyPassages),
-    ...sections.flatMap(listPageWarnings),
-    ...safetySections.slice(1).flatMap(listSafetyPassages),
-  ]).filter(
+  const warnings = removeDuplicates(
+    interleaveLists([
+      sections.flatMap(section => section.pageWarnings),
+      safetySections.flatMap(listSafetyPassages),
+    ]),
+  ).filter(
     warning =>
       !procedures.some(passage => passage.text.includes(warning.excerpt)),
   );

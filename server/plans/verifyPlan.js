@@ -4,8 +4,13 @@ import { normalizeNotation } from '../assistant/valueCheck/normalizeNotation.js'
 import { findSupport } from './findSupport.js';
 import { extractWarnings, formatWarning } from './manualWarnings.js';
 import { LIST_MARKER_PATTERN } from './passageLines.js';
+import { reversesInstruction } from './reversesInstruction.js';
 
-const GENERAL_WARNING = {
+const ISOLATION_PATTERN =
+  /\b(?:lock ?out|disconnect|isolat|unplug|(?:turn|switch|shut)(?:ed)? off)/i;
+
+// Added unless one of the manual's warnings in the plan matches ISOLATION_PATTERN.
+const ISOLATION_WARNING = {
   text: 'Isolate and lock out power, gas and pressure before you open the unit, and confirm that no stored energy remains.',
   manualRef: null,
 };
@@ -13,8 +18,6 @@ const GENERAL_WARNING = {
 const VALUE_PLACEHOLDER = '[look up this value]';
 const PLACEHOLDER_RANGE_PATTERN =
   /(\[look up this value\])(?:\s*(?:to|and|x|[-/])?\s*\1)+/g;
-const PROHIBITION_PATTERN =
-  /\b(?:never|avoid|(?:do|must|should|shall) ?n[o'’]t)\b/i;
 
 const MAX_QUOTE_LENGTH = 500;
 const MAX_SECTION_WARNINGS = 5;
@@ -50,15 +53,15 @@ const quoteWarning = warning => ({
 
 /**
  * Returns a warning or step as it may be shown. Text that its passage states keeps the reference. Text that alters a
- * value or a prohibition is replaced by the manual's sentence. Other text has no reference and no unverified value.
+ * value or reverses the instruction is replaced by the manual's sentence.
+ * Other text has no reference and no unverified value.
  */
 function verifyItem({ text, passage }, valueCheck) {
   const support = passage && findSupport(text, passage);
   if (support) {
     const isFaithful =
       valueCheck.checkText(text, [passage]).isVerified &&
-      PROHIBITION_PATTERN.test(text) ===
-        PROHIBITION_PATTERN.test(support.quote);
+      !reversesInstruction(text, support.quote);
     if (isFaithful || support.quote.length <= MAX_QUOTE_LENGTH) {
       return {
         text: isFaithful ? text : support.quote,
@@ -135,10 +138,17 @@ export function verifyPlan(output, passages, valueCheck) {
     warning => warning.text,
   );
 
+  const manualWarnings = warnings.filter(warning => warning.manualRef);
+  const coversIsolation = manualWarnings.some(warning =>
+    ISOLATION_PATTERN.test(warning.text),
+  );
+
   return {
-    warnings: warnings.some(warning => warning.manualRef)
-      ? warnings
-      : [GENERAL_WARNING, ...warnings],
+    warnings: [
+      ...manualWarnings,
+      ...(coversIsolation ? [] : [ISOLATION_WARNING]),
+      ...warnings.filter(warning => !warning.manualRef),
+    ],
     tools: removeDuplicates(
       output.tools
         .map(tool => verifyTool(tool, passages, valueCheck))

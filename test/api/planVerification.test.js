@@ -6,6 +6,7 @@ import {
   extractWarnings,
   formatWarning,
 } from '../../server/plans/manualWarnings.js';
+import { selectLines } from '../../server/plans/passageLines.js';
 import { retrievePlanPassages } from '../../server/plans/planPassages.js';
 import { verifyPlan } from '../../server/plans/verifyPlan.js';
 
@@ -77,7 +78,15 @@ it('highlights only the lines that a reworded step rests on', () => {
   assert.deepEqual(manualRef.rectangles, procedure.rectangles.slice(-2));
 });
 
-it('quotes the manual in place of a step that alters a value or a prohibition', () => {
+it('quotes the manual in place of a step that alters a value or reverses an instruction', () => {
+  assert.equal(
+    verifyStep('Switch on the supply and wait.', 2).text,
+    'Switch off the supply and wait 5 minutes.',
+  );
+  assert.equal(
+    verifyStep('Open both valves and let it cool.', 1).text,
+    'Close both valves and let the pump cool.',
+  );
   assert.equal(
     verifyStep('Tighten the flange bolts to 53 Nm.', 1).text,
     'Tighten the flange bolts in a cross pattern to 35 Nm.',
@@ -172,7 +181,12 @@ it("adds the cited section's warning, and shows a restated warning whole", () =>
   );
 });
 
-it('has a warning when neither model nor manual gives one, and fails without steps', () => {
+it('warns to isolate the unit unless the manual does, and fails without steps', () => {
+  assert.match(
+    verifyOutput({ steps: [{ text: 'Drain the casing.', passage: 1 }] })
+      .warnings[1].text,
+    /lock out/,
+  );
   assert.match(verifyOutput({}, []).warnings[0].text, /lock out/);
   assert.throws(() => verifyStep('[1]', 1), { code: 'assistant_unavailable' });
 });
@@ -194,6 +208,24 @@ it('ends a warning at a gap or the next signal word, and ignores other uses of t
     'Keep hands clear of the shaft.',
     'Vent the casing before you open it.',
   ]);
+});
+
+it('joins a signal word to the text below it in any reading order, and skips its definition', () => {
+  const passage = buildPassage(1, '', [
+    'CAUTION: Indicates a risk of minor injury.',
+    '',
+    'WARNING',
+    'SCALDING AND PRESSURE',
+    'HAZARD',
+    'Vent the casing first.',
+    'AVERTISSEMENT',
+  ]);
+  assert.deepEqual(
+    extractWarnings(selectLines(passage, [2, 3, 4, 5, 0, 1])).map(
+      formatWarning,
+    ),
+    ['SCALDING AND PRESSURE HAZARD\nVent the casing first.'],
+  );
 });
 
 it('follows a procedure onto the next page, which keeps its warning', async () => {
