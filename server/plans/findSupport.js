@@ -2,7 +2,7 @@ import { splitSentences } from '../assistant/splitSentences.js';
 import { listTerms } from '../assistant/valueCheck/pageAgreement.js';
 import {
   LIST_MARKER_PATTERN,
-  selectLines,
+  sliceLines,
   unwrapLines,
 } from './passageLines.js';
 
@@ -63,12 +63,10 @@ export function findSupport(text, passage) {
   return isSupported
     ? {
         quote: bestSpan.map(sentence => sentence.text).join(' '),
-        passage: selectLines(
+        passage: sliceLines(
           passage,
-          [...passage.rectangles.keys()].slice(
-            bestSpan[0].firstLineIndex,
-            bestSpan.at(-1).lastLineIndex + 1,
-          ),
+          bestSpan[0].firstLineIndex,
+          bestSpan.at(-1).lastLineIndex + 1,
         ),
       }
     : null;

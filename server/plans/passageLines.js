@@ -24,6 +24,12 @@ export function selectLines(passage, lineIndexes) {
   };
 }
 
+export const sliceLines = (passage, startIndex, endIndex) =>
+  selectLines(
+    passage,
+    [...passage.excerpt.split('\n').keys()].slice(startIndex, endIndex),
+  );
+
 /** Returns the excerpt with a space for each line break inside a sentence. Character offsets are unchanged. */
 export function unwrapLines({ excerpt, rectangles }) {
   const lines = excerpt.split('\n');
