@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import tw from 'twrnc';
 import AppText from '../src/components/AppText.jsx';
-import Button from '../src/components/Button.jsx';
-import Card from '../src/components/Card.jsx';
 import { useAuth } from '../src/context/AuthContext.jsx';
 import { useConfig } from '../src/context/ConfigContext.js';
+import PanelButton from '../src/screens/SignIn/PanelButton.jsx';
 import { createApiClient } from '../src/services/apiClient.js';
+import { showErrorToast } from '../src/utils/toasts.js';
 import { TEST_ACCOUNTS } from './testAccounts.js';
 
 const TestLogins = () => {
@@ -14,22 +14,21 @@ const TestLogins = () => {
   const signInAs = async email =>
     signIn(await createApiClient({ serverUrl }).post('/dev/login', { email }));
   return (
-    <Card style={tw`p-3 gap-2`}>
-      <AppText variant="badge" color="muted">
+    <View style={tw`px-4 pt-3 rounded-2xl bg-black/20`}>
+      <AppText variant="badge" color="white">
         TEST LOGINS
       </AppText>
-      <View style={tw`flex-row flex-wrap gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-x-6`}>
         {TEST_ACCOUNTS.map(({ email }) => (
-          <Button
+          <PanelButton
             key={email}
             label={email}
-            variant="secondary"
-            onPress={() => signInAs(email)}
-            style={tw`grow`}
+            isLink
+            onPress={() => signInAs(email).catch(showErrorToast)}
           />
         ))}
       </View>
-    </Card>
+    </View>
   );
 };
 

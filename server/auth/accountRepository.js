@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { buildContainsPattern } from '../database/likePattern.js';
 
 export const ACCOUNT_TABLES = [
@@ -82,30 +83,36 @@ const createTableGateways = database =>
     ACCOUNT_TABLES.map(table => [table, createTableGateway(database, table)]),
   );
 
-export const createAccountRepository = database => ({
-  ...createTableGateways(database),
+export function createAccountRepository(database) {
+  // Callers wait here rather than on the lock, where each would hold a pooled connection.
+  const runInOrder = pLimit(1);
+  return {
+    ...createTableGateways(database),
 
-  /** Runs `callback(tables)` in a transaction that holds the account lock, which all processes share. */
-  runExclusively: callback =>
-    database.transaction().execute(async transaction => {
-      await sql`select pg_advisory_xact_lock(hashtext('sightglass.accounts'))`.execute(
-        transaction,
-      );
-      return callback(createTableGateways(transaction));
-    }),
+    /** Runs `callback(tables)` in a transaction that holds the account lock, which all processes share. */
+    runExclusively: callback =>
+      runInOrder(() =>
+        database.transaction().execute(async transaction => {
+          await sql`select pg_advisory_xact_lock(hashtext('sightglass.accounts'))`.execute(
+            transaction,
+          );
+          return callback(createTableGateways(transaction));
+        }),
+      ),
 
-  async findSessionWithUser(tokenHash) {
-    const row = await database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .select('sessions.expiresAt')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
-    if (!row) {
-      return undefined;
-    }
-    const { expiresAt, ...user } = row;
-    return { expiresAt, user };
-  },
-});
+    async findSessionWithUser(tokenHash) {
+      const row = await database
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .selectAll('users')
+        .select('sessions.expiresAt')
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst();
+      if (!row) {
+        return undefined;
+      }
+      const { expiresAt, ...user } = row;
+      return { expiresAt, user };
+    },
+  };
+}

@@ -3,16 +3,13 @@ import {
   settingsPatchSchema,
 } from '@sightglass/domain/settings';
 import { z } from 'zod';
+import { idempotencyHeadersSchema } from '../records/recordRoutes.js';
 import {
   COMPANY_SCOPE,
   loadChangedCompany,
   patchCompanyDetails,
 } from './companyDetails.js';
 import { registerLogoRoute } from './logoRoute.js';
-
-const idempotencyHeadersSchema = z.looseObject({
-  'idempotency-key': z.string().max(200).optional(),
-});
 
 /** Records `idempotencyKey` and resolves whether it is new. */
 async function claimIdempotencyKey({ settingsWrites }, userId, idempotencyKey) {

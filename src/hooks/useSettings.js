@@ -46,6 +46,11 @@ export function useSettings() {
           updateUser({ id: user.id, ...patch }),
         ]);
       },
+      /** For admins; needs a connection. */
+      saveCompanyDefaults: changes =>
+        workspace.apiClient
+          .patch('/company', changes)
+          .then(workspace.syncEngine.requestSync),
       saveCompanyOverrides: changes =>
         enqueueSettingsPatch(
           workspace,

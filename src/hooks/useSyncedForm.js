@@ -6,11 +6,12 @@ import { useForm } from 'react-hook-form';
  * `submitChanges` validates, then calls `saveChanges` with only the edited fields.
  */
 export function useSyncedForm(schema, values, saveChanges) {
-  const { control, formState, handleSubmit, getValues, reset } = useForm({
-    resolver: zodResolver(schema),
-    values,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { control, formState, handleSubmit, getValues, setValue, reset } =
+    useForm({
+      resolver: zodResolver(schema),
+      values,
+      resetOptions: { keepDirtyValues: true },
+    });
   const editedFields = Object.keys(values).filter(
     field => formState.dirtyFields[field],
   );
@@ -27,7 +28,12 @@ export function useSyncedForm(schema, values, saveChanges) {
           editedFields.map(field => [field, parsedValues[field]]),
         ),
       );
+      const latestValues = getValues();
       resetValues(submittedValues);
+      // Text typed while the save was in flight stays as an unsaved edit.
+      for (const [field, value] of Object.entries(latestValues)) {
+        setValue(field, value, { shouldDirty: true });
+      }
     }),
   };
 }

@@ -19,3 +19,12 @@ export async function promptForPasskey(passkeys, options) {
     FAILURE_MESSAGES[failure] ?? `The passkey could not be used. ${message}`,
   );
 }
+
+/** Asks for the signed-in user's passkey. Resolves the invitation that adds a tablet, or null when cancelled. */
+export async function requestDeviceCode(apiClient, passkeys) {
+  const credential = await promptForPasskey(
+    passkeys,
+    await apiClient.post('/auth/device-code/options'),
+  );
+  return credential && apiClient.post('/auth/device-code', credential);
+}

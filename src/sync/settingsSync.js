@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import { saveUserValue, selectUserValue } from '../store/userValuesSlice.js';
+import { showToast } from '../utils/toasts.js';
 
 /** User value: the server's `{revision, defaults, overrides}` of the company details. */
 export const COMPANY_KEY = 'company';
@@ -31,12 +32,24 @@ export async function enqueueSettingsPatch({ store, syncEngine }, url, patch) {
   syncEngine.requestSync();
 }
 
+async function sendPatch(apiClient, { key, url, patch }) {
+  try {
+    await apiClient.patch(url, patch, { headers: { 'Idempotency-Key': key } });
+  } catch (error) {
+    if (!error.isRejection) {
+      throw error;
+    }
+    // Retrying a rejected patch would block every later patch and role change.
+    showToast(`A setting was not saved. ${error.message}`, 'error');
+  }
+}
+
 /** Sends the unsent patches, then stores the server's user and company details. Later patches stay applied on top. */
 export async function syncSettings(workspace) {
   const { apiClient, store, onUserChange } = workspace;
   const sentEntries = readUserValue(workspace, SETTINGS_QUEUE_KEY) ?? [];
-  for (const { key, url, patch } of sentEntries) {
-    await apiClient.patch(url, patch, { headers: { 'Idempotency-Key': key } });
+  for (const entry of sentEntries) {
+    await sendPatch(apiClient, entry);
   }
   const { user, company } = await apiClient.get(SETTINGS_URL, {
     params: {

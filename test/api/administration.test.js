@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeEachStorage } from '../support/describeEachStorage.js';
 import {
-  assertOutcome,
   createPasskeyBackendOptions,
   createPasskeyDevice,
   enrollUser,
-  formatOutcome,
   generateEmail,
   requestDeviceCode,
 } from '../support/passkeyDevice.js';
+import { assertOutcome, formatOutcome } from '../support/responseOutcomes.js';
 
 function defineTests(backend) {
   const createDevice = () => createPasskeyDevice(backend);

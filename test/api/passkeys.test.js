@@ -7,14 +7,13 @@ import { inviteUser } from '../../server/auth/invitations.js';
 import { readConfig } from '../../server/config.js';
 import { describeEachStorage } from '../support/describeEachStorage.js';
 import {
-  assertOutcome,
   createPasskeyBackendOptions,
   createPasskeyDevice,
   enrollUser,
-  formatOutcome,
   generateEmail,
   requestDeviceCode,
 } from '../support/passkeyDevice.js';
+import { assertOutcome, formatOutcome } from '../support/responseOutcomes.js';
 
 const FINGERPRINT = Array(32).fill('FB').join(':');
 const ANDROID_ORIGIN = `android:apk-key-hash:${'-_v7'.repeat(10)}-_s`;

@@ -34,7 +34,7 @@ test('an applicant is approved, signs in with a passkey, and is signed out by su
   await expect(getDrawerItem(adminPage, 'Requests')).toContainText('1');
   await getDrawerItem(adminPage, 'Requests').click();
   await expect(getRequestCard(adminPage)).toContainText(
-    /Pending.*Refrigeration.*Harbor Cooling/,
+    /Harbor Cooling.*Pending.*Refrigeration/s,
   );
   const code = await approveAccessRequest(adminPage);
   await inspectScreen(adminPage, 'invitation');
@@ -59,7 +59,13 @@ test('an applicant is approved, signs in with a passkey, and is signed out by su
   await pressAndConfirm(userCard, 'Make admin');
   await getButton(userCard, 'Make technician').waitFor();
   await tablet.setNetwork('online');
-  await expect(getDrawerItem(page, 'Requests')).toBeVisible();
+  await getDrawerItem(page, 'Users').click();
+  await pressAndConfirm(
+    page.getByTestId('user-card').filter({ hasText: 'You' }),
+    'Make technician',
+  );
+  await expect(getDrawerItem(page, 'Users')).toBeHidden();
+  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
   await pressAndConfirm(userCard, 'Suspend');
   await getButton(userCard, 'Reactivate').waitFor();
   await tablet.setNetwork('online');
@@ -203,4 +209,16 @@ test('an admin declines, invites, reissues and revokes', async ({
   await getButton(page, 'Close').click();
   await pressAndConfirm(page, 'Revoke');
   await expect(getVisibleText(page, 'No open invitations')).toBeVisible();
+
+  await getDrawerItem(page, 'Jobs').click();
+  for (let index = 0; index <= 50; index++) {
+    await backend.admin.post('/invitations', {
+      email: `crew${index}@example.com`,
+    });
+  }
+  await getDrawerItem(page, 'Requests').click();
+  await getButton(page, 'Older').dispatchEvent('click');
+  await expect(getButton(page, 'Revoke')).toHaveCount(1);
+  await getButton(page, 'Newer').click();
+  await expect(getVisibleText(page, 'crew50@example.com')).toBeVisible();
 });

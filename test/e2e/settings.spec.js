@@ -93,8 +93,22 @@ test('the admin sets the company details and logo for everyone', async ({
   });
   await getButton(page, 'Remove logo').waitFor();
   await inspectScreen(page, 'company');
+  await tablet.setNetwork('offline');
+  await getButton(page, 'Save details').click();
+  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await tablet.setNetwork('online');
+  await page.route('**/company', async route => {
+    await getField(page, 'Terms').fill('Typed during the save');
+    await route.continue();
+  });
   await getButton(page, 'Save details').click();
   await expect(getVisibleText(page, 'Company details saved')).toBeVisible();
+  await getDrawerItem(page, 'Settings').click();
+  await expect(getVisibleText(page, 'Licence R-1182')).toBeVisible();
+  await getDrawerItem(page, 'Company').click();
+  await expect(getField(page, 'Terms')).toHaveValue('Typed during the save');
+  await getButton(page, 'Discard').click();
+  await expect(getField(page, 'Terms')).toHaveValue('');
   expect(
     (await backend.technician.get('/settings')).company.defaults,
   ).toMatchObject({

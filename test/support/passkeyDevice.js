@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { customAlphabet } from 'nanoid';
 import {
   AuthenticatorEmulator,
@@ -88,10 +87,3 @@ export const requestDeviceCode = async client =>
     '/auth/device-code',
     client.device.signChallenge(await client.post('/auth/device-code/options')),
   );
-
-/** Returns a response as "STATUS" or "STATUS ERROR_CODE". */
-export const formatOutcome = ({ status, body }) =>
-  [status, body.error?.code].filter(Boolean).join(' ');
-
-export const assertOutcome = async (pendingResponse, expectedOutcome) =>
-  assert.equal(formatOutcome(await pendingResponse), expectedOutcome);

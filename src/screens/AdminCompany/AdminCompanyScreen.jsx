@@ -3,14 +3,10 @@ import Card from '../../components/Card.jsx';
 import CompanyForm from '../../components/Company/CompanyForm.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScrollColumn from '../../components/ScrollColumn.jsx';
-import { useWorkspace } from '../../context/WorkspaceContext.jsx';
 import { useSettings } from '../../hooks/useSettings.js';
 
 const AdminCompanyScreen = () => {
-  const { apiClient, syncEngine } = useWorkspace();
-  const { companyDefaults } = useSettings();
-  const saveCompany = changes =>
-    apiClient.patch('/company', changes).then(syncEngine.requestSync);
+  const { companyDefaults, saveCompanyDefaults } = useSettings();
   return (
     <Screen title="Admin – Company">
       <ScrollColumn>
@@ -19,7 +15,7 @@ const AdminCompanyScreen = () => {
           their own in Settings. Estimates that were already sent do not change.
         </AppText>
         <Card>
-          <CompanyForm details={companyDefaults} onSave={saveCompany} />
+          <CompanyForm details={companyDefaults} onSave={saveCompanyDefaults} />
         </Card>
       </ScrollColumn>
     </Screen>

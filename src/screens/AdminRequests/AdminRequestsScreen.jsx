@@ -5,6 +5,7 @@ import Button from '../../components/Button.jsx';
 import ChoiceChips from '../../components/ChoiceChips.jsx';
 import PagedServerList from '../../components/PagedServerList.jsx';
 import Screen from '../../components/Screen.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useServerPage } from '../../hooks/useServerPage.js';
 import InvitationCard from './InvitationCard.jsx';
 import InvitationSheet from './InvitationSheet.jsx';
@@ -35,6 +36,7 @@ function useListOption(path, title) {
 }
 
 const AdminRequestsScreen = () => {
+  const { isCompact } = useLayout();
   const [path, setPath] = useState('/access-requests');
   const [sheet, setSheet] = useState(null);
   const options = [
@@ -50,6 +52,7 @@ const AdminRequestsScreen = () => {
         <ChoiceChips options={options} value={path} onChange={setPath} />
         <Button
           label="Invite by e-mail"
+          style={isCompact && tw`grow`}
           icon="account-plus-outline"
           onPress={() => showInvitation(null)}
         />

@@ -22,7 +22,7 @@ const RequestCard = ({
         icon="account-clock-outline"
         tone="orange"
         title={name}
-        subtitle={email}
+        subtitle={`${company}\n${email}`}
         trailingText={formatDay(createdAt)}
         actions={
           <>
@@ -48,7 +48,6 @@ const RequestCard = ({
         <View style={tw`flex-row flex-wrap gap-2`}>
           <Chip label="Pending" tone="orange" />
           <Chip label={TRADE_LABELS[trade]} icon="wrench-outline" />
-          <Chip label={company} icon="domain" />
         </View>
         {note && <AppText>{note}</AppText>}
       </ListCard>

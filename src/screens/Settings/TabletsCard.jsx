@@ -7,22 +7,12 @@ import InvitationCode from '../../components/InvitationCode.jsx';
 import Sheet from '../../components/Sheet.jsx';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
-import { promptForPasskey } from '../../services/passkeyPrompt.js';
+import { requestDeviceCode } from '../../services/passkeyPrompt.js';
 
 const TabletsCard = () => {
   const { passkeys } = useAdapters();
   const { apiClient } = useWorkspace();
   const [invitation, setInvitation] = useState(null);
-
-  const requestDeviceCode = async () => {
-    const credential = await promptForPasskey(
-      passkeys,
-      await apiClient.post('/auth/device-code/options'),
-    );
-    if (credential) {
-      setInvitation(await apiClient.post('/auth/device-code', credential));
-    }
-  };
 
   return (
     <Card title="Your tablets">
@@ -34,7 +24,9 @@ const TabletsCard = () => {
         label="Add a tablet"
         icon="tablet"
         variant="secondary"
-        onPress={requestDeviceCode}
+        onPress={() =>
+          requestDeviceCode(apiClient, passkeys).then(setInvitation)
+        }
         style={tw`self-start`}
       />
       {invitation && (

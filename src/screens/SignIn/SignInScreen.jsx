@@ -20,10 +20,10 @@ const Brand = () => {
     <View
       style={
         isCompact
-          ? tw`px-6 pt-5 gap-2`
+          ? tw`px-6 pt-5 pb-2 gap-2`
           : tw.style(
               'px-14 gap-5',
-              isWide ? 'grow justify-center py-8' : 'pt-10 items-center',
+              isWide ? 'grow justify-center py-8' : 'pt-12 pb-7 items-center',
             )
       }
     >
@@ -50,7 +50,10 @@ const Brand = () => {
 const SignInScreen = () => {
   const { Gradient } = useAdapters();
   const { SignInFooter } = useConfig();
-  const { isWide } = useLayout();
+  const { width, height, isWide } = useLayout();
+  const drawingHeight = isWide
+    ? height * 0.46
+    : Math.min(height * 0.35, width * 0.56);
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -70,12 +73,7 @@ const SignInScreen = () => {
       >
         <View style={isWide ? tw`flex-1 -mr-8 pb-10` : tw`-mb-5`}>
           <Brand />
-          <View
-            style={tw.style(
-              'w-full aspect-9/5',
-              isWide ? 'max-h-130' : 'max-h-100',
-            )}
-          >
+          <View style={{ height: drawingHeight }}>
             <RooftopDrawing />
           </View>
         </View>
@@ -84,7 +82,7 @@ const SignInScreen = () => {
           colors={PANEL_COLORS}
           style={[
             tw.style(
-              'justify-center pt-8',
+              'justify-center pt-8 overflow-hidden',
               isWide
                 ? 'w-125 m-5 ml-0 px-12 rounded-[45px]'
                 : 'grow px-7 rounded-t-[45px]',

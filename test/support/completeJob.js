@@ -1,0 +1,86 @@
+import { nanoid } from 'nanoid';
+import { buildUploadForm } from '../../dev/apiClient.js';
+import { requestReply } from '../../dev/chatEvents.js';
+import { buildEstimateInput, buildPdf } from './estimateFactories.js';
+import { buildPhotoForm } from './photoFactories.js';
+
+/** Per POST route that takes record ids: a valid body for the `ids` of `createCompleteJob`, with `text` in it. */
+export const BODY_BUILDERS = {
+  '/jobs': (ids, text) => ({ customerName: text, siteLabel: text }),
+  '/equipment': ({ jobId }, text) => ({
+    jobId,
+    manufacturer: 'Acme',
+    model: text,
+    serial: 'SHARED-SERIAL-1',
+  }),
+  '/photos': ({ jobId, equipmentId }) => ({ jobId, equipmentId }),
+  '/messages': ({ jobId, equipmentId }, text) => ({
+    jobId,
+    equipmentId,
+    channel: 'text',
+    text,
+  }),
+  '/findings': ({ jobId, equipmentId }, text) => ({
+    jobId,
+    equipmentId,
+    summary: text,
+    probableCause: text,
+    confidence: 'low',
+  }),
+  '/plans': ({ findingId }) => ({ findingId }),
+  '/parts': ({ jobId }, text) => ({ jobId, name: text }),
+  '/estimates': ({ jobId }, text) =>
+    buildEstimateInput({ id: jobId }, { note: text }),
+  '/estimates/:id/pdf': (ids, text) => ({ text }),
+  '/ai/chat': ({ messageId }) => ({ messageId }),
+  '/ai/finding': ({ replyId }) => ({ messageId: replyId }),
+  '/ai/nameplate': ({ photoId }) => ({ photoId }),
+  '/ai/part': ({ photoId }) => ({ photoId }),
+};
+
+const MULTIPART_ENCODERS = {
+  '/photos': fields => buildPhotoForm({}, fields),
+  '/estimates/:id/pdf': async ({ text }) =>
+    buildUploadForm({}, await buildPdf(text), 'estimate.pdf'),
+};
+
+export const encodeBody = async (url, fields) =>
+  MULTIPART_ENCODERS[url]?.(fields) ?? fields;
+
+/** Returns the field that refers to a record of `collection`: "photos" gives "photoId". */
+export const getIdField = collection => `${collection.replace(/s$/, '')}Id`;
+
+const COLLECTIONS_IN_CREATION_ORDER = [
+  'jobs',
+  'equipment',
+  'photos',
+  'messages',
+  'findings',
+  'plans',
+  'parts',
+  'estimates',
+];
+
+/** Creates a job with every kind of record and file, each with `text` in it. Resolves `{jobId, photoId, ...}`. */
+export async function createCompleteJob(client, text) {
+  const ids = {};
+  const sendPost = async (url, id = nanoid()) =>
+    client.post(
+      url.replace(':id', id),
+      await encodeBody(url, { id, ...BODY_BUILDERS[url](ids, text) }),
+    );
+
+  for (const collection of COLLECTIONS_IN_CREATION_ORDER) {
+    ids[getIdField(collection)] = (await sendPost(`/${collection}`)).id;
+  }
+  ids.replyId = (await requestReply(client, ids.messageId)).reply.id;
+
+  const signedEstimate = await sendPost('/estimates');
+  await client.patch(`/estimates/${signedEstimate.id}`, {
+    signerName: text,
+    signedAt: new Date().toISOString(),
+    signatureStrokes: 'M20 20L500 200',
+  });
+  await sendPost('/estimates/:id/pdf', signedEstimate.id);
+  return ids;
+}
