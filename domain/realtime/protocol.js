@@ -1,3 +1,5 @@
+import { CodedError } from '../errors.js';
+
 /** Microphone audio is mono 16-bit little-endian PCM at this rate. */
 export const SAMPLE_RATE = 16_000;
 
@@ -11,6 +13,9 @@ export const LIVE_LIMITS = Object.freeze({
   frameSize: 768,
   durationMs: 10 * 60 * 1000,
 });
+
+export const createLiveEndedError = () =>
+  new CodedError(410, 'live_ended', 'Live sessions end after 10 minutes.');
 
 /** After an `error` message, the server closes with this code plus the error's HTTP status. */
 export const ERROR_CLOSE_CODE_BASE = 4000;

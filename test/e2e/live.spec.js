@@ -33,7 +33,7 @@ test('guides from frames, answers aloud, pauses and saves a snapshot', async ({
   await openLive(tablet);
   await expectPhase(page, 'Speaking');
   await expect(
-    page.getByTestId('spoken-reply').getByTestId('citation-chip'),
+    page.getByTestId('live-caption').getByTestId('citation-chip'),
   ).not.toHaveCount(0);
   await expect(page.getByRole('timer')).toContainText(/[89]:\d\d left/);
   expect(await sharp(frames[0]).metadata()).toMatchObject({
@@ -74,7 +74,7 @@ test('shows only captions with voice off, and ends at the time limit', async ({
 }) => {
   await technician.patch('/settings', { isVoiceEnabled: false });
   await openLive(tablet);
-  await expect(page.getByTestId('spoken-reply')).toContainText(/contact/i);
+  await expect(page.getByTestId('live-caption')).toContainText(/contact/i);
   await expectOpenDevices(page, ['video']);
 
   services.repositories.connections.claimConnection = async () => ({

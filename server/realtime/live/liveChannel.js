@@ -1,5 +1,8 @@
 import { CodedError } from '@sightglass/domain/errors';
-import { LIVE_LIMITS } from '@sightglass/domain/realtime/protocol';
+import {
+  createLiveEndedError,
+  LIVE_LIMITS,
+} from '@sightglass/domain/realtime/protocol';
 import { messageType } from '@sightglass/domain/records/messages';
 import { answerTranscript } from '../answers.js';
 import { createConversation } from '../conversation.js';
@@ -126,11 +129,7 @@ export function openLiveChannel(baseSession) {
       sessionStartedAt = startedAt;
       const remainingMs =
         Date.parse(startedAt) + LIVE_LIMITS.durationMs - Date.now();
-      const endedError = new CodedError(
-        410,
-        'live_ended',
-        'Live sessions end after 10 minutes.',
-      );
+      const endedError = createLiveEndedError();
       if (remainingMs <= 0) {
         throw endedError;
       }

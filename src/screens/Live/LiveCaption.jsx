@@ -3,12 +3,14 @@ import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
+import MarkdownText from '../Chat/MarkdownText.jsx';
+import ReplySources from '../Chat/ReplySources.jsx';
 import InterruptArea from '../Voice/InterruptArea.jsx';
 import { PHASE_LABELS } from '../Voice/phaseLabels.js';
-import SpokenReply from '../Voice/SpokenReply.jsx';
 import Waveform from '../Voice/Waveform.jsx';
 
-const MAX_HEIGHT_SHARE = 0.32;
+const MAX_HEIGHT_SHARE = 0.25;
+const MAX_LARGE_TEXT_LENGTH = 240;
 
 function describePhase({ phase, isRecording, isGuiding }) {
   if (phase === 'paused' || phase === 'ended') {
@@ -28,13 +30,18 @@ const LiveCaption = ({ session }) => {
   const { question, reply, isRecording, subscribeToLevels } = session;
   const { icon, label, hint } = describePhase(session);
   const { height, isCompact } = useLayout();
+  const readings = reply?.photoDescription?.readings;
+  const isLong = reply?.text.length > MAX_LARGE_TEXT_LENGTH;
   const textProps = {
-    variant: isCompact ? 'title' : 'display',
+    variant: isCompact || isLong ? 'title' : 'display',
     color: 'white',
   };
   return (
-    <View style={tw`rounded-3xl bg-black/80 overflow-hidden`}>
-      <View style={tw`flex-row items-center gap-2 px-4 pt-3 pb-2 min-h-13`}>
+    <View
+      testID="live-caption"
+      style={tw`rounded-3xl bg-black/80 pb-4 overflow-hidden`}
+    >
+      <View style={tw`flex-row items-center gap-2 px-4 pt-3 pb-2 min-h-14`}>
         <Icon name={icon} color="white" />
         <AppText testID="session-phase" variant="strong" color="white">
           {label}
@@ -45,8 +52,8 @@ const LiveCaption = ({ session }) => {
         {isRecording && (
           <Waveform
             subscribeToLevels={subscribeToLevels}
-            levelCount={10}
-            style={tw`w-10 h-8`}
+            levelCount={6}
+            style={tw`w-8 h-9`}
           />
         )}
       </View>
@@ -55,9 +62,12 @@ const LiveCaption = ({ session }) => {
         tabIndex={0}
         style={{ maxHeight: height * MAX_HEIGHT_SHARE }}
       >
-        <InterruptArea session={session} style={tw`px-4 pb-4`}>
+        <InterruptArea session={session} style={tw`px-4 gap-2`}>
+          {readings ? (
+            <AppText color="white">Read from the picture: {readings}</AppText>
+          ) : null}
           {reply ? (
-            <SpokenReply reply={reply} {...textProps} />
+            <MarkdownText text={reply.text} {...textProps} />
           ) : (
             <AppText {...textProps}>
               {question
@@ -67,6 +77,15 @@ const LiveCaption = ({ session }) => {
           )}
         </InterruptArea>
       </ScrollView>
+      {reply && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={tw`px-4 pt-3`}
+        >
+          <ReplySources message={reply} />
+        </ScrollView>
+      )}
     </View>
   );
 };

@@ -5,10 +5,12 @@ import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import Chip from '../../components/Chip.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
 import ReplySources from '../Chat/ReplySources.jsx';
 
 /** The repair plan step that Voice mode is on. */
 const CurrentStep = ({ plan, order }) => {
+  const { isCompact } = useLayout();
   const { text, manualRef, done } = plan.steps[order - 1];
   return (
     <Card testID="current-step">
@@ -23,7 +25,7 @@ const CurrentStep = ({ plan, order }) => {
         tone="success"
         fraction={countDoneSteps(plan) / plan.steps.length}
       />
-      <AppText variant="title">{text}</AppText>
+      <AppText variant={isCompact ? 'title' : 'display'}>{text}</AppText>
       <ReplySources message={{ citations: manualRef ? [manualRef] : [] }} />
       <AppText color="muted">
         Say “done”, “next”, “back” or “repeat”, or ask a question.

@@ -1,16 +1,18 @@
 import { ScrollView, View } from 'react-native';
 import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
-import Card from '../../components/Card.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { ManualPaneContext } from '../Chat/ManualPaneContext.js';
+import ReplyCard from '../Chat/ReplyCard.jsx';
 import { useThreadScroll } from '../Chat/useThreadScroll.js';
 import CurrentStep from './CurrentStep.jsx';
 import InterruptArea from './InterruptArea.jsx';
-import SpokenReply from './SpokenReply.jsx';
 
 const MAX_MESSAGE_COUNT = 40;
+// Without a pane, a citation chip opens Manual viewer as a screen.
+const NO_MANUAL_PANE = {};
 
 const Exchange = ({ question, reply }) => (
   <View style={tw`gap-3`}>
@@ -21,9 +23,9 @@ const Exchange = ({ question, reply }) => (
       </AppText>
     </View>
     {reply && (
-      <Card>
-        <SpokenReply reply={reply} />
-      </Card>
+      <ManualPaneContext value={NO_MANUAL_PANE}>
+        <ReplyCard reply={reply} />
+      </ManualPaneContext>
     )}
   </View>
 );

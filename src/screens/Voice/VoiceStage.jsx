@@ -26,7 +26,7 @@ const VoiceStage = ({ session, waveformHeight, onStop, style }) => {
         <Waveform
           key={isRecording}
           subscribeToLevels={subscribeToLevels}
-          levelCount={isCompact ? 26 : 20}
+          levelCount={20}
           style={[
             tw.style('w-full', !isVoiceAudible && 'opacity-50'),
             { height: waveformHeight },

@@ -1,8 +1,10 @@
+import { CodedError } from '@sightglass/domain/errors';
 import {
   decodePcm,
   measureLevel,
 } from '@sightglass/domain/realtime/audioLevels';
 import {
+  createLiveEndedError,
   encodePayload,
   PAYLOAD_TYPES,
 } from '@sightglass/domain/realtime/protocol';
@@ -204,8 +206,10 @@ export function createRealtimeSession({
       }
       // A sync request finds out whether the tablet is offline or signed out.
       syncEngine.requestSync();
-      if (error.isRejection) {
+      if (error.isRejection || error instanceof CodedError) {
         disconnect({ phase: 'ended', error });
+      } else if (state.endTime && Date.now() >= state.endTime) {
+        disconnect({ phase: 'ended', error: createLiveEndedError() });
       } else {
         disconnect({ phase: 'reconnecting', error: null });
         throw error;
