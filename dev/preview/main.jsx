@@ -7,6 +7,7 @@ import semiboldFontUrl from '../../src/assets/fonts/Inter-SemiBold.ttf';
 import { FONTS } from '../../src/utils/themeStyles.js';
 import TestLogins from '../TestLogins.jsx';
 import * as browserAdapters from './adapters/index.js';
+import './wheelPanning.js';
 
 const FONT_URLS = {
   [FONTS.regular]: regularFontUrl,
