@@ -34,16 +34,16 @@ export const listQuotes = passage =>
         .replace(/[.:;,]+$/, ''),
     );
 
-/** Returns the index of the first of `quotes` that shares the most words with `query`. A code counts as three. */
+/** Counts the words that `quote` shares with `query`. A code counts as three. */
+export function scoreQuote(quote, query) {
+  const quoteStems = listStems(quote);
+  return [...new Set(listStems(query))]
+    .filter(stem => quoteStems.includes(stem))
+    .reduce((score, stem) => score + (/\d/.test(stem) ? 3 : 1), 0);
+}
+
 export function findBestQuoteIndex(quotes, query) {
-  const queryStems = [...new Set(listStems(query))];
-  const scores = quotes
-    .map(listStems)
-    .map(stems =>
-      queryStems
-        .filter(stem => stems.includes(stem))
-        .reduce((score, stem) => score + (/\d/.test(stem) ? 3 : 1), 0),
-    );
+  const scores = quotes.map(quote => scoreQuote(quote, query));
   return scores.indexOf(Math.max(...scores));
 }
 

@@ -89,7 +89,10 @@ function readNumber(text, index, previous) {
     magnitude: isNegative ? -number.magnitude : number.magnitude,
     units: unit?.units ?? [],
     isWord,
-    isFollowedByNoun: !unit && Boolean(matchAt(NOUN_PATTERN, text, endIndex)),
+    isFollowedByNoun:
+      !unit &&
+      !number.isFraction &&
+      Boolean(matchAt(NOUN_PATTERN, text, endIndex)),
     isCode:
       !unit &&
       CODE_LABEL_PATTERN.test(
