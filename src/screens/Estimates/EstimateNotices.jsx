@@ -31,7 +31,7 @@ const EstimateNotices = ({ estimate }) => {
         <Notice
           key={id}
           icon="source-branch"
-          message={`This estimate was changed on two tablets. The other version is ${number}.`}
+          message="This estimate was changed on two tablets. Both versions are kept."
           action={{
             label: `Open ${number}`,
             onPress: () => navigation.replace('Estimate', { estimateId: id }),

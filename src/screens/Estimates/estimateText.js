@@ -7,10 +7,10 @@ import { formatMoney, formatUnitPrice } from '@sightglass/domain/money';
 import { formatEquipmentName } from '@sightglass/domain/records/equipment';
 import dayjs from 'dayjs';
 
-export const LINE_KINDS = {
-  part: { label: 'Part', icon: 'nut', tone: 'primary' },
-  labor: { label: 'Labour', icon: 'account-wrench-outline', tone: 'violet' },
-  other: { label: 'Other', icon: 'tag-outline', tone: 'neutral' },
+export const LINE_KIND_LABELS = {
+  part: 'Part',
+  labor: 'Labour',
+  other: 'Other',
 };
 
 export const ESTIMATE_STATUSES = {
@@ -31,8 +31,8 @@ export const formatSigningTime = timestamp =>
   dayjs(timestamp).format('MMMM D, YYYY [at] h:mm A [(UTC]Z[)]');
 
 export const describeLine = (line, currency) => ({
-  kind: LINE_KINDS[line.kind].label,
-  description: line.description || LINE_KINDS[line.kind].label,
+  kind: LINE_KIND_LABELS[line.kind],
+  description: line.description || LINE_KIND_LABELS[line.kind],
   quantity: decimalFormatter.format(line.qty),
   unitPrice: formatUnitPrice(line.unitPrice, currency),
   amount: formatMoney(computeLineAmount(line), currency),

@@ -4,9 +4,9 @@ import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import ChoiceChips from '../../../components/ChoiceChips.jsx';
 import Sheet from '../../../components/Sheet.jsx';
-import { LINE_KINDS } from '../estimateText.js';
+import { LINE_KIND_LABELS } from '../estimateText.js';
 
-const KIND_OPTIONS = Object.entries(LINE_KINDS).map(([value, { label }]) => ({
+const KIND_OPTIONS = Object.entries(LINE_KIND_LABELS).map(([value, label]) => ({
   value,
   label,
 }));

@@ -7,7 +7,7 @@ import Card from '../../../components/Card.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import TextField from '../../../components/TextField.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
-import { describeLine, LINE_KINDS } from '../estimateText.js';
+import { describeLine, LINE_KIND_LABELS } from '../estimateText.js';
 import { parseRow } from './draftForm.js';
 
 const CHARACTERS_PER_TEXT_ROW = 30;
@@ -37,7 +37,7 @@ const LineRow = ({ row, index, currency, isNew, onChange, onOpenOptions }) => {
       <View style={tw`flex-row items-start`}>
         <View style={tw`flex-1 flex-row flex-wrap items-start gap-2`}>
           <TextField
-            label={`${index + 1}. ${LINE_KINDS[row.kind].label}`}
+            label={`${index + 1}. ${LINE_KIND_LABELS[row.kind]}`}
             aria-label={`${name} description`}
             placeholder="Description"
             multiline
@@ -67,7 +67,11 @@ const LineRow = ({ row, index, currency, isNew, onChange, onOpenOptions }) => {
             )}
             <View style={tw`grow min-w-23 items-end gap-1.5`}>
               <AppText variant="label">Amount</AppText>
-              <AppText variant="strong" style={tw`py-3`}>
+              <AppText
+                variant="strong"
+                color={errors ? 'muted' : 'text'}
+                style={tw`py-3`}
+              >
                 {line ? describeLine(line, currency).amount : '–'}
               </AppText>
             </View>
