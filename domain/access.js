@@ -39,7 +39,10 @@ export const emailSchema = createRequiredTextSchema(254, 'Enter a work e-mail')
   .toLowerCase()
   .pipe(z.email('Enter an address such as name@company.com'));
 
-export const roleSchema = z.enum(Object.keys(ROLE_LABELS), 'Choose a role');
+export const roleSchema = z.enum(
+  Object.keys(ROLE_LABELS),
+  'Choose technician or admin',
+);
 
 export const accessRequestSchema = z.object({
   name: createRequiredTextSchema(LIMITS.nameLength, 'Enter your name'),
