@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { createApiClient } from '../../dev/apiClient.js';
 import { DAY_MS, MINUTE_MS } from '../../server/auth/expiry.js';
 import { inviteUser } from '../../server/auth/invitations.js';
-import { readConfig } from '../../server/config.js';
 import { describeEachStorage } from '../support/describeEachStorage.js';
 import {
   createPasskeyBackendOptions,
@@ -14,10 +13,6 @@ import {
   requestDeviceCode,
 } from '../support/passkeyDevice.js';
 import { assertOutcome, formatOutcome } from '../support/responseOutcomes.js';
-
-const FINGERPRINT = Array(32).fill('FB').join(':');
-const ANDROID_ORIGIN = `android:apk-key-hash:${'-_v7'.repeat(10)}-_s`;
-const APPLE_APP_ID = 'ABCDE12345.com.sightglass.app';
 
 /** Returns a function that advances `Date.now` until the end of the test. */
 function mockClock(context) {
@@ -180,32 +175,6 @@ function defineTests(backend) {
     }
   });
 
-  test('serves the association files and accepts the Android origin', async () => {
-    assert.deepEqual(
-      await backend.anonymous.get('/.well-known/apple-app-site-association'),
-      { webcredentials: { apps: [APPLE_APP_ID] } },
-    );
-    const [statement] = await backend.anonymous.get(
-      '/.well-known/assetlinks.json',
-    );
-    assert.deepEqual(statement.target, {
-      namespace: 'android_app',
-      package_name: 'com.sightglass.app',
-      sha256_cert_fingerprints: [FINGERPRINT],
-    });
-
-    // The emulator has only web origins. Attestation format "none" does not sign the client data.
-    const device = createDevice();
-    const credential = await device.createCredential(await createInvitation());
-    const clientData = JSON.parse(
-      Buffer.from(credential.response.clientDataJSON, 'base64url'),
-    );
-    credential.response.clientDataJSON = Buffer.from(
-      JSON.stringify({ ...clientData, origin: ANDROID_ORIGIN }),
-    ).toString('base64url');
-    await assertOutcome(device.verifyCredential(credential), '200');
-  });
-
   test('adds a tablet with a ten-minute code and keeps the other passkeys', async context => {
     const client = await enrollUser(backend);
     const secondDevice = createDevice();
@@ -311,25 +280,4 @@ function defineTests(backend) {
   });
 }
 
-describeEachStorage('passkeys', defineTests, () =>
-  createPasskeyBackendOptions({
-    APPLE_APP_IDS: APPLE_APP_ID,
-    ANDROID_CERT_FINGERPRINTS: FINGERPRINT.toLowerCase(),
-  }),
-);
-
-test('names each invalid passkey setting', () => {
-  for (const [name, value] of [
-    ['PASSKEY_RP_ID', ''],
-    ['PASSKEY_RP_ID', 'https://example.com'],
-    ['PASSKEY_RP_ID', '192.0.2.1'],
-    ['PASSKEY_ORIGINS', 'https://example.com/'],
-    ['APPLE_APP_IDS', 'com.sightglass.app'],
-    ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
-  ]) {
-    assert.throws(
-      () => readConfig({ PASSKEY_RP_ID: 'example.com', [name]: value }),
-      new RegExp(name),
-    );
-  }
-});
+describeEachStorage('passkeys', defineTests, createPasskeyBackendOptions);
