@@ -6,7 +6,7 @@ import { createValueCheck } from '../assistant/valueCheck/valueCheck.js';
 import { retrievePlanPassages } from './planPassages.js';
 import { verifyPlan } from './verifyPlan.js';
 
-/** Returns the `equipmentId` and content fields of a plan for `finding`. Stores nothing. */
+/** Returns the content of a plan for `finding`, and the inputs that it depends on. Stores nothing. */
 export async function generatePlan({ aiProvider, retrieval }, reader, finding) {
   const { jobId, equipmentId, summary, probableCause } = finding;
   const { unit, suppliedTexts } = await loadQuestionContext(reader, {
@@ -29,6 +29,8 @@ export async function generatePlan({ aiProvider, retrieval }, reader, finding) {
   });
   return {
     equipmentId: unit?.id ?? null,
+    manualId: manualId ?? null,
+    probableCause,
     ...buildPlanContent({
       title: summary,
       ...verifyPlan(

@@ -17,10 +17,14 @@ export async function requestNameplateReading(
 export const requestFindingSummary = ({ apiClient }, messageId) =>
   apiClient.post('/ai/finding', { messageId }, AI_OPTIONS);
 
-/** Returns the id for the finding's next plan. It stays the same until the server answers, so a retry makes no second plan. */
-export async function reservePlanId({ store }, findingId) {
+/** Returns the id for the finding's next plan. It stays the same until that plan arrives, so a retry makes no second plan. */
+export async function reservePlanId({ store, reader }, findingId) {
   const key = getPlanIdKey(findingId);
-  const planId = selectUserValue(store.getState(), key) ?? nanoid();
+  const reservedId = selectUserValue(store.getState(), key);
+  const planId =
+    reservedId && !(await reader.find('plans', reservedId))
+      ? reservedId
+      : nanoid();
   await store.dispatch(saveUserValue(key, planId));
   return planId;
 }

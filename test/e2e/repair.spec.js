@@ -1,4 +1,5 @@
 import { createAssistantUnavailableError } from '@sightglass/domain/errors';
+import { seedCatalog } from '../../dev/seed/seedCatalog.js';
 import { seedManual } from '../../dev/seed/seedManual.js';
 import { createJob } from '../support/recordFactories.js';
 import { createDiagnosis } from '../support/repairFactories.js';
@@ -13,7 +14,7 @@ import { inspectScreen } from './inspectScreen.js';
 
 const UNAVAILABLE_TEXT = 'Assistant unavailable, try again';
 
-test.use({ permissions: ['camera'] });
+test.use({ permissions: ['camera', 'microphone'] });
 
 const getStep = (page, order) =>
   page.getByRole('checkbox', { name: `Step ${order}:` });
@@ -38,12 +39,14 @@ function replaceNextCall({ services: { aiProvider } }, operationName, handler) {
 
 const rejectCall = () => Promise.reject(createAssistantUnavailableError());
 
-test('goes from a nameplate photo to a cited answer, a finding and a repair plan', async ({
+test('goes from a nameplate photo to a cited answer, a finding, a repair plan and a sourced part', async ({
   page,
   tablet,
   backend,
 }) => {
+  test.slow();
   const manual = await seedManual(backend.admin);
+  await seedCatalog(backend.admin);
   const job = await createJob(backend.technician);
   await tablet.signIn();
   await tablet.openJob();
@@ -54,7 +57,6 @@ test('goes from a nameplate photo to a cited answer, a finding and a repair plan
     await pressButtons(page, 'Photograph nameplate', 'Shutter');
     await expect(getField(page, 'Model')).toHaveValue('RT-48C');
     await expect(getField(page, 'Refrigerant')).toHaveValue('R-410A');
-    await inspectScreen(page, 'equipment-read');
     expect(
       (await backend.technician.get(`/equipment?jobId=${job.id}`)).items,
     ).toEqual([]);
@@ -92,7 +94,6 @@ test('goes from a nameplate photo to a cited answer, a finding and a repair plan
     await expect(page.getByTestId('finding-card')).toContainText(
       /every two minutes.*Medium confidence.*p\. 8/,
     );
-    await inspectScreen(page, 'findings');
   });
 
   await test.step('steps stay locked until the warnings are acknowledged', async () => {
@@ -102,8 +103,9 @@ test('goes from a nameplate photo to a cited answer, a finding and a repair plan
       'frostbite',
     );
     await expect(page.getByRole('checkbox', { disabled: true })).toHaveCount(6);
-    await inspectScreen(page, 'plan-locked');
+    await expect(getButton(page, 'Read steps aloud')).toBeHidden();
     await pressButtons(page, 'I have read the warnings');
+    await expect(getButton(page, 'Read steps aloud')).toBeVisible();
     await expect(getStep(page, 1)).toBeEnabled();
     await getButton(page, `${manual.title}, page 11`).last().click();
     await expect(page.getByTestId('manual-highlight').first()).toBeVisible();
@@ -136,6 +138,14 @@ test('goes from a nameplate photo to a cited answer, a finding and a repair plan
     await inspectScreen(page, 'plans');
     await card.click();
     await inspectScreen(page, 'plan');
+  });
+
+  await test.step('a photographed part is sourced', async () => {
+    await pressButtons(page, 'Back');
+    await openTab(page, 'Parts');
+    await pressButtons(page, 'Identify part', 'Shutter');
+    await getButton(page, 'Choose').first().click();
+    await expectText(page, 'in stock');
   });
 });
 
@@ -200,17 +210,30 @@ test('plans straight from an ungrounded reply, and manages findings offline', as
   await expectText(page, UNAVAILABLE_TEXT);
   await pressButtons(page, 'Try again');
   await expect(getStep(page, 1)).toContainText('Not from the manual');
-  await inspectScreen(page, 'plan-ungrounded');
 
   await tablet.setNetwork('offline');
-  await pressButtons(page, 'Delete repair plan', 'Delete', 'Edit finding');
+  await pressButtons(page, 'Back', 'Edit finding');
   await expect(page.getByRole('radio')).toHaveText([/Low/]);
-  await getField(page, 'Probable cause').fill('Tripped limit switch');
-  await pressButtons(page, 'Save finding');
+  await getField(page, 'Probable cause').fill(
+    'Tripped limit switch. '.repeat(12),
+  );
+  await pressButtons(page, 'Save finding', 'Open repair plan');
+  await expectText(page, 'The finding has changed since this plan was made.');
+  await inspectScreen(page, 'plan-outdated');
+  await pressButtons(page, 'Make new plan');
+  await expectText(page, 'Needs connection');
+  await pressButtons(
+    page,
+    'Back',
+    'Open repair plan',
+    'Delete repair plan',
+    'Delete',
+  );
   await openTab(page, 'Findings');
   await expect(page.getByTestId('finding-card')).toContainText(
     /Tripped limit switch.*Low confidence.*Not manual-grounded/,
   );
+  await inspectScreen(page, 'findings');
   await pressButtons(page, 'Delete finding', 'Delete');
   await expectText(page, 'No findings yet');
   await pressButtons(page, 'Add finding', 'Save finding');

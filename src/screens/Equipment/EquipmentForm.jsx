@@ -67,7 +67,9 @@ const EquipmentForm = ({ jobId, unit, onConfirm }) => {
       />
       <View style={tw`flex-1`}>
         <ScrollColumn>
-          <DraftNotice form={form} />
+          <DraftNotice
+            form={{ ...form, discardDraft: nameplate.discardDraft }}
+          />
           <CameraDeniedNotice />
           {nameplate.photoId && <ReadingNotice nameplate={nameplate} />}
           <NameplateFields form={form} reading={nameplate.reading} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import EmptyState from '../../components/EmptyState.jsx';
+import DeletedState from '../../components/DeletedState.jsx';
 import LoadingState from '../../components/LoadingState.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useRecord } from '../../hooks/useRecords.js';
@@ -7,7 +7,7 @@ import ConfirmedUnit from './ConfirmedUnit.jsx';
 import EquipmentForm from './EquipmentForm.jsx';
 
 /** Route parameters: `jobId`, and `equipmentId` to edit a unit. */
-const EquipmentScreen = ({ route, navigation }) => {
+const EquipmentScreen = ({ route }) => {
   const { jobId, equipmentId } = route.params;
   const [saved, setSaved] = useState({
     unitId: equipmentId,
@@ -20,13 +20,7 @@ const EquipmentScreen = ({ route, navigation }) => {
       return <LoadingState />;
     }
     if (saved.unitId && !unit) {
-      return (
-        <EmptyState
-          icon="trash-can-outline"
-          title="This unit was removed"
-          action={{ label: 'Back to job', onPress: navigation.goBack }}
-        />
-      );
+      return <DeletedState title="This unit was removed" />;
     }
     return saved.isConfirmed ? (
       <ConfirmedUnit

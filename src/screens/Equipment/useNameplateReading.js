@@ -59,6 +59,10 @@ export function useNameplateReading(form, { jobId, equipmentId }) {
     isReading: request.isRunning,
     errorMessage: request.errorMessage,
     takePhoto,
+    discardDraft() {
+      request.reset();
+      form.discardDraft();
+    },
     readNameplate: () => readPhoto(photoId),
   };
 }

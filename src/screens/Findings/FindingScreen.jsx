@@ -1,13 +1,13 @@
 import { draftFinding } from '@sightglass/domain/findingDraft';
 import { attachReply, findingType } from '@sightglass/domain/records/findings';
-import EmptyState from '../../components/EmptyState.jsx';
+import DeletedState from '../../components/DeletedState.jsx';
 import LoadingState from '../../components/LoadingState.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useRecord } from '../../hooks/useRecords.js';
 import FindingForm from './FindingForm.jsx';
 
 /** Route parameters: `findingId` edits a finding. A new one takes `jobId`, and `messageId` or `equipmentId`. */
-const FindingScreen = ({ route, navigation }) => {
+const FindingScreen = ({ route }) => {
   const { findingId, ...references } = route.params;
   const stored = useRecord('findings', findingId);
   const reply = useRecord(
@@ -32,13 +32,7 @@ const FindingScreen = ({ route, navigation }) => {
       return <LoadingState />;
     }
     if (findingId && !stored.record) {
-      return (
-        <EmptyState
-          icon="trash-can-outline"
-          title="This finding was deleted"
-          action={{ label: 'Back to job', onPress: navigation.goBack }}
-        />
-      );
+      return <DeletedState title="This finding was deleted" />;
     }
     return (
       <FindingForm

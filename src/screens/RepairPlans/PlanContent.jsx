@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRecord, useRecordWrites } from '../../hooks/useRecords.js';
 import VoiceButton from '../Voice/VoiceButton.jsx';
+import OutdatedPlanNotice from './OutdatedPlanNotice.jsx';
 import PlanProgress from './PlanProgress.jsx';
 import SafetyWarnings from './SafetyWarnings.jsx';
 import StepRow from './StepRow.jsx';
@@ -35,6 +36,7 @@ const PlanContent = ({ plan }) => {
         </AppText>
         {unit && <AppText color="muted">{formatEquipmentName(unit)}</AppText>}
       </View>
+      <OutdatedPlanNotice plan={plan} unit={unit} />
       <SafetyWarnings
         plan={plan}
         unreferencedLabel={unreferencedLabel}
@@ -92,10 +94,16 @@ const PlanContent = ({ plan }) => {
     <>
       {isWide ? (
         <View style={tw`flex-1 flex-row`}>
-          <ScrollColumn style={tw`grow-0 w-5/12`} contentStyle={tw`pr-1`}>
+          <ScrollColumn
+            tabIndex={0}
+            style={tw`grow-0 w-5/12`}
+            contentStyle={tw`pr-1`}
+          >
             {preparation}
           </ScrollColumn>
-          <ScrollColumn style={tw`flex-1`}>{steps}</ScrollColumn>
+          <ScrollColumn tabIndex={0} style={tw`flex-1`}>
+            {steps}
+          </ScrollColumn>
         </View>
       ) : (
         <ScrollColumn>

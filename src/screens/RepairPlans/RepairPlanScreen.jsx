@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import EmptyState from '../../components/EmptyState.jsx';
+import DeletedState from '../../components/DeletedState.jsx';
 import LoadingState from '../../components/LoadingState.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
@@ -44,11 +44,7 @@ const RepairPlanScreen = ({ route, navigation }) => {
     return findingId ? (
       <PlanGeneration {...route.params} />
     ) : (
-      <EmptyState
-        icon="trash-can-outline"
-        title="This repair plan was deleted"
-        action={{ label: 'Back to job', onPress: navigation.goBack }}
-      />
+      <DeletedState title="This repair plan was deleted" />
     );
   }
 
