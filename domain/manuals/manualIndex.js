@@ -1,5 +1,5 @@
 /** Increment after a change to chunking or to indexed terms; workers then rebuild every stored index. */
-export const INDEX_FORMAT = 2;
+export const INDEX_FORMAT = 3;
 
 /**
  * Loads the JSON text of `GET /manuals/:id/index`.
@@ -9,7 +9,8 @@ export const INDEX_FORMAT = 2;
  * `titles` and `contexts`, and of `headings` in `headings`.
  */
 export function loadManualIndex(content) {
-  const { pages, chunks, headings, lineCount, postings } = JSON.parse(content);
+  const { outline, pages, chunks, headings, lineCount, postings } =
+    JSON.parse(content);
   const chunkIdsByLine = new Int32Array(lineCount);
   chunks.forEach(({ firstLine, boxes }, id) =>
     chunkIdsByLine.fill(id, firstLine, firstLine + boxes.length / 4),
@@ -17,6 +18,7 @@ export function loadManualIndex(content) {
   const termCount = chunks.reduce((sum, chunk) => sum + chunk.termCount, 0);
   const pageCount = Object.keys(pages).length;
   return {
+    outline,
     pages,
     pageCount,
     chunks,

@@ -1,4 +1,4 @@
-import { convertBoxToRectangle } from './boxes.js';
+import { BOX_SCALE, convertBoxToRectangle } from './boxes.js';
 import { findLeadingCodeTerms } from './faultCodes.js';
 import { listPageChunks } from './manualIndex.js';
 
@@ -14,6 +14,7 @@ const LENGTHS = {
 };
 // Of the windows that hold the same matches, this selects the one that starts at a match.
 const FIRST_LINE_WEIGHT = 0.1;
+const MAX_LINE_GAP = 0.2 * BOX_SCALE;
 
 const CODE_ROW_START = /^\S+( [A-Z\d(–-]| flash| blink|$)/;
 
@@ -49,14 +50,14 @@ function findAnchor(index, lines, scores) {
   );
 }
 
-/** Returns the end of the range from `start` that reaches `maxLength` or a line for which `isBoundary(line, length)`. */
+/** Returns the end of the range from `start` that reaches `maxLength` or a line for which `isBoundary` holds. */
 function findRangeEnd(lines, start, maxLength, isBoundary = () => false) {
   let end = start + 1;
   let length = lines[start].text.length;
   while (
     end < lines.length &&
     length < maxLength &&
-    !isBoundary(lines[end], length)
+    !isBoundary(lines[end], length, lines[end - 1])
   ) {
     length += lines[end++].text.length;
   }
@@ -74,6 +75,10 @@ function findRangeStart(lines, end, maxLength, isBoundary = () => false) {
   }
   return start;
 }
+
+const areApart = (first, second) =>
+  Math.max(first.box[1] - second.box[3], second.box[1] - first.box[3]) >
+  MAX_LINE_GAP;
 
 const getCodeShape = line =>
   findLeadingCodeTerms(line.text)[0]?.replace(/[\d.]+/, '');
@@ -108,14 +113,54 @@ function findCodeRowRange(lines, anchor) {
 
 /** Returns the range of whole sentences around the anchor, within its section. */
 function findSentenceRange(lines, anchor, hasMatchingTitle) {
-  const endsExcerpt = (line, length) =>
+  const endsExcerpt = (line, length, previous) =>
     line.startsSection
-      ? length >= LENGTHS.minSection
-      : length >= LENGTHS.minExcerpt && !continuesSentence(line);
+      ? length >= LENGTHS.minSection || areApart(previous, line)
+      : !continuesSentence(line) &&
+        (length >= LENGTHS.minExcerpt || areApart(previous, line));
   return [
     findExcerptStart(lines, anchor, hasMatchingTitle),
     findRangeEnd(lines, anchor, LENGTHS.maxExcerpt, endsExcerpt),
   ];
+}
+
+/** Returns the range of the rows that match in a table of values or parts. */
+function findTableRowRange(lines, anchor, scores) {
+  const minScore = scores.lines.get(lines[anchor].id);
+  return [
+    findRangeStart(
+      lines,
+      anchor,
+      LENGTHS.lead,
+      line => !continuesSentence(line),
+    ),
+    findRangeEnd(
+      lines,
+      anchor,
+      LENGTHS.maxExcerpt,
+      line =>
+        !continuesSentence(line) && (scores.lines.get(line.id) ?? 0) < minScore,
+    ),
+  ];
+}
+
+function findExcerptRange(index, lines, anchor, scores) {
+  const { id, chunk, text, startsSection } = lines[anchor];
+  if (scores.codeRows.has(id)) {
+    return findCodeRowRange(lines, anchor);
+  }
+  const isValueRow =
+    chunk.tableHeader &&
+    !chunk.intents.symptom &&
+    !startsSection &&
+    /\d.*[^.]$/.test(text);
+  return isValueRow && scores.lines.has(id)
+    ? findTableRowRange(lines, anchor, scores)
+    : findSentenceRange(
+        lines,
+        anchor,
+        scores.titles.has(index.chunkIdsByLine[id]),
+      );
 }
 
 /** A table row keeps its header in `text`. */
@@ -140,14 +185,7 @@ function formatPassage(
 export function buildPassage(index, page, scores) {
   const lines = listCitableChunks(index, page).flatMap(listLines);
   const anchor = findAnchor(index, lines, scores);
-  const { id, chunk } = lines[anchor];
-  const [start, end] = scores.codeRows.has(id)
-    ? findCodeRowRange(lines, anchor)
-    : findSentenceRange(
-        lines,
-        anchor,
-        scores.titles.has(index.chunkIdsByLine[id]),
-      );
+  const [start, end] = findExcerptRange(index, lines, anchor, scores);
   const leadStart = findRangeStart(
     lines,
     start,
@@ -160,7 +198,7 @@ export function buildPassage(index, page, scores) {
     findRangeStart(lines, textEnd, LENGTHS.text),
   );
   return formatPassage(
-    chunk,
+    lines[anchor].chunk,
     lines.slice(textStart, textEnd),
     lines.slice(start, end),
   );

@@ -36,6 +36,19 @@ export const TRADE_VOCABULARY = {
     ramp up, speed up, accelerate, accel, acceleration > ramp
     ramp down, slow down, decelerate, decel, deceleration > ramp, stop, brake
     standby, idle, sleep mode
+    not respond, unresponsive, not response, ignore > not operate
+    not satisfy > continuous, setpoint, not shut off
+    not close, stuck open, stays open, welded > open
+    not open, stuck closed, stuck shut, stays closed > closed
+    not turn, not spin, not rotate, not move > not run, not operate, locked
+    not drain, back up, standing water > drain, clog, blocked
+    not fill, not water in > fill, water supply, inlet valve
+    stall, bog down, bog > overload, stop
+    overshoot, run away > exceed, high, gain
+    coast, freewheel > stop
+    wait, pause, hesitate, lag > delay, timer
+    time out, timeout > time limit, exceed
+    early, premature, prematurely, soon
   `,
   symptoms: `
     noise, noisy, loud, racket > sound
@@ -82,6 +95,20 @@ export const TRADE_VOCABULARY = {
     blank, dark, not display, not light up > display, not power
     smoke, soot > combustion, carbon
     shock, tingle > ground, leakage
+    spark, arc > short circuit, loose
+    swollen, bulge, puffed > damage, deform
+    bent, warp, deform > damage
+    scratch, score, gouge > damage, worn
+    kink, pinch, crimp, crush > restrict
+    slip > belt, tension, loose
+    cloudy, milky, murky, discolor > contaminated, quality
+    mold, mildew, musty, slime, algae > clean, odor, bacteria
+    sludge, sediment, mud, sand, grit, debris > dirt, foreign, deposit
+    bubble, froth > air, foam
+    sputter, spit, spurt > air
+    pulsate, pulse, throb > fluctuate
+    dim, faint > low, weak, brightness
+    missing, absent, gone > loss
   `,
   diagnostics: `
     fault, error, alarm > malfunction, failure, abnormality, trouble, warning
@@ -161,6 +188,15 @@ export const TRADE_VOCABULARY = {
     crank > starter, start, battery
     overspeed, over speed > governor
     fuel > diesel, gasoline
+    exercise, exerciser, weekly test
+    dead battery, flat battery, low battery, weak battery > battery, charger
+    backfire, misfire, run rough > engine, spark plug, fuel
+    valve lash, valve clearance
+    speed reference, frequency reference, speed command, frequency command, speed signal > analog input, reference
+    autotune, auto tune, motor identification, id run
+    skip frequency, jump frequency, critical speed > resonance
+    hand off auto, hoa, local remote > manual, local
+    milliamp, ma > analog
   `,
   refrigeration: `
     refrigerant, freon, juice, puron > charge
@@ -317,6 +353,42 @@ export const TRADE_VOCABULARY = {
     uneven, hot spots > calibrate
     suds, foam > detergent
     soap, detergent > chemical
+    hollow, shallow, incomplete, partial > small, thin, cube
+    spots, streaks, film > rinse, results
+    undercook, overcook, raw > cook, temperature, time
+    taste, flavor > product, quality
+  `,
+  plainEnglish: `
+    stop, halt, cease, terminate > interrupt, shut down
+    start, begin, initiate
+    run, operate
+    fix, repair, rectify > remedy, correct
+    stay, remain
+    pick, choose, select
+    move, relocate > transport
+    small, tiny, undersize > low
+    big, large, oversize
+    normal, typical, usual > standard, range
+    allow, permit, acceptable, permissible > limit, range
+    recommend > suggest
+    require, necessary
+    find, locate > location, position
+    sense, detect
+    read, reading > display, value, measure
+    empty > drain, low level
+    unplug, unhook > disconnect
+    unused, vacant, sit idle, long period, extended period > storage, shutdown
+    back side, rear
+    bottom, underneath, underside > base, lower
+    top > upper
+    multiple, several
+    celsius, centigrade, fahrenheit, metric > units
+    daily, every day
+    yearly, annual, annually, every year
+    mute, silence > alarm, buzzer, volume
+    usb, thumb drive, flash drive, memory stick
+    wifi, wi fi, wireless, wlan > network
+    touchscreen, touch screen > display, touch
   `,
   service: `
     replace, change out, swap out, changeout > remove, install, change

@@ -11,7 +11,10 @@ import {
   requireManual,
 } from './manualRecords.js';
 
-export function registerLibraryRoutes(app, { repositories: { manuals } }) {
+export function registerLibraryRoutes(
+  app,
+  { repositories: { manuals }, retrieval },
+) {
   app.get(
     '/manuals',
     {
@@ -64,7 +67,7 @@ export function registerLibraryRoutes(app, { repositories: { manuals } }) {
           : [];
       return {
         ...formatManual(manual),
-        outline: pages.flatMap(page => page.bookmarks),
+        outline: await retrieval.listOutline(manual.id),
         pages: pages.map(({ page, width, height, label }) => ({
           page,
           width,

@@ -9,7 +9,7 @@ export function createManualContentRepository(database) {
   const selectPages = manualId =>
     database
       .selectFrom('manualPages')
-      .select(['page', 'width', 'height', 'label', 'bookmarks'])
+      .select(['page', 'width', 'height', 'label'])
       .where('manualId', '=', manualId)
       .orderBy('page');
 
@@ -43,7 +43,7 @@ export function createManualContentRepository(database) {
 
     listPages: (manualId, filter = {}) =>
       selectPages(manualId)
-        .select(['lines', 'textStatus'])
+        .select(['bookmarks', 'lines', 'textStatus'])
         .where(builder => builder.and(filter))
         .execute(),
 

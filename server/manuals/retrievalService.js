@@ -46,6 +46,8 @@ export function createRetrievalService({ repositories: { manuals } }) {
         addManualFields(manual, listPagePassages(index, page)),
       ),
 
+    listOutline: manualId => listFromIndex(manualId, index => index.outline),
+
     /** Returns the lettered codes of the manual's fault tables, as printed. */
     listFaultCodes: manualId => listFromIndex(manualId, listFaultCodes),
   };

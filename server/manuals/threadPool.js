@@ -8,13 +8,19 @@ const IDLE_TIMEOUT_MS = 120_000;
  * Returns `run(name, parameters)`, which calls an export of `moduleUrl` in a pool of worker threads. An operation that
  * exceeds `timeoutMs` has its thread terminated and rejects with an AbortError. Idle threads exit and free their memory.
  */
-export function createThreadPool({ moduleUrl, maxThreadCount, timeoutMs }) {
+export function createThreadPool({
+  moduleUrl,
+  maxThreadCount,
+  timeoutMs,
+  ...piscinaOptions
+}) {
   const maxThreads = Math.min(maxThreadCount, os.availableParallelism());
   const pool = new Piscina({
     filename: moduleUrl,
     minThreads: 0,
     maxThreads,
     idleTimeout: IDLE_TIMEOUT_MS,
+    ...piscinaOptions,
   });
   // Operations wait here, so that the timeout does not count time in the queue.
   const limitConcurrency = pLimit(maxThreads);

@@ -7,11 +7,10 @@ import {
 import { searchManual } from '@sightglass/domain/manuals/manualSearch';
 import { listPagePassages } from '@sightglass/domain/manuals/passages';
 import fc from 'fast-check';
-import { buildChunks } from '../../server/manuals/ingestion/buildChunks.js';
-import { serializeIndex } from '../../server/manuals/ingestion/serializeIndex.js';
+import { buildIndex } from '../../server/manuals/ingestion/ingestionThread.js';
 
 /** Each page is an array of lines. "# " marks a heading, "* " a bold line and "^ " a line in the top margin. */
-function buildIndex(pages) {
+function createIndex(pages) {
   const buildLine = (line, position) => {
     const top = line.startsWith('^ ') ? 200 : 1000 + position * 100;
     return {
@@ -21,14 +20,14 @@ function buildIndex(pages) {
       isBold: /^[#*] /.test(line),
     };
   };
-  const chunks = buildChunks(
-    pages.map((lines, position) => ({
+  const { content } = buildIndex({
+    pages: pages.map((lines, position) => ({
       page: position + 1,
       bookmarks: [],
       lines: lines.map(buildLine),
     })),
-  );
-  return loadManualIndex(serializeIndex(chunks));
+  });
+  return loadManualIndex(content);
 }
 
 const listPages = (index, query, previousQueries) =>
@@ -36,7 +35,7 @@ const listPages = (index, query, previousQueries) =>
     ({ page }) => page,
   );
 
-const boilerIndex = buildIndex([
+const boilerIndex = createIndex([
   [
     '# Overview',
     'The circulator moves water and the thermostat starts the burner.',
@@ -130,7 +129,7 @@ test('a follow-up uses the latest subject, and a new question does not', () => {
 
 test('contents entries are never cited, but the text beside them and dotted specifications are', () => {
   const titles = ['Venting', 'Draining', 'Wiring', 'Descaling'];
-  const index = buildIndex([
+  const index = createIndex([
     titles.map((title, position) => `${title} . . . . . . ${position + 1}`),
     [
       'Contents',
@@ -156,7 +155,7 @@ test('contents entries are never cited, but the text beside them and dotted spec
 });
 
 test('a running header is not searched', () => {
-  const index = buildIndex(
+  const index = createIndex(
     [1, 2, 3, 4].map(page => [
       `^ Zephyr handbook ${page}`,
       page === 3 ? 'Zephyr badge' : 'Plain text',
@@ -171,7 +170,7 @@ test('a row of a long table keeps its header, and a section its title on the nex
     (_, row) =>
       `F${row} Channel ${row} is out of range. Recalibrate that channel.`,
   );
-  const index = buildIndex([
+  const index = createIndex([
     ['# Cover'],
     ['# Fault list', '* Code Cause Remedy', ...rows],
     ['F99 Battery empty.'],
@@ -216,7 +215,7 @@ test('any text gives distinct pages whose excerpts are stored text with a rectan
       fc.array(fc.array(line, { maxLength: 8 }), { maxLength: 5 }),
       line,
       (pages, query) => {
-        const index = buildIndex(pages);
+        const index = createIndex(pages);
         const passages = searchManual(index, { query, limit: 5 });
         assert.equal(
           new Set(passages.map(({ page }) => page)).size,

@@ -1,13 +1,10 @@
-import { findContentsLines } from './contentsPages.js';
-import { createBlockSplitter } from './headings.js';
+import { isCaption } from './headings.js';
 import { countCharacters } from './pageLayout.js';
-import { separateRunningLines } from './runningLines.js';
 
 const TARGET_CHUNK_LENGTH = 600;
 // A heading with less text than this below it, such as a figure label, stays in one section with the next heading.
 const MIN_SECTION_LENGTH = 40;
 const MAX_HEADING_PAGE_SPAN = 8;
-const CAPTION = /^(fig(ure)?|table)\b/i;
 
 /** Tracks the headings and bookmarks that enclose the current reading position, across pages. */
 function createSectionTracker() {
@@ -29,19 +26,19 @@ function createSectionTracker() {
       }
       return inherited.map(bookmark => bookmark.title);
     },
-    addHeading({ text, lines: [{ fontSize }] }, page) {
+    addHeading({ text, isTitle, lines: [{ fontSize }] }, page) {
       const pageSpan =
-        page === 1 || CAPTION.test(text) ? 0 : MAX_HEADING_PAGE_SPAN;
+        page === 1 || isCaption(text) ? 0 : MAX_HEADING_PAGE_SPAN;
       headings = [
         ...headings.filter(heading => heading.fontSize > fontSize),
-        { text, fontSize, page, pageSpan },
+        { text, isTitle, fontSize, page, pageSpan },
       ];
     },
-    listTitles: () => headings.map(heading => heading.text),
+    listHeadings: () => headings,
   };
 }
 
-/** Groups a page's blocks into sections: `{lines, headings, enclosingTitles, tableHeader}`. */
+/** Groups a page's blocks into sections: `{lines, headings, enclosingHeadings, tableHeader}`. */
 function groupIntoSections(blocks, page, tracker) {
   const sections = [];
   for (const block of blocks) {
@@ -53,7 +50,7 @@ function groupIntoSections(blocks, page, tracker) {
       sections.push({
         lines: [],
         headings: [],
-        enclosingTitles: tracker.listTitles(),
+        enclosingHeadings: tracker.listHeadings(),
         bodyLength: 0,
       });
     }
@@ -62,7 +59,7 @@ function groupIntoSections(blocks, page, tracker) {
     if (isHeading) {
       tracker.addHeading(block, page);
       section.headings.push(block.text);
-      section.enclosingTitles = tracker.listTitles();
+      section.enclosingHeadings = tracker.listHeadings();
     } else {
       section.bodyLength += block.text.length;
     }
@@ -98,44 +95,46 @@ const joinLines = lines => ({
   boxes: lines.flatMap(line => line.box),
 });
 
+function splitSection(
+  { lines, headings, enclosingHeadings, tableHeader },
+  pageTitles,
+) {
+  const sectionTitle =
+    enclosingHeadings.findLast(heading => heading.isTitle)?.text ??
+    pageTitles.at(-1) ??
+    '';
+  const context = [
+    ...pageTitles,
+    ...enclosingHeadings
+      .map(({ text }) => text)
+      .filter(text => text !== sectionTitle),
+  ];
+  return splitLines(lines).map((part, index) => ({
+    isCitable: true,
+    sectionTitle,
+    tableHeader,
+    headings: index === 0 ? headings : [],
+    context,
+    ...joinLines(part),
+  }));
+}
+
 /**
- * Splits pages into chunks that never span pages or sections.
+ * Splits analyzed pages into chunks that never span pages or sections.
  *
  * A chunk has `text` with four `boxes` values per line, its `sectionTitle` and `tableHeader`, the `headings` that start
  * in it, and as `context` the titles of what encloses it. A table of contents has `isCitable: false`.
  */
-export function buildChunks(extractedPages) {
-  const pages = separateRunningLines(extractedPages);
-  const splitIntoBlocks = createBlockSplitter(pages);
+export function buildChunks(pages) {
   const tracker = createSectionTracker();
   return pages.flatMap(page => {
-    const contentsLines = findContentsLines(page, pages.length);
     const pageTitles = [...page.runningTitles, ...tracker.startPage(page)];
-    const blocks = splitIntoBlocks({
-      ...page,
-      lines: page.lines.filter(line => !contentsLines.has(line)),
-    });
-    const chunks = groupIntoSections(blocks, page.page, tracker).flatMap(
-      ({ lines, headings, enclosingTitles, tableHeader }) =>
-        splitLines(lines).map((part, index) => ({
-          page: page.page,
-          isCitable: true,
-          sectionTitle: enclosingTitles.at(-1) ?? pageTitles.at(-1) ?? '',
-          tableHeader,
-          headings: index === 0 ? headings : [],
-          context: [...pageTitles, ...enclosingTitles.slice(0, -1)],
-          ...joinLines(part),
-        })),
+    const chunks = groupIntoSections(page.blocks, page.page, tracker).flatMap(
+      section => splitSection(section, pageTitles),
     );
-    return contentsLines.size > 0
-      ? [
-          ...chunks,
-          {
-            page: page.page,
-            isCitable: false,
-            ...joinLines([...contentsLines]),
-          },
-        ]
-      : chunks;
+    if (page.contentsLines.length > 0) {
+      chunks.push({ isCitable: false, ...joinLines(page.contentsLines) });
+    }
+    return chunks.map(chunk => ({ page: page.page, ...chunk }));
   });
 }

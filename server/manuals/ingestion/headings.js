@@ -11,6 +11,8 @@ const SIGNAL_WORD =
 const COLUMN_NAMES =
   /\b(symptoms?|problems?|causes?|remed(y|ies)|solutions?|actions?|description|meaning|indication|code|value|item|qty|quantity|fault|display|led|type)\b/gi;
 
+export const isCaption = text => /^(fig(ure)?|table)\b/i.test(text);
+
 const getBodyFontSize = lines =>
   [
     ...groupBy(

@@ -1,6 +1,8 @@
 // The operations of runInIngestionThread.
 import { formatChunkForModel } from '../formatChunkForModel.js';
+import { analyzePages } from './analyzePages.js';
 import { buildChunks } from './buildChunks.js';
+import { buildOutline } from './buildOutline.js';
 import { serializeIndex } from './serializeIndex.js';
 
 export {
@@ -11,9 +13,10 @@ export {
 
 /** Returns the serialized index and the citable chunks as they are embedded. */
 export function buildIndex({ pages }) {
-  const chunks = buildChunks(pages);
+  const analyzedPages = analyzePages(pages);
+  const chunks = buildChunks(analyzedPages);
   return {
-    content: serializeIndex(chunks),
+    content: serializeIndex(chunks, buildOutline(analyzedPages)),
     chunks: chunks.flatMap((chunk, id) =>
       chunk.isCitable
         ? { id, page: chunk.page, text: formatChunkForModel(chunk) }

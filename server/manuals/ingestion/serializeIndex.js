@@ -93,7 +93,7 @@ function indexChunk(
 }
 
 /** Returns the JSON text that `loadManualIndex` reads; that function documents the format. */
-export function serializeIndex(chunks) {
+export function serializeIndex(chunks, outline) {
   const postings = {
     lines: new Map(),
     codeRows: new Map(),
@@ -134,6 +134,7 @@ export function serializeIndex(chunks) {
   }
   return JSON.stringify({
     ...index,
+    outline,
     postings: Object.entries(postings).map(([field, idsByTerm]) => [
       field,
       [...idsByTerm],
