@@ -1,3 +1,4 @@
+import { isManualAvailable } from '@sightglass/domain/manuals/manualMatching';
 import { useDeferredValue, useMemo } from 'react';
 import {
   MANUAL_LIBRARY_KEY,
@@ -5,10 +6,7 @@ import {
 } from '../services/manuals/manualLibrary.js';
 import { useReadStoredValueQuery } from '../store/localApi.js';
 import { serverApi } from '../store/serverApi.js';
-import {
-  createLibrarySearch,
-  isManualAvailable,
-} from '../utils/manualLists.js';
+import { createLibrarySearch } from '../utils/manualLists.js';
 
 const { useRefreshManualLibraryQuery } = serverApi.injectEndpoints({
   endpoints: builder => ({

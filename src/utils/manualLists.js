@@ -5,9 +5,6 @@ import { formatCount } from './formatting.js';
 
 const MAX_LISTED_PATTERN_COUNT = 8;
 
-export const isManualAvailable = manual =>
-  manual.status === 'ready' && !manual.archivedAt;
-
 /** Joins the first `maxCount` items, and counts the others. */
 export const formatShortList = (items, maxCount) =>
   items.slice(0, maxCount).join(', ') +

@@ -20,7 +20,8 @@ const GoToPageSheet = ({ manual, onOpenPage, onClose }) => {
     onOpenPage(page);
     onClose();
   };
-  const submit = () => (firstPage ? openPage(firstPage) : setIsRejected(true));
+  const submitPage = () =>
+    firstPage ? openPage(firstPage) : setIsRejected(true);
 
   return (
     <Sheet
@@ -29,7 +30,7 @@ const GoToPageSheet = ({ manual, onOpenPage, onClose }) => {
       footer={
         <Button
           label={firstPage ? `Go to page ${firstPage}` : 'Go'}
-          onPress={submit}
+          onPress={submitPage}
         />
       }
     >
@@ -37,7 +38,7 @@ const GoToPageSheet = ({ manual, onOpenPage, onClose }) => {
         label="Page"
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPage}
         hint={rangeText}
         error={isRejected && !firstPage ? rangeText : null}
         keyboardType={hasTextLabels ? 'numbers-and-punctuation' : 'number-pad'}

@@ -11,15 +11,15 @@ const MAX_INDENT_DEPTH = 4;
 const LEADING_ROW_COUNT = 3;
 const INITIAL_ROW_COUNT = 24;
 
-/** Returns the index of the last entry on the nearest page at or before `page`, or -1. An outline need not be in page order. */
-const findCurrentIndex = (outline, page) =>
-  outline.reduce(
-    (bestIndex, entry, index) =>
-      entry.page <= page && entry.page >= (outline[bestIndex]?.page ?? 0)
-        ? index
-        : bestIndex,
-    -1,
-  );
+/** Returns the index of the first entry on `page`, else of the nearest one before it, or -1. An outline need not be in page order. */
+function findCurrentIndex(outline, page) {
+  const entryPages = outline.map(entry => entry.page);
+  return entryPages.includes(page)
+    ? entryPages.indexOf(page)
+    : entryPages.lastIndexOf(
+        Math.max(...entryPages.filter(entryPage => entryPage < page)),
+      );
+}
 
 const OutlineList = ({ manual: { outline }, page, onOpenPage }) => {
   const { tones } = useTheme();

@@ -50,7 +50,7 @@ function getPageStyle(pageSize, rotatedSize, quarterTurns) {
 }
 
 /** A zoomable page image under the lines of `highlight`. A passage that is printed sideways opens upright. */
-const PageCanvas = ({ manual, page, uri, highlight, onSwipe }) => {
+const PageCanvas = ({ manual, page, uri, highlight, actions, onSwipe }) => {
   // Kept from the first render, so that a refreshed manual or message does not reset the zoom.
   const [{ pageSize, rectangles }] = useState({
     pageSize: manual.pages[page - 1],
@@ -93,6 +93,7 @@ const PageCanvas = ({ manual, page, uri, highlight, onSwipe }) => {
       onSwipe={onSwipe}
       style={tw`bg-black/20`}
       actions={[
+        ...actions,
         {
           icon: 'rotate-right',
           label: 'Rotate page',

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import ResourceState from '../../components/ResourceState.jsx';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useManualDownload } from '../../hooks/useManualDownload.js';
 import { showToast } from '../../utils/toasts.js';
 import PageCanvas from './PageCanvas.jsx';
@@ -41,6 +42,7 @@ const PageContent = ({
 }) => {
   const manual = details.data;
   const isOnline = useIsOnline();
+  const { isCompact } = useLayout();
   const { indexVersion, isDownloaded } = useManualDownload(manualId);
   const image = usePageImage({ manualId, page, skip: mode === 'text' });
   usePageImage({
@@ -85,12 +87,19 @@ const PageContent = ({
     );
   }
   if (image.value && manual?.pages[page - 1]) {
+    // A full-width line is too small to read on a phone, so the text is one tap away there.
+    const textAction = {
+      icon: 'format-size',
+      label: 'Show as text',
+      onPress: () => onChangeMode('text'),
+    };
     return (
       <PageCanvas
         manual={manual}
         page={page}
         uri={image.value}
         highlight={highlight}
+        actions={isCompact ? [textAction] : []}
         onSwipe={onSwipe}
       />
     );

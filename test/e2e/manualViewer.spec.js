@@ -1,0 +1,192 @@
+import { seedManual } from '../../dev/seed/seedManual.js';
+import { createCitedJob } from '../support/manualFactories.js';
+import { VIEWPORTS } from '../support/tablet.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  test,
+} from './fixtures.js';
+import { inspectScreen } from './inspectScreen.js';
+import {
+  expectManualPage,
+  getPageButton,
+  getVisibleElements,
+  goToManualPage,
+} from './manualSteps.js';
+
+const getImageBox = page =>
+  getVisibleElements(page, 'manual-page-image').first().boundingBox();
+
+/** Asserts that the first highlight is in view, centred on the citation's first rectangle of the page image. */
+const expectCitationInView = (page, { rectangles: [expected] }) =>
+  expect(async () => {
+    const highlight = getVisibleElements(page, 'manual-highlight').first();
+    await expect(highlight).toBeInViewport({ ratio: 0.99 });
+    const [box, image] = [
+      await highlight.boundingBox(),
+      await getImageBox(page),
+    ];
+    expect((box.x + box.width / 2 - image.x) / image.width).toBeCloseTo(
+      expected.x + expected.width / 2,
+    );
+    expect((box.y + box.height / 2 - image.y) / image.height).toBeCloseTo(
+      expected.y + expected.height / 2,
+    );
+  }).toPass({ timeout: 15_000 });
+
+/** Moves one finger per `[startOffset, endOffset]` pair horizontally, relative to the centre of the zoom view. */
+async function dragFingers(page, offsetPairs) {
+  const { x, y, width, height } = await getVisibleElements(
+    page,
+    'zoom-view',
+  ).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 8;
+  for (let step = 0; step <= stepCount; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: offsetPairs.map(([start, end]) => ({
+        x: x + width / 2 + start + ((end - start) * step) / stepCount,
+        y: y + height / 2,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
+test('opens a citation at its highlight, then navigates, searches and zooms', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  await seedManual(backend.admin);
+  const citation = await createCitedJob(backend.technician);
+  await tablet.signIn();
+  await tablet.openJob();
+  await page.getByTestId('citation-chip').first().click();
+  await expectManualPage(page, citation.page);
+  await expectCitationInView(page, citation);
+
+  await getButton(page, 'Next page').click();
+  await expect(getVisibleElements(page, 'manual-highlight')).toHaveCount(0);
+  await getButton(page, 'Open full screen').click();
+  await expectManualPage(page, citation.page + 1);
+  await getButton(
+    page,
+    `Back to the citation on page ${citation.page}`,
+  ).click();
+  await expectCitationInView(page, citation);
+  await inspectScreen(page, 'manual-viewer');
+
+  await getField(page, 'Search this manual').fill('CON-2P40-24');
+  await page
+    .getByTestId('manual-search-result')
+    .filter({ hasText: 'Page 13' })
+    .click();
+  await expect(
+    page.getByRole('img', { name: /Page 13.*CON-2P40-24/ }),
+  ).toBeVisible();
+  await inspectScreen(page, 'manual-search');
+
+  await getPageButton(page).click();
+  await getField(page, 'Page').fill('99');
+  await getField(page, 'Page').press('Enter');
+  await expect(page.getByRole('alert')).toContainText('Enter a page from 1 to');
+  await getField(page, 'Page').fill('4');
+  await getField(page, 'Page').press('Enter');
+  await expectManualPage(page, 4);
+  const { y: initialTop } = await getImageBox(page);
+  await getVisibleElements(page, 'zoom-view').hover();
+  await page.mouse.wheel(0, 120);
+  await expect
+    .poll(async () => (await getImageBox(page)).y)
+    .toBeCloseTo(initialTop - 120, -1);
+  await dragFingers(page, [[150, -150]]);
+  await expectManualPage(page, 5);
+
+  await getButton(page, 'All pages').click();
+  await getButton(page, 'Page 3').click();
+  await expectManualPage(page, 3);
+  await getButton(page, 'Contents').click();
+  await page.getByRole('button', { name: /Wiring diagram, page 6/ }).click();
+  await inspectScreen(page, 'manual-outline');
+  const initialBox = await getImageBox(page);
+  expect(initialBox.width).toBeGreaterThan(initialBox.height);
+  const getZoom = async () =>
+    (await getImageBox(page)).width / initialBox.width;
+  for (const expectedZoom of [2.5, 1]) {
+    await getVisibleElements(page, 'zoom-view').dblclick();
+    await expect.poll(getZoom).toBeCloseTo(expectedZoom);
+  }
+  await getButton(page, 'Zoom in').click();
+  await expect.poll(getZoom).toBeCloseTo(1.6);
+  await dragFingers(page, [
+    [-40, -300],
+    [40, 300],
+  ]);
+  await expect.poll(getZoom).toBeGreaterThan(3.5);
+  await expect(
+    getVisibleElements(page, 'manual-page-image').last().locator('img'),
+  ).toHaveJSProperty('naturalWidth', 4096);
+  await getButton(page, 'Rotate page').click();
+  await expect
+    .poll(async () => (await getImageBox(page)).height)
+    .toBeCloseTo(initialBox.width ** 2 / initialBox.height, -1);
+});
+
+test('opens citations and searches the manual of an open job offline', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  await seedManual(backend.admin);
+  const citation = await createCitedJob(backend.technician);
+  await tablet.signIn();
+  await getButton(page, 'Manuals').click();
+  await expect(
+    getVisibleText(page, 'On this tablet', { exact: true }),
+  ).toBeVisible();
+  await tablet.setNetwork('offline');
+  await page.setViewportSize(VIEWPORTS.portrait);
+  await tablet.startApp();
+
+  await tablet.openJob();
+  await page.getByTestId('citation-chip').first().click();
+  await expectCitationInView(page, citation);
+  await getButton(page, 'Back').click();
+
+  await getField(page, 'Question').fill('compressor contactor part number');
+  await getButton(page, 'Search the manual').click();
+  const results = page.getByTestId('manual-search-result');
+  await expect(results).toHaveCount(5);
+  await results.filter({ hasText: 'Page 13' }).click();
+  await expect(getVisibleText(page, /This is the page’s text/)).toBeVisible();
+  await expect(getVisibleElements(page, 'manual-highlight')).toContainText(
+    /contactor/i,
+  );
+  await inspectScreen(page, 'manual-offline-text');
+  await getButton(page, 'Open PDF').click();
+  await expect(page.getByTitle('PDF')).toHaveAttribute(
+    'src',
+    /^blob:.*#page=13&/,
+  );
+  await getButton(page, 'View options').click();
+  await inspectScreen(page, 'manual-options');
+  await page.getByRole('radio', { name: 'Page' }).click();
+
+  // A link that accepts requests and never answers delays neither text nor search.
+  await tablet.setNetwork('stalled');
+  await goToManualPage(page, 12);
+  await expect(getVisibleText(page, /Maintenance schedule/)).toBeVisible();
+  await getField(page, 'Search this manual').fill('CON-2P40-24');
+  await results.filter({ hasText: 'Page 13' }).click();
+  await tablet.setNetwork('online');
+  await expect(
+    page.getByRole('img', { name: /Page 13.*CON-2P40-24/ }),
+  ).toBeVisible();
+});
