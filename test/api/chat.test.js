@@ -14,6 +14,7 @@ import {
   respondWithStream,
   startMockModelServer,
 } from '../support/mockModelServer.js';
+import { createPhoto } from '../support/photoFactories.js';
 import {
   createEquipment,
   createJob,
@@ -77,6 +78,36 @@ describeEachStorage('chat with the fake provider', backend => {
       question,
       reply,
     ]);
+  });
+
+  it('answers from attached photos, waits for an upload and skips a deleted photo', async () => {
+    const { admin, technician } = backend;
+    await seedManual(admin);
+    const job = await createJob(technician);
+    await createEquipment(technician, job);
+    const photos = [
+      await createPhoto(technician, job),
+      await createPhoto(technician, job),
+    ];
+    await technician.delete(`/photos/${photos[1].id}`);
+    const askWithPhotos = async photoIds =>
+      requestReply(
+        technician,
+        (
+          await createMessage(technician, job, {
+            channel: 'photo',
+            text: '',
+            photoIds,
+          })
+        ).id,
+      );
+
+    const { reply } = await askWithPhotos(photos.map(photo => photo.id));
+    assert.match(reply.citations[0].excerpt, /contactor/);
+    assert.match(
+      (await askWithPhotos(['not-uploaded'])).error.message,
+      /upload/,
+    );
   });
 
   it('does not ground a reply about a unit without a manual', async () => {

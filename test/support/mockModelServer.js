@@ -83,6 +83,7 @@ export async function startMockModelServer() {
     ),
   };
   return {
+    environment,
     requests,
     /** Replaces the handlers, `(response, request) => void`, and clears `requests`. */
     setResponses(...nextHandlers) {
