@@ -18,7 +18,7 @@ import StepRow from './StepRow.jsx';
 /** Warnings and tools, then the steps. In landscape the warnings stay in view beside the steps. */
 const PlanContent = ({ plan }) => {
   const { styles } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const { patchRecord } = useRecordWrites();
   const { record: unit } = useRecord('equipment', plan.equipmentId);
   const isLocked = !plan.acknowledgedSafety;
@@ -126,6 +126,7 @@ const PlanContent = ({ plan }) => {
             jobId={plan.jobId}
             equipmentId={unit?.id}
             planId={plan.id}
+            style={isCompact && tw`grow`}
           />
         )}
       </View>
