@@ -1,13 +1,13 @@
 import { getLineChunk } from './manualIndex.js';
 
-export const BM25 = {
+const BM25 = {
   saturation: 1.5,
   pageLengthWeight: 0.6,
   chunkLengthWeight: 0.5,
   // Below 1, since the rarest words of a spoken question are mostly not technical terms.
   rarityExponent: 0.4,
 };
-export const WINDOW_LINE_COUNT = 3;
+const WINDOW_LINE_COUNT = 3;
 
 const createScores = () => ({
   pages: new Map(),

@@ -2,7 +2,7 @@ import { findCodeTerms, findCodeWording, getNumberTerm } from './faultCodes.js';
 import { findPhrases, findVocabularyEntries } from './vocabulary.js';
 import { isStopWord, splitWords, stemWord } from './words.js';
 
-export const CONCEPT_WEIGHTS = {
+const CONCEPT_WEIGHTS = {
   word: 1,
   wordOutsideVocabulary: 0.85,
   wordInPhrase: 0.4,
@@ -10,7 +10,7 @@ export const CONCEPT_WEIGHTS = {
   code: 3,
   codeTableWord: 0.3,
 };
-export const TERM_WEIGHTS = {
+const TERM_WEIGHTS = {
   synonym: 0.9,
   related: 0.6,
   prefix: 0.5,

@@ -1,7 +1,16 @@
 import { findLeadingCode } from '@sightglass/domain/manuals/faultCodes';
-import { searchManual } from '@sightglass/domain/manuals/manualSearch';
-import { listPagePassages } from '@sightglass/domain/manuals/passages';
+import { resolveFollowUp } from '@sightglass/domain/manuals/followUps';
+import { rankPages } from '@sightglass/domain/manuals/pageRanking';
+import {
+  buildPassage,
+  listPagePassages,
+} from '@sightglass/domain/manuals/passages';
 import { createIndexCache } from './indexCache.js';
+import {
+  createModelRanking,
+  fuseSimilarities,
+  RERANKED_PAGE_COUNT,
+} from './modelRanking.js';
 
 const listFaultCodes = index => [
   ...new Set(
@@ -20,8 +29,39 @@ const addManualFields = (manual, passages) =>
     ...passage,
   }));
 
-export function createRetrievalService({ repositories: { manuals } }) {
+export function createRetrievalService(services) {
+  const { manuals } = services.repositories;
   const getIndex = createIndexCache(manuals);
+  const { findSimilarities, rerankCandidates } = createModelRanking(services);
+
+  async function searchWithModels(
+    index,
+    manual,
+    { query, previousQueries, limit = 10, signal },
+  ) {
+    const queryParts = resolveFollowUp(query, previousQueries);
+    const modelQuery = queryParts
+      .map(part => part.query)
+      .join(' ')
+      .trim();
+    if (!modelQuery) {
+      return [];
+    }
+    const { pages, scores } = fuseSimilarities(
+      index,
+      rankPages(index, queryParts),
+      await findSimilarities(manual, modelQuery, signal),
+    );
+    const candidates = pages
+      .slice(0, Math.max(limit, RERANKED_PAGE_COUNT))
+      .map(({ page, score }) => ({
+        passage: buildPassage(index, page, scores),
+        score,
+      }));
+    return (await rerankCandidates(candidates, modelQuery, signal))
+      .slice(0, limit)
+      .map(({ passage }) => passage);
+  }
 
   /** Returns `listItems(index, manual)`, or no items when the manual is not ready. */
   async function listFromIndex(manualId, listItems) {
@@ -32,12 +72,10 @@ export function createRetrievalService({ repositories: { manuals } }) {
   }
 
   return {
-    retrievePassages: ({ manualId, query, previousQueries, limit = 10 }) =>
-      listFromIndex(manualId, (index, manual) =>
-        addManualFields(
-          manual,
-          searchManual(index, { query, previousQueries, limit }),
-        ),
+    /** Returns the best passage of each of the best pages, best first. */
+    retrievePassages: ({ manualId, ...options }) =>
+      listFromIndex(manualId, async (index, manual) =>
+        addManualFields(manual, await searchWithModels(index, manual, options)),
       ),
 
     /** Returns every citable chunk of a page as a passage, in reading order. */
