@@ -39,6 +39,95 @@ const nativeImports = {
     'Reach native-only libraries through useAdapters(); only index.js imports src/adapters/.',
 };
 
+const MISSING_API_MESSAGE = 'Hermes or React Native 0.86 lacks it.';
+
+// The shared configuration declares these globals. `no-undef` reports the others, such as TextDecoder and AbortSignal.
+const MISSING_GLOBALS = [
+  '__dirname',
+  'alert',
+  'Atomics',
+  'document',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+];
+// These exist with a fraction of their members, or give access to any global.
+const PARTIAL_GLOBALS = [
+  'global',
+  'globalThis',
+  'navigator',
+  'process',
+  'URL',
+  'URLSearchParams',
+  'window',
+];
+const MISSING_MEMBERS = [
+  'Array.fromAsync',
+  'Error.isError',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.PluralRules',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+  'Map.groupBy',
+  'Object.groupBy',
+  'Promise.try',
+  'Promise.withResolvers',
+  'RegExp.escape',
+  'signal.reason',
+  'Uint8Array.fromBase64',
+];
+const MISSING_METHODS = [
+  'difference',
+  'formatRange',
+  'formatToParts',
+  'getReader',
+  'intersection',
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'isWellFormed',
+  'symmetricDifference',
+  'throwIfAborted',
+  'toBase64',
+  'toSorted',
+  'toWellFormed',
+  'union',
+];
+const MISSING_SYNTAX = [
+  `CallExpression[callee.property.name=/^(${MISSING_METHODS.join('|')})$/][callee.object.name!='z']`,
+  // Iterator helpers, such as map.values().filter().
+  "MemberExpression[property.name!='next'] > CallExpression.object[callee.property.name=/^(entries|keys|values|matchAll)$/][callee.object.name!='Object']",
+  'Literal[regex.flags=/v/]',
+];
+
+const tabletRuntimeRules = {
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_GLOBALS.map(name => ({ name, message: MISSING_API_MESSAGE })),
+    ...PARTIAL_GLOBALS.map(name => ({
+      name,
+      message: 'React Native implements only part of it.',
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_MEMBERS.map(member => {
+      const [object, property] = member.split('.');
+      return { object, property, message: MISSING_API_MESSAGE };
+    }),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...MISSING_SYNTAX.map(selector => ({
+      selector,
+      message: MISSING_API_MESSAGE,
+    })),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -61,13 +150,17 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.js', '*.jsx', '*.cjs'],
+      files: ['*.js', '*.jsx', '*.cjs', '*.mjs'],
       parser: 'espree',
       parserOptions: {
         ecmaVersion: 'latest',
         sourceType: 'module',
         ecmaFeatures: { jsx: true },
       },
+    },
+    {
+      files: ['./index.js', 'App.jsx', 'src/**', 'domain/**'],
+      rules: tabletRuntimeRules,
     },
     {
       files: ['App.jsx', 'src/**'],
@@ -89,8 +182,12 @@ module.exports = {
       rules: restrictImports(toolingImports, appImports),
     },
     {
-      files: ['server/**', 'dev/**', 'test/**', 'bench/**'],
+      files: ['server/**', 'scripts/**', 'dev/**', 'test/**', 'bench/**'],
       env: { node: true },
+    },
+    {
+      files: ['test/app/**'],
+      env: { jest: true },
     },
     {
       files: ['dev/preview/**', 'test/e2e/**', 'bench/**'],

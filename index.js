@@ -4,7 +4,7 @@ import App from './App.jsx';
 import { name as appName, serverUrl } from './app.json';
 import * as nativeAdapters from './src/adapters/index.js';
 
-const config = { serverUrl };
+const config = { serverUrl: serverUrl.replace(/\/$/, '') };
 const Root = () => <App adapters={nativeAdapters} config={config} />;
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -8,6 +8,8 @@ import { createServer } from 'vite';
 import { migrateDatabase } from '../server/database/migrateDatabase.js';
 import { createLogger } from '../server/logger.js';
 import { signInTestAccount } from './apiClient.js';
+import { DEVICE_API_PORT } from './device/apiPort.js';
+import { startMetro } from './device/startMetro.js';
 import { seedJobs } from './seed/seedJobs.js';
 import { seedCatalog } from './seed/seedCatalog.js';
 import { seedCompany } from './seed/seedCompany.js';
@@ -41,16 +43,33 @@ async function seedSampleData(serverUrl) {
   await seedJobs(await signInTestAccount(serverUrl, 'tech@example.com'));
 }
 
-const isInMemory = parseArgs({
-  options: { 'in-memory': { type: 'boolean', default: false } },
-}).values['in-memory'];
+const { 'in-memory': isInMemory, device: isForDevice } = parseArgs({
+  options: {
+    'in-memory': { type: 'boolean', default: false },
+    device: { type: 'boolean', default: false },
+  },
+}).values;
 const previewPort = Number(process.env.PREVIEW_PORT || 5173);
 // WebAuthn accepts localhost as a relying party, but not an IP address.
 const previewOrigin = `http://localhost:${previewPort}`;
 const mediaDirectory = isInMemory
   ? await fs.mkdtemp(path.join(os.tmpdir(), 'sightglass-media-'))
   : path.join(import.meta.dirname, '../.data/media');
-const environment = { MEDIA_DIRECTORY: mediaDirectory, ...process.env };
+const environment = {
+  MEDIA_DIRECTORY: mediaDirectory,
+  ...process.env,
+  ...(isForDevice && { PORT: String(DEVICE_API_PORT) }),
+};
+
+async function startPreview(serverUrl) {
+  process.env.VITE_SERVER_URL = serverUrl;
+  const preview = await createServer({
+    configFile: path.join(import.meta.dirname, 'preview/vite.config.js'),
+    server: { host: '127.0.0.1', port: previewPort, strictPort: true },
+  });
+  await preview.listen();
+  return { description: previewOrigin, close: () => preview.close() };
+}
 
 if (!isInMemory) {
   await prepareDatabase();
@@ -65,22 +84,19 @@ const backend = await startBackend({
   previewOrigin: [previewOrigin, `http://127.0.0.1:${previewPort}`],
 });
 
-process.env.VITE_SERVER_URL = backend.url;
-const preview = await createServer({
-  configFile: path.join(import.meta.dirname, 'preview/vite.config.js'),
-  server: { host: '127.0.0.1', port: previewPort, strictPort: true },
-});
 await seedSampleData(backend.url);
-await preview.listen();
+const frontend = isForDevice
+  ? startMetro(backend.services.config.host)
+  : await startPreview(backend.url);
 console.log(
-  `\nSightglass is running.\n  App: ${previewOrigin}\n  API: ${backend.url}\n`,
+  `\nSightglass is running.\n  App: ${frontend.description}\n  API: ${backend.url}\n`,
 );
 
 closeWithGrace(async ({ err }) => {
   if (err) {
     console.error(err);
   }
-  await Promise.all([preview.close(), backend.close()]);
+  await Promise.all([frontend.close(), backend.close()]);
   if (isInMemory) {
     await fs.rm(mediaDirectory, { recursive: true });
   }

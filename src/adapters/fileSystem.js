@@ -1,3 +1,4 @@
+import { AxiosHeaders } from 'axios';
 import BlobUtil from 'react-native-blob-util';
 
 const { fs } = BlobUtil;
@@ -17,6 +18,20 @@ async function prepareTarget(path) {
   return absolutePath;
 }
 
+async function removeEntry(path) {
+  if (await fs.exists(resolvePath(path))) {
+    await fs.unlink(resolvePath(path));
+  }
+}
+
+async function moveFile(absoluteSourcePath, path) {
+  // iOS refuses to replace a file.
+  if (await fs.exists(absoluteSourcePath)) {
+    await removeEntry(path);
+  }
+  await fs.mv(absoluteSourcePath, await prepareTarget(path));
+}
+
 async function measureSize({ type, path, size }) {
   if (type !== 'directory') {
     return Number(size);
@@ -32,6 +47,17 @@ async function awaitResponse(task, signal) {
   return { response, status, headers };
 }
 
+/** On iOS the library ignores write errors, so a full disk leaves a truncated file. */
+async function verifyDownload(path, headers) {
+  const expectedSize = headers.get('content-length');
+  if (expectedSize && !headers.has('content-encoding')) {
+    const { size } = await fs.stat(resolvePath(path));
+    if (size !== Number(expectedSize)) {
+      throw new Error(`Wrote ${size} of ${expectedSize} bytes to ${path}`);
+    }
+  }
+}
+
 export const fileSystem = {
   exists: path => fs.exists(resolvePath(path)),
   getUri: async path => `file://${resolvePath(path)}`,
@@ -39,19 +65,10 @@ export const fileSystem = {
   readBase64: path => fs.readFile(resolvePath(path), 'base64'),
   writeBase64: async (path, base64) =>
     fs.writeFile(await prepareTarget(path), base64, 'base64'),
-  importFile: async (sourceUri, path) =>
-    fs.mv(
-      decodeURIComponent(sourceUri.replace('file://', '')),
-      await prepareTarget(path),
-    ),
-  move: async (sourcePath, path) =>
-    fs.mv(resolvePath(sourcePath), await prepareTarget(path)),
-
-  async remove(path) {
-    if (await fs.exists(resolvePath(path))) {
-      await fs.unlink(resolvePath(path));
-    }
-  },
+  importFile: (sourceUri, path) =>
+    moveFile(decodeURIComponent(sourceUri.replace('file://', '')), path),
+  move: (sourcePath, path) => moveFile(resolvePath(sourcePath), path),
+  remove: removeEntry,
 
   getSize: async path =>
     (await fs.exists(resolvePath(path)))
@@ -66,6 +83,7 @@ export const fileSystem = {
     );
     task.progress((received, total) => onProgress(received / total));
     const { response, ...result } = await awaitResponse(task, signal);
+    await verifyDownload(path, AxiosHeaders.from(result.headers));
     return result;
   },
 
@@ -78,7 +96,8 @@ export const fileSystem = {
         ...Object.entries(fields).map(([name, data]) => ({ name, data })),
         {
           name: 'file',
-          filename: fileName,
+          // The library writes the name into the part's header as it is.
+          filename: fileName.replace(/["\r\n]/g, encodeURIComponent),
           data: BlobUtil.wrap(resolvePath(path)),
         },
       ],

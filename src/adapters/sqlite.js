@@ -6,10 +6,13 @@ export const sqlite = {
     return {
       query: async (statement, parameters = []) =>
         (await connection.executeAsync(statement, parameters)).rows._array,
-      /** Runs `[statement, parameters]` pairs in one transaction. */
+      /** Runs one or more `[statement, parameters]` pairs in one transaction. */
       async runBatch(statements) {
         await connection.executeBatchAsync(
-          statements.map(([query, params]) => ({ query, params })),
+          // The library reads an empty array as zero sets of parameters, and skips the statement.
+          statements.map(([query, params]) =>
+            params?.length ? { query, params } : { query },
+          ),
         );
       },
       async close() {

@@ -1,0 +1,3 @@
+<resources>
+    <color name="screen_background">#111827</color>
+</resources>
