@@ -16,7 +16,8 @@ const LENGTHS = {
 const FIRST_LINE_WEIGHT = 0.1;
 const MAX_LINE_GAP = 0.2 * BOX_SCALE;
 
-const CODE_ROW_START = /^\S+( [A-Z\d(–-]| flash| blink|$)/;
+const CODE_ROW_START =
+  /^([A-Za-z]+ ){0,2}?(\S*\d\S*|[A-Z]{2})( [^a-z]| flash| blink|$)/;
 
 const listLines = chunk =>
   chunk.text.split('\n').map((text, offset) => ({
@@ -80,8 +81,14 @@ const areApart = (first, second) =>
   Math.max(first.box[1] - second.box[3], second.box[1] - first.box[3]) >
   MAX_LINE_GAP;
 
-const getCodeShape = line =>
-  findLeadingCodeTerms(line.text)[0]?.replace(/[\d.]+/, '');
+/** Returns 'lettered' for a line that starts with a code such as E4 or LC, 'numeric' for one such as 31, or null. */
+function getCodeShape({ text }) {
+  const [term] = findLeadingCodeTerms(text);
+  if (term) {
+    return /[a-z]/.test(term) ? 'lettered' : 'numeric';
+  }
+  return /^[A-Z]{2} [A-Z][a-z]/.test(text) ? 'lettered' : null;
+}
 
 /** Returns the start of the anchor's section where that is near and its title matches, otherwise of its sentence. */
 function findExcerptStart(lines, anchor, hasMatchingTitle) {
@@ -108,7 +115,19 @@ function findCodeRowRange(lines, anchor) {
     length >= LENGTHS.minRow &&
     getCodeShape(line) === codeShape &&
     CODE_ROW_START.test(line.text);
-  return [anchor, findRangeEnd(lines, anchor, LENGTHS.maxExcerpt, endsRow)];
+  // A code that stands alone under a heading names that whole section.
+  const sectionStart = findRangeStart(
+    lines,
+    anchor,
+    LENGTHS.minSection,
+    line => line.startsSection,
+  );
+  const namesSection =
+    lines[sectionStart].startsSection && !lines[anchor].text.includes(' ');
+  return [
+    namesSection ? sectionStart : anchor,
+    findRangeEnd(lines, anchor, LENGTHS.maxExcerpt, endsRow),
+  ];
 }
 
 /** Returns the range of whole sentences around the anchor, within its section. */

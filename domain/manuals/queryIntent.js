@@ -5,7 +5,7 @@ const SYMPTOM_WORDING =
 const PROCEDURE_WORDING =
   /\bhow (do|to|can|would|should)\b|\b(steps|procedure|walk me|need to)\b|^(replac|remov|install|clean|adjust|test|chang|calibrat)(e|ing)?\b/;
 const SPECIFICATION_WORDING =
-  /\b(what|whats|which|where|how|should|can i|max|maximum|min|minimum|specs?|size|rating|torque|clearances?|factory)\b/;
+  /\b(what|whats|which|where|how|should|can i|max|maximum|min|minimum|specs?|size|rating|torque|clearances?|factory|diagrams?|schematics?|chart|table|list|dimensions|location|part number)\b/;
 const MAX_KEYWORD_COUNT = 3;
 
 /** Classifies normalized text as 'procedure', 'symptom' or 'specification', or as null for a few keywords. */

@@ -2,18 +2,19 @@ import { createNotFoundError } from '@sightglass/domain/errors';
 import { LIMITS } from '@sightglass/domain/limits';
 import { createTextSchema } from '@sightglass/domain/schemas';
 import { z } from 'zod';
-import { sendFile } from '../media/sendFile.js';
+
 import { idParamsSchema } from '../records/recordRoutes.js';
 import { requireReadyManual } from './manualRecords.js';
 import { createPageImageCache, PAGE_IMAGE_SIZES } from './pageImages.js';
 
 const MAX_SEARCH_LIMIT = 50;
 
-export function registerContentRoutes(
-  app,
-  { repositories: { manuals }, mediaStore, retrieval },
-) {
-  const getPageImagePath = createPageImageCache(mediaStore);
+export function registerContentRoutes(app, services) {
+  const {
+    repositories: { manuals },
+    retrieval,
+  } = services;
+  const getPageImage = createPageImageCache(services);
 
   app.get(
     '/manuals/:id/search',
@@ -76,11 +77,9 @@ export function registerContentRoutes(
       if (page < 1 || page > manual.pageCount) {
         throw createNotFoundError('Page');
       }
-      return sendFile(
-        request,
-        reply,
-        await getPageImagePath(manual, page, request.query.size),
-      );
+      return reply
+        .type('image/webp')
+        .send(await getPageImage(manual, page, request.query.size));
     },
   );
 }

@@ -3,8 +3,8 @@ import { formatChunkForModel } from './formatChunkForModel.js';
 const NEAREST_CHUNK_COUNT = 100;
 export const RERANKED_PAGE_COUNT = 10;
 // Fitted with the lexical score's weight at 1; docs/retrieval.md gives the method.
-const EMBEDDING_WEIGHT = 1.1;
-const RERANK_WEIGHT = 1.5;
+const EMBEDDING_WEIGHT = 1.2;
+const RERANK_WEIGHT = 0.3;
 const TIMEOUTS_MS = { embedding: 2000, rerank: 4000 };
 const OUTAGE_BACKOFF_MS = 15_000;
 const MAX_QUERY_LENGTH = 600;

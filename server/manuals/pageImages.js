@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import { createInvalidInputError } from '@sightglass/domain/errors';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
@@ -33,34 +32,37 @@ async function renderPageImage(filePath, pageNumber, longSidePixels) {
     .toBuffer();
 }
 
-/** Returns `getPageImagePath(manual, page, size)`, which renders a page once and keeps the image in the media store. */
-export function createPageImageCache(mediaStore) {
+/** Returns `getPageImage(manual, page, size)`, which renders a page as WebP once and keeps it in the media store. */
+export function createPageImageCache({ mediaStore, logger }) {
   const pendingRenders = new Map();
   const limitConcurrency = pLimit(MAX_CONCURRENT_RENDERS);
 
-  async function renderToStore(key, manual, page, size) {
-    const image = await renderPageImage(
+  async function renderAndStore(key, manual, page, size) {
+    const image = await limitConcurrency(
+      renderPageImage,
       mediaStore.getPath(manual.fileKey),
       page,
       PAGE_IMAGE_SIZES[size],
     );
-    await mediaStore.write(key, image);
+    // Citations must open while the media volume is full.
+    await mediaStore
+      .write(key, image)
+      .catch(error => logger.warn({ err: error }, 'page image was not cached'));
+    return image;
   }
 
-  return async function getPageImagePath(manual, page, size) {
+  return function getPageImage(manual, page, size) {
     const key = createSharedMediaKey(manual.id, 'webp', `${page}-${size}`);
-    const imagePath = mediaStore.getPath(key);
-    await fs.access(imagePath).catch(() => {
+    return mediaStore.read(key).catch(() => {
       if (!pendingRenders.has(key)) {
         pendingRenders.set(
           key,
-          limitConcurrency(renderToStore, key, manual, page, size).finally(() =>
+          renderAndStore(key, manual, page, size).finally(() =>
             pendingRenders.delete(key),
           ),
         );
       }
       return pendingRenders.get(key);
     });
-    return imagePath;
   };
 }

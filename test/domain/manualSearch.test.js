@@ -44,7 +44,7 @@ const boilerIndex = createIndex([
   [
     '# Alarm codes',
     'E-01 Flow sensor open. Reseat its plug.',
-    'E-10 Flue sensor shorted. Fit a new one.',
+    'U10 Flue sensor shorted. Fit a new one.',
     '31 Vent blocked. Clear the terminal.',
   ],
   [
