@@ -12,6 +12,9 @@ import { useManualIndex } from './useManualIndex.js';
 
 const CONTEXT_HEIGHT = 96;
 
+/** Removes the line breaks inside sentences, so that they wrap to the screen. Table rows and list items keep theirs. */
+const reflowText = text => text.replace(/([a-z,])\n(?=[a-z]{2})/g, '$1 ');
+
 /** Returns the text before and after `excerpt`. An excerpt that a newer index words differently precedes the whole text. */
 function splitAroundExcerpt(text, excerpt) {
   const start = excerpt ? text.indexOf(excerpt) : -1;
@@ -33,7 +36,9 @@ const HighlightedText = ({ text, excerpt }) => {
     });
   return (
     <ScrollColumn ref={scrollRef} tabIndex={0} contentStyle={tw`gap-2`}>
-      {textBefore ? <AppText selectable>{textBefore}</AppText> : null}
+      {textBefore ? (
+        <AppText selectable>{reflowText(textBefore)}</AppText>
+      ) : null}
       {excerpt ? (
         <View
           key={textBefore.length}
@@ -42,11 +47,11 @@ const HighlightedText = ({ text, excerpt }) => {
           style={tw`-mx-3 px-2 py-2 rounded-lg border-l-4 border-yellow-500 bg-yellow-200`}
         >
           <AppText selectable style={tw`text-gray-900`}>
-            {excerpt}
+            {reflowText(excerpt)}
           </AppText>
         </View>
       ) : null}
-      {textAfter ? <AppText selectable>{textAfter}</AppText> : null}
+      {textAfter ? <AppText selectable>{reflowText(textAfter)}</AppText> : null}
     </ScrollColumn>
   );
 };
@@ -65,7 +70,7 @@ const PageText = ({ manualId, missingVersion, page, excerpt, notice }) => {
       <ResourceState resource={{ data: text, error, refetch: retry }}>
         {() => (
           <>
-            <Notice style={tw`m-3 mb-0`} {...notice} />
+            <Notice style={tw`m-3 mb-2`} {...notice} />
             {text || excerpt ? (
               <HighlightedText text={text} excerpt={excerpt} />
             ) : (
