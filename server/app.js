@@ -3,21 +3,35 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@sightglass/domain/limits';
 import { API_RESPONSE_HEADER } from '@sightglass/domain/protocol';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { FEATURE_ROUTES } from './featureRoutes.js';
 import { registerAccessControl } from './http/accessControl.js';
-import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import {
+  handleError,
+  handleParserError,
+  handleUnknownRoute,
+} from './http/errorHandler.js';
+import { limitJsonValues } from './http/jsonValueLimit.js';
+import { registerOpenApi } from './http/openApi.js';
 import { registerRateLimits } from './http/rateLimits.js';
+import {
+  exemptHandlerFromIdleTimeout,
+  TIMEOUT_OPTIONS,
+} from './http/timeouts.js';
+import { registerConnectionDraining } from './lifecycle/connectionDraining.js';
+import { registerPeriodicCleanup } from './lifecycle/periodicCleanup.js';
+import { registerRequestMonitoring } from './monitoring/requestMonitoring.js';
 import { createServices } from './services.js';
 
 /** Registers every feature's routes behind access control. Each receives `services` as its options. */
 async function registerFeatureRoutes(app, services) {
   registerAccessControl(app, services);
-  await registerRateLimits(app);
+  await registerRateLimits(app, services);
+  await registerOpenApi(app);
   FEATURE_ROUTES.forEach(registerRoutes =>
     app.register(registerRoutes, services),
   );
@@ -32,11 +46,18 @@ export function createApp(dependencies) {
   const { config, logger } = dependencies;
   const app = Fastify({
     loggerInstance: logger,
+    logController: new LogController({
+      disableRequestLogging: true,
+      requestIdLogLabel: 'requestId',
+    }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     routerOptions: { maxParamLength: 200 },
     frameworkErrors: handleError,
+    clientErrorHandler: handleParserError,
+    return503OnClosing: false,
+    ...TIMEOUT_OPTIONS,
   });
   app.decorate('services', createServices(dependencies));
   app.setValidatorCompiler(validatorCompiler);
@@ -49,6 +70,11 @@ export function createApp(dependencies) {
       'cache-control': 'private, no-store',
     });
   });
+  app.addHook('onRequest', exemptHandlerFromIdleTimeout);
+  app.addHook('preValidation', limitJsonValues);
+  registerRequestMonitoring(app);
+  registerConnectionDraining(app, config.shutdownTimeoutMs);
+  registerPeriodicCleanup(app, dependencies);
   app.register(helmet);
   app.register(multipart);
   app.register(registerFeatureRoutes, app.services);

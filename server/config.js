@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { StartupError } from './lifecycle/startup.js';
 
 /** A comma-separated environment variable. */
 export const listSchema = z
@@ -23,7 +24,7 @@ export function parseEnvironment(schema, environment) {
     const lines = result.error.issues.map(
       issue => `  ${issue.path.join('.')}: ${issue.message}`,
     );
-    throw new Error(`Invalid configuration:\n${lines.join('\n')}`);
+    throw new StartupError(`Invalid configuration:\n${lines.join('\n')}`);
   }
   return result.data;
 }
@@ -34,17 +35,41 @@ const createCheckedListSchema = (pattern, message) =>
 const databaseSchema = z.object({
   DATABASE_URL: z
     .string('required, for example postgres://user:password@host/sightglass')
-    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    .regex(/^postgres(ql)?:\/\//, {
+      error: 'expected a postgres:// URL',
+      abort: true,
+    })
+    .refine(
+      url => URL.canParse(url.replace('@/', '@localhost/')),
+      'expected a valid URL; percent-encode special characters in the password',
+    ),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
 });
 
+const portSchema = z.coerce
+  .number('expected a port number')
+  .int()
+  .min(0)
+  .max(65535);
+
 const environmentSchema = databaseSchema.extend({
   MEDIA_DIRECTORY: z.string('required: the directory for photos and manuals'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  TRUSTED_PROXIES: listSchema,
+  PORT: portSchema.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().min(0).max(3600).default(20),
+  TRUSTED_PROXIES: listSchema.pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'expected an IP address or a CIDR range, such as 10.0.0.0/8',
+      ),
+    ),
+  ),
   PASSKEY_RP_ID: z
     .string('required: the public host name, such as sightglass.example.com')
     .toLowerCase()
@@ -97,6 +122,9 @@ export function readConfig(environment) {
     mediaDirectory: path.resolve(values.MEDIA_DIRECTORY),
     host: values.HOST,
     port: values.PORT,
+    metrics: { host: values.METRICS_HOST, port: values.METRICS_PORT },
+    databasePoolSize: values.DATABASE_POOL_SIZE,
+    shutdownTimeoutMs: values.SHUTDOWN_TIMEOUT_SECONDS * 1000,
     trustedProxies: values.TRUSTED_PROXIES,
     passkeys: buildPasskeyConfig(values),
   };

@@ -1,14 +1,17 @@
-import closeWithGrace from 'close-with-grace';
 import { createApp } from './app.js';
-import { createDependencies } from './dependencies.js';
+import { runService } from './lifecycle/runService.js';
+import { rethrowAsStartupError } from './lifecycle/startup.js';
 
-const dependencies = createDependencies(process.env);
-const { config, logger, closeStorage } = dependencies;
-const app = createApp(dependencies);
-await app.listen({ host: config.host, port: config.port });
-
-closeWithGrace({ logger }, async ({ err }) => {
-  logger[err ? 'error' : 'info']({ err }, 'API is stopping');
-  await app.close();
-  await closeStorage();
+await runService('API', async dependencies => {
+  const { host, port } = dependencies.config;
+  const app = createApp(dependencies);
+  await app.ready();
+  await app
+    .listen({
+      host,
+      port,
+      listenTextResolver: address => `API listening at ${address}`,
+    })
+    .catch(rethrowAsStartupError('Cannot listen on HOST and PORT'));
+  return () => app.close();
 });

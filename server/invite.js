@@ -4,11 +4,12 @@ import { createAccountRepository } from './auth/accountRepository.js';
 import { inviteUser } from './auth/invitations.js';
 import { readDatabaseConfig } from './config.js';
 import { connectDatabase } from './database/connection.js';
+import { verifySchemaVersion } from './database/migrateDatabase.js';
+import { runStartup, StartupError } from './lifecycle/startup.js';
 import { createLogger } from './logger.js';
 
 const USAGE =
   'Usage: npm run invite -- --email ADDRESS [--role technician|admin] [--name NAME]';
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 function parseInvitee() {
   const option = { type: 'string' };
@@ -21,14 +22,16 @@ function parseInvitee() {
     const lines = error.issues?.map(
       issue => `--${issue.path[0]}: ${issue.message}`,
     ) ?? [error.message];
-    throw new Error([...lines, USAGE].join('\n'));
+    throw new StartupError([...lines, USAGE].join('\n'));
   }
 }
 
 async function printInvitation() {
   const invitee = parseInvitee();
   const { databaseUrl, logLevel } = readDatabaseConfig(process.env);
-  const database = connectDatabase(databaseUrl, createLogger(logLevel));
+  const logger = createLogger(logLevel);
+  await verifySchemaVersion(databaseUrl, logger);
+  const database = connectDatabase(databaseUrl, logger);
   const { kind, email, role, code, expiresAt } = await createAccountRepository(
     database,
   )
@@ -46,13 +49,4 @@ Enter the e-mail and then the code under "First time here?" on the Sign-in scree
   }
 }
 
-try {
-  await printInvitation();
-} catch (error) {
-  console.error(
-    error.code === UNDEFINED_TABLE_SQLSTATE
-      ? 'The database at DATABASE_URL is not migrated. Run `npm run migrate` first.'
-      : error.message || error.code,
-  );
-  process.exitCode = 1;
-}
+await runStartup(printInvitation);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { createAccountRepository } from './auth/accountRepository.js';
 import { createCatalogRepository } from './catalog/catalogRepository.js';
 import { createEstimateNumberRepository } from './estimates/estimateNumberRepository.js';
+import { createRateLimitRepository } from './http/rateLimitRepository.js';
 import { createManualRepository } from './manuals/manualRepository.js';
 import { createConnectionRepository } from './realtime/connectionRepository.js';
 import { createRecordRepository } from './records/recordRepository.js';
@@ -13,5 +14,6 @@ export const createRepositories = database => ({
   catalog: createCatalogRepository(database),
   estimateNumbers: createEstimateNumberRepository(database),
   connections: createConnectionRepository(database),
+  rateLimits: createRateLimitRepository(database),
   records: createRecordRepository(database),
 });

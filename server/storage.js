@@ -1,12 +1,21 @@
-import { connectDatabase } from './database/connection.js';
+import { createPool, createQueryBuilder } from './database/connection.js';
 import { createMediaStore } from './media/mediaStore.js';
 import { createRepositories } from './repositories.js';
 import { createTaskQueue } from './tasks/taskQueue.js';
 
+const QUERY_TIMEOUT_MS = 30_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
+
 /** Connects to PostgreSQL and the media directory. */
 export function openStorage(config, logger) {
-  const database = connectDatabase(config.databaseUrl, logger);
+  const databasePool = createPool(config.databaseUrl, logger, {
+    max: config.databasePoolSize,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+  });
+  const database = createQueryBuilder(databasePool);
   return {
+    databasePool,
     repositories: createRepositories(database),
     mediaStore: createMediaStore(config.mediaDirectory),
     taskQueue: createTaskQueue(database),

@@ -5,6 +5,7 @@ import { createMemoryCatalogRepository } from './repositories/catalogRepository.
 import { createMemoryConnectionRepository } from './repositories/connectionRepository.js';
 import { createMemoryEstimateNumberRepository } from './repositories/estimateNumberRepository.js';
 import { createMemoryManualRepository } from './repositories/manualRepository.js';
+import { createMemoryRateLimitRepository } from './repositories/rateLimitRepository.js';
 import { createMemoryRecordRepository } from './repositories/recordRepository.js';
 
 /** The in-memory counterpart of `openStorage`. Media files still go to `config.mediaDirectory`. */
@@ -16,6 +17,7 @@ export const openMemoryStorage = (config, logger) => ({
     catalog: createMemoryCatalogRepository(),
     estimateNumbers: createMemoryEstimateNumberRepository(),
     connections: createMemoryConnectionRepository(),
+    rateLimits: createMemoryRateLimitRepository(),
     records: createMemoryRecordRepository(),
   },
   mediaStore: createMediaStore(config.mediaDirectory),

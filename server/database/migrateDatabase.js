@@ -1,28 +1,91 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { runMigrations } from 'graphile-worker';
-import { FileMigrationProvider, Migrator } from 'kysely';
-import { connectDatabase } from './connection.js';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  FileMigrationProvider,
+  Migrator,
+  sql,
+} from 'kysely';
+import pg from 'pg';
+import { StartupError } from '../lifecycle/startup.js';
+import { connectDatabase, DatabaseUnavailableError } from './connection.js';
 
-/** Applies pending application and task queue migrations. Returns the names of the applied application migrations. */
-export async function migrateDatabase(databaseUrl, logger) {
+const provider = new FileMigrationProvider({
+  fs,
+  path,
+  migrationFolder: path.join(import.meta.dirname, 'migrations'),
+});
+
+/** Runs `callback(database)` on a pool without a query timeout. A database failure becomes a StartupError. */
+async function runWithDatabase(databaseUrl, logger, callback) {
   const database = connectDatabase(databaseUrl, logger);
   try {
-    const provider = new FileMigrationProvider({
-      fs,
-      path,
-      migrationFolder: path.join(import.meta.dirname, 'migrations'),
-    });
-    const { error, results } = await new Migrator({
-      db: database,
-      provider,
-    }).migrateToLatest();
-    if (error) {
-      throw error;
+    return await callback(database);
+  } catch (error) {
+    if (
+      error instanceof DatabaseUnavailableError ||
+      error instanceof pg.DatabaseError
+    ) {
+      const { message, code, hint = '' } = error.cause ?? error;
+      throw new StartupError(
+        `Cannot use the database at DATABASE_URL: ${message || code}. ${hint}`.trim(),
+      );
     }
-    await runMigrations({ connectionString: databaseUrl });
-    return results.map(result => result.migrationName);
+    throw error;
   } finally {
     await database.destroy();
   }
 }
+
+async function listAppliedMigrations(database) {
+  const { rows: tables } =
+    await sql`select where to_regclass(${DEFAULT_MIGRATION_TABLE}) is not null`.execute(
+      database,
+    );
+  const rows =
+    tables.length > 0
+      ? await database
+          .selectFrom(DEFAULT_MIGRATION_TABLE)
+          .select('name')
+          .execute()
+      : [];
+  return rows.map(row => row.name);
+}
+
+/** Returns the names of the migrations that are not applied. Throws when the database has one that this version lacks. */
+async function listPendingMigrations(database) {
+  const knownNames = Object.keys(await provider.getMigrations());
+  const appliedNames = await listAppliedMigrations(database);
+  const unknownNames = appliedNames.filter(name => !knownNames.includes(name));
+  if (unknownNames.length > 0) {
+    throw new StartupError(
+      `The database at DATABASE_URL was migrated by a newer version of Sightglass (${unknownNames.join(', ')}). Run that version, or restore a backup from before the upgrade.`,
+    );
+  }
+  return knownNames.filter(name => !appliedNames.includes(name));
+}
+
+/** Throws a StartupError unless the database has exactly the migrations of this version. */
+export const verifySchemaVersion = (databaseUrl, logger) =>
+  runWithDatabase(databaseUrl, logger, async database => {
+    if ((await listPendingMigrations(database)).length > 0) {
+      throw new StartupError(
+        'The database at DATABASE_URL is not migrated. Run `npm run migrate` first.',
+      );
+    }
+  });
+
+/** Applies pending task queue and application migrations. Returns the names of the applied application migrations. */
+export const migrateDatabase = (databaseUrl, logger) =>
+  runWithDatabase(databaseUrl, logger, async database => {
+    const pendingNames = await listPendingMigrations(database);
+    // The task queue is first, so that a current application schema implies that the queue exists.
+    await runMigrations({ connectionString: databaseUrl });
+    const migrator = new Migrator({ db: database, provider });
+    const { error } = await migrator.migrateToLatest();
+    if (error) {
+      throw error;
+    }
+    return pendingNames;
+  });

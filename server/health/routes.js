@@ -1,24 +1,13 @@
-import { CodedError } from '@sightglass/domain/errors';
-
 export default async function registerHealthRoutes(app, { repositories }) {
   app.get(
     '/health',
     {
       config: { access: 'public' },
-      logLevel: 'warn',
+      logLevel: app.log.isLevelEnabled('info') ? 'warn' : undefined,
       schema: { summary: 'Check that the database answers' },
     },
     async () => {
-      try {
-        await repositories.checkConnection();
-      } catch (cause) {
-        throw new CodedError(
-          503,
-          'database_unavailable',
-          'The database does not answer.',
-          { cause },
-        );
-      }
+      await repositories.checkConnection();
       return { status: 'ok' };
     },
   );

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import {
   CodedError,
   createInvalidInputError,
@@ -5,8 +6,26 @@ import {
   createTooLargeError,
 } from '@sightglass/domain/errors';
 import { formatMegabytes, LIMITS } from '@sightglass/domain/limits';
+import { API_RESPONSE_HEADER } from '@sightglass/domain/protocol';
+import { DatabaseUnavailableError } from '../database/connection.js';
 
 const MAX_REPORTED_ISSUES = 5;
+
+// Two errno names, and PostgreSQL's SQLSTATE disk_full.
+const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+
+const PARSER_ERRORS = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    'too_large',
+    'The address and headers are larger than the limit of 16 kB.',
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [
+    408,
+    'timeout',
+    'The request did not arrive in time. Try again.',
+  ],
+};
 
 const formatValidationIssue = ({ instancePath, message }) =>
   [instancePath.slice(1).replaceAll('/', '.'), message]
@@ -30,7 +49,14 @@ export function toCodedError(error) {
       `The request is larger than the limit of ${formatMegabytes(LIMITS.jsonBodyBytes)}.`,
     );
   }
-  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
+  if (error instanceof DatabaseUnavailableError) {
+    return new CodedError(
+      503,
+      error.code,
+      'The database does not answer. Try again shortly.',
+    );
+  }
+  if (STORAGE_FULL_CODES.includes(error.code)) {
     return new CodedError(
       507,
       'storage_full',
@@ -49,6 +75,7 @@ export function toCodedError(error) {
 
 export function handleError(error, request, reply) {
   const { statusCode, code, message } = toCodedError(error);
+  request.errorCode = code;
   if (statusCode >= 500) {
     request.log.error({ err: error }, 'request failed');
   }
@@ -60,3 +87,27 @@ export function handleError(error, request, reply) {
 
 export const handleUnknownRoute = (request, reply) =>
   handleError(createNotFoundError('Route'), request, reply);
+
+/** Answers a request that Node.js rejected before routing, in the format of every other error. */
+export function handleParserError(error, socket) {
+  const [statusCode, code, message] = PARSER_ERRORS[error.code] ?? [
+    400,
+    'bad_request',
+    'The request is not valid HTTP.',
+  ];
+  const body = JSON.stringify({ error: { code, message } });
+  if (socket.writable) {
+    socket.write(
+      [
+        `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+        `${API_RESPONSE_HEADER}: none`,
+        'connection: close',
+        'content-type: application/json',
+        `content-length: ${body.length}`,
+        '',
+        body,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
+}

@@ -2,6 +2,24 @@ import rateLimit from '@fastify/rate-limit';
 import { CodedError } from '@sightglass/domain/errors';
 import { LIMITS } from '@sightglass/domain/limits';
 
+/** Returns a store class for @fastify/rate-limit whose counters all API processes share. */
+const createSharedStore = rateLimits =>
+  class SharedStore {
+    incr(key, callback, windowMs) {
+      rateLimits
+        .countRequest(key, windowMs)
+        .then(
+          ({ requestCount, remainingMs }) =>
+            callback(null, { current: requestCount, ttl: remainingMs }),
+          callback,
+        );
+    }
+
+    child() {
+      return this;
+    }
+  };
+
 async function enforceLimit(checkLimit, request, reply) {
   const limit = await checkLimit(request);
   if (limit.isExceeded) {
@@ -18,14 +36,18 @@ async function enforceLimit(checkLimit, request, reply) {
  * Limits public POST routes per address, and routes that declare `config.usesAi` per user.
  * A socket, whose user is known only after its first message, calls `app.enforceAiRateLimit(request)`.
  */
-export async function registerRateLimits(app) {
-  await app.register(rateLimit, { global: false, timeWindow: 60_000 });
+export async function registerRateLimits(app, { repositories }) {
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: 60_000,
+    store: createSharedStore(repositories.rateLimits),
+  });
   const checkPublicLimit = app.createRateLimit({
     max: LIMITS.publicRequestsPerMinute,
   });
   const checkAiLimit = app.createRateLimit({
     max: LIMITS.aiRequestsPerMinute,
-    keyGenerator: request => request.user.id,
+    keyGenerator: request => `user:${request.user.id}`,
   });
 
   app.decorate('enforceAiRateLimit', request =>

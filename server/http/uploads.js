@@ -15,6 +15,8 @@ async function saveMultipartBody(request, maxBytes) {
   }
   try {
     return await request.saveRequestFiles({
+      tmpdir:
+        await request.server.services.mediaStore.ensureTemporaryDirectory(),
       limits: {
         fileSize: maxBytes,
         files: 1,
@@ -23,6 +25,8 @@ async function saveMultipartBody(request, maxBytes) {
       },
     });
   } catch (error) {
+    // Most clients read the response only after they have sent the whole body.
+    request.raw.unpipe().resume();
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
       throw tooLargeError;
     }

@@ -1,0 +1,17 @@
+const CLEANUP_INTERVAL_MS = 10 * 60_000;
+
+/** Removes the temporary files of killed processes and expired rate limit counters, at start-up and at each interval. */
+export function registerPeriodicCleanup(app, { mediaStore, repositories }) {
+  async function runCleanup() {
+    try {
+      await mediaStore.removeStaleTemporaryFiles();
+      await repositories.rateLimits.deleteExpired();
+    } catch (error) {
+      app.log.warn({ err: error }, 'periodic cleanup failed');
+    }
+  }
+
+  const timer = setInterval(runCleanup, CLEANUP_INTERVAL_MS).unref();
+  app.addHook('onReady', runCleanup);
+  app.addHook('onClose', async () => clearInterval(timer));
+}
