@@ -8,9 +8,10 @@ const BACK_REFERENCE =
   /^\W*(and|so|ok|okay|then|now|what about|how about|what if)\b|\b(it|its|that|this|those|these|them|they|same|still)\b/;
 // Words that can be asked about any subject.
 const GENERIC_STEMS = new Set(
-  `adjust bad buy cause change check clean clear correct cost done exactly explain find fine first fix good install locate
-  location long measure new next normal number often order part range read remove repair replace reset safe size spec step
-  test thanks tool value verify work yeah yes`
+  `adjust bad buy cause change check clean clear continue correct cost detail difference done exactly explain find fine
+  first fix good help idea install issue likely locate location long luck measure new next nope normal nothing number often
+  option order part possible problem range read reason remove repair replace reset safe simple size spec step test thanks
+  tool understand value verify work yeah yep yes`
     .split(/\s+/)
     .map(stemWord),
 );

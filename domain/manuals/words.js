@@ -40,7 +40,7 @@ const DIGIT_SEQUENCE = new RegExp(
 
 const BASE_FORMS = new Map([
   ...splitList(
-    'no never cannot cant wont doesnt dont didnt isnt arent wasnt aint unable',
+    'no never cannot cant wont doesnt dont didnt isnt arent wasnt hasnt couldnt wouldnt aint unable',
   ).map(word => [word, 'not']),
   ...splitList(`froze:freeze frozen:freeze blew:blow blown:blow lit:light ran:run sticks:stuck sticking:stuck burnt:burn
     worn:wear broke:broken lost:loss lose:loss loses:loss losing:loss goes:go went:go came:come drew:draw fell:fall

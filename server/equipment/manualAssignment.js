@@ -27,31 +27,38 @@ export const assignManual = (unit, candidates) =>
         manualId: listMatchingManuals(candidates, unit)[0]?.id ?? null,
       };
 
-/** Matches the units of all jobs that are not closed against the current library. */
-export async function rematchEquipment({ manuals, records }) {
-  const candidatesByManufacturer = new Map();
+const saveAssignment = (records, ownerId, unit) =>
+  records.transact(ownerId, async transaction => {
+    const current = await transaction.find(equipmentType.collection, unit.id);
+    if (current?.version === unit.version) {
+      await saveRecord(transaction, equipmentType, unit, current);
+    }
+  });
+
+/** Returns whether any unit that has or matches the manual needed another one. */
+async function correctAssignments({ manuals, records }, manualId) {
+  const library = await manuals.listManuals({ filter: AVAILABLE_MANUALS });
+  const changedManuals = library.filter(({ id }) => id === manualId);
+  let hasChanges = false;
   for (const { ownerId, unit } of await records.listEquipmentInOpenJobs()) {
-    if (!candidatesByManufacturer.has(unit.manufacturer)) {
-      candidatesByManufacturer.set(
-        unit.manufacturer,
-        await loadCandidateManuals(manuals, unit),
-      );
-    }
-    const assigned = assignManual(
-      unit,
-      candidatesByManufacturer.get(unit.manufacturer),
-    );
+    const isAffected =
+      unit.manualId === manualId ||
+      listMatchingManuals(changedManuals, unit).length > 0;
+    const assigned = isAffected ? assignManual(unit, library) : unit;
     if (assigned.manualId !== unit.manualId) {
-      await records.transact(ownerId, async transaction => {
-        const current = await transaction.find(
-          equipmentType.collection,
-          unit.id,
-        );
-        // A write since the listing has matched the unit itself.
-        if (current?.version === unit.version) {
-          await saveRecord(transaction, equipmentType, assigned, current);
-        }
-      });
+      hasChanges = true;
+      await saveAssignment(records, ownerId, assigned);
     }
+  }
+  return hasChanges;
+}
+
+/**
+ * After a change to a manual, matches the units of jobs that are not closed again. The library or a unit can change
+ * during a pass, so passes repeat until one finds nothing to correct.
+ */
+export async function rematchEquipment(repositories, { manualId }) {
+  if (await correctAssignments(repositories, manualId)) {
+    await rematchEquipment(repositories, { manualId });
   }
 }

@@ -89,7 +89,7 @@ export function registerAdminRoutes(
         return formatManual(manual);
       }
       const changed = await manuals.updateManual(manual.id, changes);
-      await enqueueRematching(taskQueue);
+      await enqueueRematching(taskQueue, manual.id);
       return formatManual(changed);
     },
   );

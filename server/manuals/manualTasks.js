@@ -11,5 +11,6 @@ export const enqueueIndexCompletion = createEnqueueFunction(
   'completeManualIndex',
 );
 
-export const enqueueRematching = taskQueue =>
-  taskQueue.enqueue('rematchEquipment', {});
+// Without a job key, since a running task may have read the manual before its latest change.
+export const enqueueRematching = (taskQueue, manualId) =>
+  taskQueue.enqueue('rematchEquipment', { manualId });

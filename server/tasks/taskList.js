@@ -13,7 +13,8 @@ export const createTaskList = services => ({
       concurrency: 2,
       tasks: {
         ingestManual: payload => ingestManual(services, payload),
-        rematchEquipment: () => rematchEquipment(services.repositories),
+        rematchEquipment: payload =>
+          rematchEquipment(services.repositories, payload),
       },
     },
     {

@@ -103,7 +103,7 @@ export async function ingestManual(services, { manualId }) {
     if (needsIngestion(manual)) {
       await processManual(services, manual);
     }
-    await enqueueRematching(taskQueue);
+    await enqueueRematching(taskQueue, manualId);
     await enqueueIndexCompletion(taskQueue, manualId);
   } catch (error) {
     if (!(error instanceof CodedError)) {

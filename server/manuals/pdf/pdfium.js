@@ -18,6 +18,12 @@ export function withMemory(byteCount, callback) {
   const pointer = runtime.wasmExports.malloc(byteCount);
   try {
     return callback(pointer);
+  } catch (error) {
+    if (error instanceof WebAssembly.RuntimeError) {
+      // A trap leaves PDFium's heap inconsistent. Exiting ends only this thread, and its pool starts a new one.
+      process.exit(1);
+    }
+    throw error;
   } finally {
     runtime.wasmExports.free(pointer);
   }
