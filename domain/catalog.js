@@ -8,6 +8,9 @@ export const CATALOG_FIELDS = {
   supplier: { label: 'Supplier' },
 };
 
+/** The width of a spreadsheet. */
+export const MAX_COLUMN_COUNT = 16_384;
+
 /** Returns the spreadsheet name of the zero-based column `index`: A, B, … Z, AA. */
 export const getColumnLetters = index =>
   (index >= 26 ? getColumnLetters(Math.floor(index / 26) - 1) : '') +

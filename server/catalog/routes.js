@@ -1,4 +1,4 @@
-import { CATALOG_FIELDS } from '@sightglass/domain/catalog';
+import { CATALOG_FIELDS, MAX_COLUMN_COUNT } from '@sightglass/domain/catalog';
 import { LIMITS } from '@sightglass/domain/limits';
 import { getManufacturerKey as getSupplierKey } from '@sightglass/domain/manuals/manualMatching';
 import {
@@ -11,8 +11,6 @@ import { z } from 'zod';
 import { receiveUpload } from '../http/uploads.js';
 import { listOffers, searchCatalog } from './catalogSearch.js';
 import { createPriceListParser } from './priceList/priceListParser.js';
-
-const MAX_COLUMN_INDEX = 16_383;
 
 function parseJsonField(text, context) {
   try {
@@ -33,7 +31,7 @@ const fieldsSchema = z.object({
     .pipe(
       z.partialRecord(
         z.enum(Object.keys(CATALOG_FIELDS)),
-        z.int().min(0).max(MAX_COLUMN_INDEX).nullable(),
+        z.int().min(0).lt(MAX_COLUMN_COUNT).nullable(),
       ),
     )
     .optional(),

@@ -24,20 +24,14 @@ async function parseContent(content, options) {
     await readSheets(Buffer.from(content)),
     options?.columns,
   );
-  const { parts, skippedRows } = readParts(tables, {
-    supplier: 'Any',
-    ...options,
-  });
-  return {
-    parts: parts.map(({ mpn, description, price, stock }) => [
-      mpn,
-      description,
-      price,
-      stock,
-    ]),
-    skippedRows,
-    ignoredSheets,
-  };
+  const parts = [];
+  const { skippedRows } = readParts(
+    tables,
+    { supplier: 'Any', ...options },
+    ({ mpn, description, price, stock }) =>
+      parts.push([mpn, description, price, stock]),
+  );
+  return { parts, skippedRows, ignoredSheets };
 }
 
 describe('price lists as people save them', () => {
@@ -168,6 +162,9 @@ describe('price lists that cannot be read safely', () => {
         message: /500,000 rows/,
       },
     ));
+
+  it('refuses more columns than a spreadsheet has', () =>
+    assert.rejects(parseContent(','.repeat(20_000)), { statusCode: 413 }));
 
   it('answers any text with parts or a coded error', () =>
     fc.assert(

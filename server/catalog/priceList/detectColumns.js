@@ -1,5 +1,7 @@
 import { parseAmount } from '@sightglass/domain/amounts';
+import { MAX_COLUMN_COUNT } from '@sightglass/domain/catalog';
 import { normalizeSearchText } from '@sightglass/domain/jobSearch';
+import { createCellLimitError } from './importErrors.js';
 import { readText } from './readCells.js';
 
 export const MAX_HEADER_ROW_NUMBER = 50;
@@ -55,6 +57,9 @@ const normalizeHeader = cell =>
 
 /** Returns, for each field that `cells` names, the indexes of its best matching cells. A cell serves one field. */
 function matchHeaderCells(cells) {
+  if (cells.length > MAX_COLUMN_COUNT) {
+    throw createCellLimitError();
+  }
   const headers = cells.map(normalizeHeader);
   const indexesByField = {};
   for (const [field, patterns] of HEADER_PATTERNS) {

@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { createCellLimitError } from './importErrors.js';
 
 const IDLE_TIMEOUT_MS = 30_000;
-const MAX_HEAP_MEGABYTES = 1536;
+const MAX_HEAP_MEGABYTES = 2048;
 
 /** Parses price lists in a worker thread, one at a time. The idle thread exits and frees its memory. */
 export function createPriceListParser() {

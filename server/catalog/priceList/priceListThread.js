@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import { CodedError } from '@sightglass/domain/errors';
-import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
 import { countFilledCells } from './detectColumns.js';
 import { findTables } from './findTables.js';
 import { readText } from './readCells.js';
@@ -24,8 +23,8 @@ function serializeError(error) {
   return { statusCode, code, message };
 }
 
-const summarizeParts = ({ parts, skippedRows }, ignoredSheets) => ({
-  partCount: parts.length,
+const summarizeParts = ({ partCount, skippedRows }, ignoredSheets) => ({
+  partCount,
   skippedCount: skippedRows.length,
   skippedRows: skippedRows.slice(0, MAX_REPORTED_SKIPPED_ROWS),
   ignoredSheets,
@@ -46,25 +45,37 @@ function buildPreview({ tables, mainTable, ignoredSheets }, options) {
       .map(({ cells }) => formatPreviewCells(cells)),
   };
   try {
-    const content = readParts(tables, {
-      ...options,
-      supplier: options.supplier ?? PREVIEW_SUPPLIER,
-    });
+    const content = readParts(
+      tables,
+      {
+        ...options,
+        supplier: options.supplier ?? PREVIEW_SUPPLIER,
+      },
+      () => {},
+    );
     return { ...preview, summary: summarizeParts(content, ignoredSheets) };
   } catch (error) {
     return { ...preview, importError: serializeError(error) };
   }
 }
 
+/** Batches are JSON strings: each reaches the API's thread as one copy, where objects would be rebuilt one by one. */
 function buildImport({ tables, ignoredSheets }, options) {
-  const content = readParts(tables, options);
+  const supplierKeys = new Set();
+  const batches = [];
+  const pendingParts = [];
+  const flushBatch = () => batches.push(JSON.stringify(pendingParts.splice(0)));
+  const content = readParts(tables, options, part => {
+    supplierKeys.add(part.supplierKey);
+    if (pendingParts.push(part) === BATCH_SIZE) {
+      flushBatch();
+    }
+  });
+  flushBatch();
   return {
     summary: summarizeParts(content, ignoredSheets),
-    supplierKeys: [...new Set(content.parts.map(part => part.supplierKey))],
-    // Strings reach the API's thread as one copy each; objects would be rebuilt there one by one.
-    batches: splitIntoBatches(content.parts, BATCH_SIZE).map(batch =>
-      JSON.stringify(batch),
-    ),
+    supplierKeys: [...supplierKeys],
+    batches,
   };
 }
 

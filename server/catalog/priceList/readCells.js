@@ -8,6 +8,10 @@ const MAX_STOCK = 1_000_000_000;
 // Spreadsheets keep 15 significant digits.
 const MAX_EXACT_NUMBER = 1e15;
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
+// Anything but printable Latin-1 with single spaces.
+const IRREGULAR_TEXT_PATTERN = /[^ -~¡-ÿ]| {2}/;
+// Digits with up to two decimals have one reading.
+const PLAIN_NUMBER_PATTERN = /^\d{1,15}([.,]\d\d?)?$/;
 const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d+$/i;
 const FORMULA_ERROR_PATTERN = /^#.*!$/;
 const SOLD_OUT_PATTERN = /^(out of stock|no stock|sold out|none|no|nil)$/i;
@@ -15,12 +19,16 @@ const SOLD_OUT_PATTERN = /^(out of stock|no stock|sold out|none|no|nil)$/i;
 const STOCK_DECORATION =
   /^[>≥]=?|\+$|(pcs?|pieces?|ea|each|units?|in stock)\.?$/gi;
 
-export const readText = cell =>
-  removeUnstorableCharacters(String(cell ?? ''))
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize();
+export function readText(cell) {
+  const text = String(cell ?? '');
+  return IRREGULAR_TEXT_PATTERN.test(text)
+    ? removeUnstorableCharacters(text)
+        .replace(INVISIBLE_CHARACTERS, '')
+        .replace(/\s{2,}|[^\S ]/g, ' ')
+        .trim()
+        .normalize()
+    : text.trim();
+}
 
 function rejectDate(cell, label) {
   if (cell instanceof Date) {
@@ -56,7 +64,7 @@ function readNumber(cell, label, decimalSeparator) {
   if (!/\p{Nd}/u.test(text) || FORMULA_ERROR_PATTERN.test(text)) {
     return null;
   }
-  if (EXPONENT_PATTERN.test(text)) {
+  if (PLAIN_NUMBER_PATTERN.test(text) || EXPONENT_PATTERN.test(text)) {
     return Number(text.replace(',', '.'));
   }
   const { value, error, isAmbiguous } = parseAmount(text, { decimalSeparator });
@@ -102,10 +110,15 @@ export function readStock(cell, decimalSeparator) {
 
 /** Returns the decimal separator that the unambiguous prices in `cells` agree on, if there is one. */
 export function inferDecimalSeparator(cells) {
-  const separators = new Set(
+  // Prices that differ only in their digits use the same separator.
+  const notations = new Set(
     cells
       .filter(cell => typeof cell === 'string')
-      .map(cell => parseAmount(cell).decimalSeparator)
+      .map(cell => cell.replace(/[2-9]/g, '1')),
+  );
+  const separators = new Set(
+    [...notations]
+      .map(text => parseAmount(text).decimalSeparator)
       .filter(Boolean),
   );
   return separators.size === 1 ? [...separators][0] : undefined;

@@ -118,26 +118,29 @@ function readRow(
 }
 
 /**
- * Reads the parts of `tables`. Throws a CodedError that names the first row which is invalid or ambiguous.
+ * Calls `onPart` for each part of `tables`. Throws a CodedError that names the first row which is invalid or ambiguous.
  *
  * @param {{supplier?: string, decimalSeparator?: string}} options
- * @returns {{parts: object[], skippedRows: string[]}}
+ * @returns {{partCount: number, skippedRows: string[]}}
  */
-export function readParts(tables, options) {
+export function readParts(tables, options, onPart) {
   const entryByKey = new Map();
   const skippedRows = [];
   const validateCurrency = createCurrencyValidator();
 
-  function addPart(part, location) {
+  function addPart(part, table, row) {
     const key = `${part.mpnKey}\n${part.supplierKey}`;
     const earlier = entryByKey.get(key);
     if (!earlier) {
-      entryByKey.set(key, { part, location });
-    } else if (earlier.part.price === part.price) {
-      skippedRows.push(`${location}: ${quoteCell(part.mpn)} is listed twice`);
+      entryByKey.set(key, { price: part.price, table, row });
+      onPart(part);
+    } else if (earlier.price === part.price) {
+      skippedRows.push(
+        `${formatLocation(table, row)}: ${quoteCell(part.mpn)} is listed twice`,
+      );
     } else {
       throw createImportError(
-        `${quoteCell(part.mpn)} costs ${part.price}. ${earlier.location} lists it at ${earlier.part.price}. Keep one of the two.`,
+        `${quoteCell(part.mpn)} costs ${part.price}. ${formatLocation(earlier.table, earlier.row)} lists it at ${earlier.price}. Keep one of the two.`,
       );
     }
   }
@@ -160,7 +163,7 @@ export function readParts(tables, options) {
         validateCurrency(row.cells[columns.price]);
         const { part, skipReason } = readRow(row.cells, columns, rowOptions);
         if (part) {
-          addPart(part, location);
+          addPart(part, table, row);
         } else {
           skippedRows.push(`${location}: ${skipReason}`);
         }
@@ -178,7 +181,7 @@ export function readParts(tables, options) {
     );
   }
   return {
-    parts: Array.from(entryByKey.values(), ({ part }) => part),
+    partCount: entryByKey.size,
     skippedRows,
   };
 }

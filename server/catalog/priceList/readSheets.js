@@ -16,6 +16,7 @@ import {
 const DELIMITERS = ['\t', ';', ',', '|'];
 // A spreadsheet can save all of its 1,048,576 rows, the empty ones included.
 const MAX_PARSED_ROWS = 1_100_000;
+const MAX_PARSED_CELLS = 25_000_000;
 const MAX_EXPANDED_WORKBOOK_BYTES = 500 * 1024 * 1024;
 // The signatures of .xlsx (ZIP) and of .xls or an encrypted workbook (OLE).
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -34,13 +35,26 @@ const selectDelimiter = text =>
     return fieldCount * 1000 + headers.length;
   });
 
+function validateCellCount(text, delimiter) {
+  let offset = 0;
+  for (let cellCount = 0; cellCount < MAX_PARSED_CELLS; cellCount++) {
+    offset = text.indexOf(delimiter, offset) + 1;
+    if (offset === 0) {
+      return;
+    }
+  }
+  throw createCellLimitError();
+}
+
 function readDelimitedText(bytes) {
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   if (!text.trim()) {
     return [];
   }
+  const delimiter = selectDelimiter(text);
+  validateCellCount(text, delimiter);
   const { data, errors, meta } = Papa.parse(text, {
-    delimiter: selectDelimiter(text),
+    delimiter,
     newline: '\n',
     preview: MAX_PARSED_ROWS,
   });

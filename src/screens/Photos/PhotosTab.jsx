@@ -60,6 +60,8 @@ const PhotosTab = ({ navigation }) => {
           numColumns={columnCount}
           columnWrapperStyle={{ gap: TILE_GAP }}
           initialNumToRender={3}
+          maxToRenderPerBatch={2}
+          windowSize={5}
           renderItem={({ item }) => (
             <PhotoTile photo={item} width={tileWidth} />
           )}
