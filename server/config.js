@@ -2,6 +2,13 @@ import path from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './lifecycle/startup.js';
 
+class ConfigurationError extends StartupError {
+  constructor(lines) {
+    super(`Invalid configuration:\n${lines.join('\n')}`);
+    this.lines = lines;
+  }
+}
+
 /** A comma-separated environment variable. */
 export const listSchema = z
   .string()
@@ -24,9 +31,26 @@ export function parseEnvironment(schema, environment) {
     const lines = result.error.issues.map(
       issue => `  ${issue.path.join('.')}: ${issue.message}`,
     );
-    throw new StartupError(`Invalid configuration:\n${lines.join('\n')}`);
+    throw new ConfigurationError(lines);
   }
   return result.data;
+}
+
+/** Returns the result of each function in `readers` for `environment`. One error names the invalid variables of all. */
+export function readAllConfigs(environment, readers) {
+  const lines = [];
+  const configs = readers.map(readValues => {
+    try {
+      return readValues(environment);
+    } catch (error) {
+      lines.push(...error.lines);
+      return null;
+    }
+  });
+  if (lines.length > 0) {
+    throw new ConfigurationError(lines);
+  }
+  return configs;
 }
 
 const createCheckedListSchema = (pattern, message) =>

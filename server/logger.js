@@ -22,27 +22,24 @@ const serializeError = error => ({
 });
 
 /** Creates the JSON logger. Query strings, headers and database error details are omitted: they hold users' text. */
-export const createLogger = (level, destination) =>
-  pino(
-    {
-      level,
-      timestamp: pino.stdTimeFunctions.isoTime,
-      formatters: { level: label => ({ level: label }) },
-      serializers: {
-        req: request => ({
-          method: request.method,
-          route: request.routeOptions?.url,
-        }),
-        err: serializeError,
-      },
-      hooks: {
-        logMethod(parameters, writeLog, levelValue) {
-          if (levelValue >= pino.levels.values.error) {
-            loggedErrors.inc({ code: parameters[0]?.err?.code ?? 'unknown' });
-          }
-          writeLog.apply(this, parameters);
-        },
+export const createLogger = level =>
+  pino({
+    level,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    formatters: { level: label => ({ level: label }) },
+    serializers: {
+      req: request => ({
+        method: request.method,
+        route: request.routeOptions?.url,
+      }),
+      err: serializeError,
+    },
+    hooks: {
+      logMethod(parameters, writeLog, levelValue) {
+        if (levelValue >= pino.levels.values.error) {
+          loggedErrors.inc({ code: parameters[0]?.err?.code ?? 'unknown' });
+        }
+        writeLog.apply(this, parameters);
       },
     },
-    destination,
-  );
+  });

@@ -11,7 +11,8 @@ const getDatabaseName = databaseUrl =>
 export const replaceDatabaseName = (databaseUrl, name) =>
   Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
 
-async function runOnServer(databaseUrl, callback) {
+/** Runs `callback(database)` on the maintenance database of the server at `databaseUrl`. */
+export async function runOnServer(databaseUrl, callback) {
   const database = connectDatabase(
     replaceDatabaseName(databaseUrl, 'postgres'),
     createLogger('silent'),
