@@ -20,6 +20,7 @@ const DrawerRow = ({
     <Touchable
       aria-label={title}
       aria-current={isActive ? 'page' : undefined}
+      accessibilityState={{ selected: isActive }}
       onPress={onPress}
       style={[
         styles.card,

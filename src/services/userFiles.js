@@ -49,9 +49,14 @@ export function createUserFiles(fileSystem, userId, apiClient) {
       if (signal?.aborted) {
         throw error;
       }
-      throw controller.signal.aborted
-        ? createTimeoutError()
-        : apiClient.reportUnreachable();
+      if (controller.signal.aborted) {
+        throw createTimeoutError();
+      }
+      // The libraries report a lost connection and a full disk alike. The probe throws in the first case.
+      await apiClient.get('/health');
+      throw new Error(
+        'The transfer was interrupted. If this repeats, check the free space on this tablet.',
+      );
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abortTransfer);

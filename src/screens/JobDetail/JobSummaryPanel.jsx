@@ -54,52 +54,51 @@ const JobSummaryPanel = () => {
     });
   };
 
-  const content = (
-    <View style={tw`p-4 gap-4`}>
-      <JobFields job={job} showsHeading={isWide} />
-      <EquipmentSection onStartDiagnosis={startDiagnosis} />
-      <JobActions job={job} />
-    </View>
-  );
-
-  if (isWide) {
-    return (
-      <View style={[styles.border, tw`w-80 border-r`]}>
-        <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-          {content}
-        </ScrollView>
-      </View>
-    );
-  }
   return (
-    <View style={[styles.border, tw`border-b`]}>
-      <Touchable
-        aria-label="Job details"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={tw`flex-row items-center gap-3 px-4 py-2`}
-      >
-        <View style={tw`flex-1`}>
-          <AppText variant="heading" numberOfLines={isExpanded ? undefined : 1}>
-            {job.siteLabel}
-          </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {selectedUnit
-              ? equipment.map(formatEquipmentName).join(', ')
-              : 'No equipment yet'}
-          </AppText>
-        </View>
-        <View>
-          <JobStatusChip status={job.status} />
-        </View>
-        <Icon
-          name={isExpanded ? 'chevron-up' : 'chevron-down'}
-          size={26}
-          color="muted"
-        />
-      </Touchable>
-      {isExpanded && (
-        <ScrollView style={{ maxHeight: height * 0.45 }}>{content}</ScrollView>
+    <View style={[styles.border, isWide ? tw`w-80 border-r` : tw`border-b`]}>
+      {!isWide && (
+        <Touchable
+          aria-label="Job details"
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={tw`flex-row items-center gap-3 px-4 py-2`}
+        >
+          <View style={tw`flex-1`}>
+            <AppText
+              variant="heading"
+              numberOfLines={isExpanded ? undefined : 1}
+            >
+              {job.siteLabel}
+            </AppText>
+            <AppText variant="caption" color="muted" numberOfLines={1}>
+              {selectedUnit
+                ? equipment.map(formatEquipmentName).join(', ')
+                : 'No equipment yet'}
+            </AppText>
+          </View>
+          <View>
+            <JobStatusChip status={job.status} />
+          </View>
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={26}
+            color="muted"
+          />
+        </Touchable>
+      )}
+      {(isWide || isExpanded) && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={!isWide && { maxHeight: height * 0.45 }}
+          contentContainerStyle={[
+            tw`p-4 gap-4`,
+            isWide && { paddingBottom: 16 + insets.bottom },
+          ]}
+        >
+          <JobFields job={job} showsHeading={isWide} />
+          <EquipmentSection onStartDiagnosis={startDiagnosis} />
+          <JobActions job={job} />
+        </ScrollView>
       )}
     </View>
   );
