@@ -8,14 +8,14 @@ const assignIfDescribed = column =>
 
 const upsertBatch = (batch, priceDate) => sql`
   insert into catalog_parts (
-    mpn_key, supplier_key, mpn, is_mpn_numeric, manufacturer, description, supplier, price, stock, search_text, price_date
+    mpn_key, supplier_key, mpn, manufacturer, description, supplier, price, stock, search_text, price_date
   )
   select part.*, ${priceDate}::timestamptz from json_to_recordset(${batch}::json) as part (
-    "mpnKey" text, "supplierKey" text, mpn text, "isMpnNumeric" boolean, manufacturer text, description text,
+    "mpnKey" text, "supplierKey" text, mpn text, manufacturer text, description text,
     supplier text, price numeric, stock integer, "searchText" text
   )
   on conflict (mpn_key, supplier_key) do update set
-    mpn = excluded.mpn, is_mpn_numeric = excluded.is_mpn_numeric, supplier = excluded.supplier,
+    mpn = excluded.mpn, supplier = excluded.supplier,
     price = excluded.price, stock = excluded.stock, price_date = excluded.price_date,
     ${sql.join(['description', 'manufacturer', 'search_text'].map(assignIfDescribed))}
 `;
@@ -25,9 +25,7 @@ export function createCatalogRepository(database) {
     database
       .selectFrom('catalogParts')
       .select([
-        'mpnKey',
         'mpn',
-        'isMpnNumeric',
         'manufacturer',
         'description',
         'supplier',
@@ -39,8 +37,8 @@ export function createCatalogRepository(database) {
       .orderBy('supplierKey');
 
   return {
-    listPartsByKeys: mpnKeys =>
-      selectParts().where('mpnKey', 'in', mpnKeys).execute(),
+    listPartsByKey: mpnKey =>
+      selectParts().where('mpnKey', '=', mpnKey).execute(),
 
     searchParts: (terms, limit) =>
       selectParts()

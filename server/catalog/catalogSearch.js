@@ -19,15 +19,8 @@ const toCatalogPart = ({
 
 /** Lists every supplier's entry for `mpn`. Letter case, spaces and hyphens are ignored. */
 export async function listOffers(catalog, mpn) {
-  const key = normalizeSearchText(mpn ?? '');
-  const parts = await catalog.listPartsByKeys([key, key.replace(/^0+/, '')]);
-  const exactMatches = parts.filter(part => part.mpnKey === key);
-  // A number cell of a workbook stores no leading zeros, even where its format displays them.
-  return (
-    exactMatches.length > 0
-      ? exactMatches
-      : parts.filter(part => part.isMpnNumeric)
-  ).map(toCatalogPart);
+  const parts = await catalog.listPartsByKey(normalizeSearchText(mpn ?? ''));
+  return parts.map(toCatalogPart);
 }
 
 /** Lists the offers for `query` as a part number, then the parts that contain each of its words. */

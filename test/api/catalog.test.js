@@ -46,7 +46,7 @@ describeEachStorage('catalog', backend => {
   it("finds a workbook's numeric part number with its leading zeros", async () => {
     const workbook = await writeExcelFile([
       ['MPN', 'Price', 'Supplier'],
-      [815, 2.5, 'Workbook'],
+      [{ value: 815, format: '000000' }, 2.5, 'Workbook'],
     ]).toBuffer();
     await backend.admin.post(
       '/catalog/import',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import * as XLSX from '@e965/xlsx';
 import { LIMITS } from '@sightglass/domain/limits';
 import fc from 'fast-check';
 import writeExcelFile from 'write-excel-file/node';
@@ -21,7 +22,7 @@ const createWorkbook = rowsBySheet =>
 
 async function parseContent(content, options) {
   const { tables, ignoredSheets } = findTables(
-    await readSheets(Buffer.from(content)),
+    readSheets(Buffer.from(content)),
     options?.columns,
   );
   const parts = [];
@@ -68,6 +69,22 @@ describe('price lists as people save them', () => {
       }),
     );
     assert.deepEqual([parts, ignoredSheets], [EXPECTED_PARTS, ['Terms']]);
+  });
+
+  it('reads formatted part numbers as displayed, and no hidden sheet', async () => {
+    const createSheet = price =>
+      XLSX.utils.aoa_to_sheet([
+        ['MPN', 'Price'],
+        [{ t: 'n', v: 4417, z: '00\\-0000' }, price],
+      ]);
+    const workbook = XLSX.utils.book_new();
+    XLSX.utils.book_append_sheet(workbook, createSheet(5), 'Last year');
+    XLSX.utils.book_append_sheet(workbook, createSheet(6.4), 'Current');
+    XLSX.utils.book_set_sheet_visibility(workbook, 'Last year', 1);
+    const { parts } = await parseContent(
+      XLSX.write(workbook, { type: 'buffer' }),
+    );
+    assert.deepEqual(parts, [['00-4417', '', 6.4, null]]);
   });
 
   it('reads the first row of a file without a header', async () => {

@@ -67,6 +67,8 @@ test('identifies a photographed part after reconnecting and sources it', async (
   await getButton(page, 'Back').click();
   await expect(cards).toHaveText([/Your price.*\$19\.50/, /\$28\.40/]);
   await inspectScreen(page, 'parts');
+  await getButton(cards.first(), 'Add to estimate').click();
+  await expect(getButton(cards.first(), 'Open estimate')).toBeVisible();
 });
 
 test('checks a part entered offline after reconnecting, and adds one from the catalog', async ({

@@ -5,8 +5,8 @@ export function createMemoryCatalogRepository() {
     [...valueByKey.keys()].sort().map(key => valueByKey.get(key));
 
   return {
-    listPartsByKeys: async mpnKeys =>
-      parts.filter(part => mpnKeys.includes(part.mpnKey)),
+    listPartsByKey: async mpnKey =>
+      parts.filter(part => part.mpnKey === mpnKey),
 
     searchParts: async (terms, limit) =>
       parts

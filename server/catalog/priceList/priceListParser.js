@@ -3,6 +3,7 @@ import { Piscina } from 'piscina';
 import { createCellLimitError } from './importErrors.js';
 
 const IDLE_TIMEOUT_MS = 30_000;
+const PARSE_TIMEOUT_MS = 240_000;
 const MAX_HEAP_MEGABYTES = 2048;
 
 /** Parses price lists in a worker thread, one at a time. The idle thread exits and frees its memory. */
@@ -16,11 +17,14 @@ export function createPriceListParser() {
   });
   return {
     async parseFile(task) {
-      const { result, error } = await pool.run(task).catch(threadError => {
-        throw threadError.code === 'ERR_WORKER_OUT_OF_MEMORY'
-          ? createCellLimitError()
-          : threadError;
-      });
+      const { result, error } = await pool
+        .run(task, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) })
+        .catch(threadError => {
+          throw threadError.code === 'ERR_WORKER_OUT_OF_MEMORY' ||
+            threadError.name === 'AbortError'
+            ? createCellLimitError()
+            : threadError;
+        });
       if (error) {
         throw new CodedError(error.statusCode, error.code, error.message);
       }

@@ -81,7 +81,7 @@ function buildImport({ tables, ignoredSheets }, options) {
 
 export default async function parsePriceList({ filePath, isPreview, options }) {
   try {
-    const sheets = await readSheets(await fs.readFile(filePath));
+    const sheets = readSheets(await fs.readFile(filePath));
     const priceList = findTables(sheets, options.columns);
     return {
       result: (isPreview ? buildPreview : buildImport)(priceList, options),

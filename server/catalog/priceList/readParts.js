@@ -92,7 +92,6 @@ function readRow(
   const part = {
     mpn,
     mpnKey,
-    isMpnNumeric: typeof cells[columns.mpn] === 'number',
     manufacturer: readText(cells[columns.manufacturer]),
     description: readText(cells[columns.description]),
     supplier: readText(cells[columns.supplier]) || readText(defaultSupplier),

@@ -1,7 +1,7 @@
+import * as XLSX from '@e965/xlsx';
 import { CodedError } from '@sightglass/domain/errors';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readExcelFile from 'read-excel-file/node';
 import {
   detectHeader,
   findBest,
@@ -18,6 +18,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_PARSED_ROWS = 1_100_000;
 const MAX_PARSED_CELLS = 25_000_000;
 const MAX_EXPANDED_WORKBOOK_BYTES = 500 * 1024 * 1024;
+const ZERO_PADDED_FORMAT = /^0[0\\" -]*0$/;
 // The signatures of .xlsx (ZIP) and of .xls or an encrypted workbook (OLE).
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 // The decoder's replacement character, or the NUL that UTF-16 puts beside each Latin letter.
@@ -90,13 +91,49 @@ function validateExpandedSize(bytes) {
   }
 }
 
-async function readWorkbook(bytes) {
+/** A whole number in a format such as `00000` or `00-000` is a code, so it is read as the workbook displays it. */
+function readCellValue({ t: type, v: value, z: format } = {}) {
+  if (Number.isSafeInteger(value) && ZERO_PADDED_FORMAT.test(format)) {
+    return XLSX.SSF.format(format, value);
+  }
+  return type === 'e' ? null : (value ?? null);
+}
+
+/** Returns the rows of a worksheet's sparse `data`. Those with content have the same length. */
+function readWorksheetRows(data = []) {
+  const filledRows = data.filter(Boolean);
+  const length = filledRows.reduce(
+    (max, cells) => Math.max(max, cells.length),
+    0,
+  );
+  if (length * filledRows.length > MAX_PARSED_CELLS) {
+    throw createCellLimitError();
+  }
+  return Array.from(data, cells =>
+    cells
+      ? Array.from({ length }, (_, index) => readCellValue(cells[index]))
+      : [],
+  );
+}
+
+function readWorkbook(bytes) {
   try {
     validateExpandedSize(bytes);
-    const sheets = await readExcelFile(bytes);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheets.length > 1 ? sheet : null,
-      rows: data,
+    const workbook = XLSX.read(bytes, {
+      dense: true,
+      cellDates: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+      sheetRows: MAX_PARSED_ROWS,
+    });
+    const names = workbook.SheetNames.filter(
+      (name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden,
+    );
+    return names.map(name => ({
+      name: names.length > 1 ? name : null,
+      rows: readWorksheetRows(workbook.Sheets[name]['!data']),
     }));
   } catch (error) {
     throw error instanceof CodedError
@@ -108,7 +145,7 @@ async function readWorkbook(bytes) {
 }
 
 /** Reads a CSV or .xlsx file as `[{name, rows}]`. `name` is null when the file has one sheet. */
-export async function readSheets(bytes) {
+export function readSheets(bytes) {
   return WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))
     ? readWorkbook(bytes)
     : readDelimitedText(bytes);

@@ -6,7 +6,6 @@ export async function up(database) {
       mpn_key text collate "C" not null,
       supplier_key text collate "C" not null,
       mpn text not null,
-      is_mpn_numeric boolean not null,
       manufacturer text not null,
       description text not null,
       supplier text not null,
