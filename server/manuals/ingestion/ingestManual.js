@@ -11,7 +11,7 @@ import {
 } from './readPdf.js';
 import { needsOcr } from './textQuality.js';
 
-const PAGES_PER_BATCH = 16;
+const MAX_BATCH_SIZE = 16;
 const MAX_ATTEMPT_COUNT = 5;
 const DAMAGED_PAGE = {
   width: 612,
@@ -42,6 +42,10 @@ async function extractAndSavePages(manuals, manualId, filePath) {
     { length: pageCount },
     (_, index) => index + 1,
   );
+  const batchSize = Math.min(
+    MAX_BATCH_SIZE,
+    Math.ceil(pageCount / INGESTION_THREAD_COUNT),
+  );
   const limitConcurrency = pLimit(INGESTION_THREAD_COUNT);
   let processedPageCount = 0;
 
@@ -57,7 +61,7 @@ async function extractAndSavePages(manuals, manualId, filePath) {
   }
 
   const batches = await Promise.all(
-    splitIntoBatches(pageNumbers, PAGES_PER_BATCH).map(batch =>
+    splitIntoBatches(pageNumbers, batchSize).map(batch =>
       limitConcurrency(processBatch, batch),
     ),
   ).finally(limitConcurrency.clearQueue);
