@@ -1,7 +1,6 @@
 import { removeCitationMarkers } from '@sightglass/domain/assistant/citationMarkers';
 import { createInvalidInputError } from '@sightglass/domain/errors';
 import { draftFinding } from '@sightglass/domain/findingDraft';
-import { attachReply } from '@sightglass/domain/records/findings';
 import { messageType } from '@sightglass/domain/records/messages';
 import { formatPhotoDescription } from '../assistant/questionContext.js';
 import { createValueCheck } from '../assistant/valueCheck/valueCheck.js';
@@ -34,6 +33,6 @@ export async function summarizeReply(aiProvider, reader, messageId) {
   return {
     summary: selectText('summary'),
     probableCause: selectText('probableCause'),
-    confidence: attachReply(output, reply).confidence,
+    confidence: draft.confidence,
   };
 }

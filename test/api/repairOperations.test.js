@@ -96,15 +96,16 @@ it('leaves a field empty unless all of it was read', async () => {
   assert.deepEqual(readFields, [['model', 'RT-48C']]);
 });
 
-it("keeps the reply's text where the summary alters a value", async () => {
+it("keeps the reply's text where the summary alters a value, and leaves confidence to the technician", async () => {
   const output = {
     summary: 'Short cycling at 50 psig',
     probableCause: 'The switch opens at 65 psig.',
-    confidence: 'medium',
+    confidence: 'high',
   };
   setOutputs(output);
   assert.deepEqual(await summarizeFinding(), {
-    ...output,
+    summary: output.summary,
+    confidence: 'medium',
     probableCause:
       'A low refrigerant charge opens the low-pressure switch at 50 psig.',
   });

@@ -83,7 +83,6 @@ test('goes from a nameplate photo to a cited answer, a finding, a repair plan an
     (await summaryCall)({
       summary: 'Short cycling',
       probableCause: 'Low refrigerant charge.',
-      confidence: 'medium',
     });
     await expect(getField(page, 'Probable cause')).toHaveValue(
       'Low refrigerant charge.',

@@ -84,7 +84,7 @@ export const createRepairReplies = () => ({
   readNameplate: async () => NAMEPLATE,
 
   summarizeFinding: async ({ question, reply }) =>
-    draftFinding({ text: reply, grounded: true }, question),
+    draftFinding({ text: reply }, question),
 
   generateRepairPlan: async ({ finding, passages }) =>
     passages.length > 0

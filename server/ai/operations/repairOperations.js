@@ -38,7 +38,6 @@ ${DATA_RULE}`;
 const FINDING_INSTRUCTIONS = `You turn a diagnostic reply into a finding for the job record.
 "summary": the fault in at most 12 words, as the technician would search for it later.
 "probableCause": the cause that the reply gives, in one or two sentences. Leave it empty if the reply gives none.
-"confidence": high only if the technician's own reading or photo confirms the cause, medium if the reply names one likely cause, otherwise low.
 Add nothing. Copy numbers, units and fault codes exactly. Write plain text.
 ${DATA_RULE}`;
 
@@ -61,7 +60,8 @@ const nameplateOutputSchema = z.object(
   ),
 );
 
-const findingOutputSchema = findingContentSchema.extend({
+const findingOutputSchema = z.object({
+  summary: findingContentSchema.shape.summary,
   probableCause: createTextSchema(600),
 });
 
@@ -89,7 +89,7 @@ export const createRepairOperations = ({ chatClient }) => ({
       signal,
     }),
 
-  /** @returns {Promise<{summary, probableCause, confidence}>} */
+  /** @returns {Promise<{summary, probableCause}>} */
   summarizeFinding: ({ question, reply, signal }) =>
     chatClient.requestStructuredOutput({
       name: 'finding',

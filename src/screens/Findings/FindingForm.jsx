@@ -94,10 +94,7 @@ const FindingForm = ({ finding }) => {
             'The reply was not manual-grounded, so confidence stays low.'
           }
           value={confidenceField.value}
-          onChange={confidence => {
-            summary.markTouched('confidence');
-            confidenceField.onChange(confidence);
-          }}
+          onChange={confidenceField.onChange}
         />
         {!messageId && equipment.length > 1 && (
           <ChoiceChips
