@@ -1,9 +1,12 @@
-import fs from 'node:fs/promises';
 import { seedCompany } from '../../dev/seed/seedCompany.js';
 import { buildLine, createEstimate } from '../support/estimateFactories.js';
 import { createPhoto } from '../support/photoFactories.js';
-import { readPdfText } from '../support/readPdfText.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
+import {
+  FIRST_NUMBER,
+  sharePdf,
+  signInAndReserveNumbers,
+} from './estimateSteps.js';
 import {
   expect,
   getButton,
@@ -12,38 +15,7 @@ import {
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
-
-const FIRST_NUMBER = `E-${new Date().getFullYear()}0001`;
-
-async function openTab(tablet, name) {
-  await tablet.openJob();
-  await tablet.page.getByRole('tab', { name }).click();
-}
-
-async function signInAndReserveNumbers(tablet) {
-  const nextYear = new Date().getFullYear() + 1;
-  const reservation = tablet.page.waitForRequest(
-    request =>
-      request.url().endsWith('/estimates/numbers') &&
-      request.postDataJSON()?.year === nextYear,
-    { timeout: 0 },
-  );
-  await Promise.all([reservation, tablet.signIn()]);
-}
-
-/** Presses `buttonName` and returns the PDF that reaches the share sheet. */
-async function sharePdf(page, buttonName = 'Export PDF') {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 60_000 }),
-    getButton(page, buttonName).click(),
-  ]);
-  const filePath = await download.path();
-  return {
-    fileName: download.suggestedFilename(),
-    content: await fs.readFile(filePath),
-    text: readPdfText(filePath).join(' '),
-  };
-}
+import { openJobTab } from './jobSteps.js';
 
 const listEstimates = async (backend, job) =>
   (await backend.technician.get(`/estimates?jobId=${job.id}`)).items;
@@ -57,7 +29,7 @@ test('drafts, exports and sends offline, and stores the PDF that was shared', as
   const job = await createJob(backend.technician);
   await signInAndReserveNumbers(tablet);
   await tablet.setNetwork('offline');
-  await openTab(tablet, 'Estimates');
+  await openJobTab(tablet, 'Estimates');
   await expect(getVisibleText(page, 'No estimates yet')).toBeVisible();
   await inspectScreen(page, 'estimates-empty');
   await getButton(page, 'New estimate').click();
@@ -74,7 +46,7 @@ test('drafts, exports and sends offline, and stores the PDF that was shared', as
   await getField(page, 'Line 2 unit price').fill('90,000');
 
   await tablet.startApp();
-  await openTab(tablet, 'Estimates');
+  await openJobTab(tablet, 'Estimates');
   await expect(page.getByTestId('estimate-card')).toContainText(
     /Unfinished.*\$259\.20/,
   );
@@ -163,7 +135,7 @@ test('goes from a finding to a PDF in three taps, and is signed offline', async 
     price: 36.4,
   });
   await signInAndReserveNumbers(tablet);
-  await openTab(tablet, 'Findings');
+  await openJobTab(tablet, 'Findings');
 
   await getButton(page, 'Draft estimate').click();
   await expect(getField(page, 'Hours')).toHaveValue('1');
@@ -241,7 +213,7 @@ test('asks for a missing price, and keeps the version of each tablet', async ({
     lines: [buildLine('From the other tablet', 1, 10)],
   });
 
-  await openTab(tablet, 'Parts');
+  await openJobTab(tablet, 'Parts');
   await getButton(page, 'Add to estimate').click();
   const addButton = getButton(page.getByRole('dialog'), 'Add to estimate');
   await expect(addButton).toBeDisabled();

@@ -53,3 +53,12 @@ export const getField = (scope, name) =>
 /** Screens below the current one stay mounted, so a plain text locator would match them too. */
 export const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({ visible: true });
+
+export const expectText = (scope, text) =>
+  expect(getVisibleText(scope, text).first()).toBeVisible();
+
+export async function pressButtons(scope, ...names) {
+  for (const name of names) {
+    await getButton(scope, name).click();
+  }
+}

@@ -8,3 +8,12 @@ export async function createJobInApp(page, customerName, siteLabel) {
   await getButton(page, 'Save job').click();
   await expect(getButton(page, 'Add equipment').first()).toBeVisible();
 }
+
+export const selectTab = (page, name) =>
+  page.getByRole('tab', { name }).click();
+
+/** From Jobs, opens a tab of the newest job. */
+export async function openJobTab(tablet, name) {
+  await tablet.openJob();
+  await selectTab(tablet.page, name);
+}

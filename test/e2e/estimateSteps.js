@@ -1,0 +1,30 @@
+import fs from 'node:fs/promises';
+import { readPdfText } from '../support/readPdfText.js';
+import { getButton } from './fixtures.js';
+
+export const FIRST_NUMBER = `E-${new Date().getFullYear()}0001`;
+
+export async function signInAndReserveNumbers(tablet) {
+  const nextYear = new Date().getFullYear() + 1;
+  const reservation = tablet.page.waitForRequest(
+    request =>
+      request.url().endsWith('/estimates/numbers') &&
+      request.postDataJSON()?.year === nextYear,
+    { timeout: 0 },
+  );
+  await Promise.all([reservation, tablet.signIn()]);
+}
+
+/** Presses `buttonName` and returns the PDF that reaches the share sheet. */
+export async function sharePdf(page, buttonName = 'Export PDF') {
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 60_000 }),
+    getButton(page, buttonName).click(),
+  ]);
+  const filePath = await download.path();
+  return {
+    fileName: download.suggestedFilename(),
+    content: await fs.readFile(filePath),
+    text: readPdfText(filePath).join(' '),
+  };
+}
