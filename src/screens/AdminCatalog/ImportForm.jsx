@@ -98,6 +98,14 @@ const ImportForm = ({ file, preview, progress, importFile, cancelImport }) => {
             value={mode}
             onChange={bindOption('mode')}
           />
+        </Card>
+        {!error && preview.summary && columns === preview.columns && (
+          <ImportSummary summary={preview.summary} verb="ready to import" />
+        )}
+      </ScrollColumn>
+      <View style={[tw`border-t`, styles.border]}>
+        <View style={tw`w-full max-w-180 self-center p-4 gap-3`}>
+          {error && <Notice tone="danger" message={error.message} />}
           {(error?.code === 'ambiguous_number' || decimalSeparator) && (
             <ChoiceChips
               label="Decimal separator"
@@ -107,14 +115,6 @@ const ImportForm = ({ file, preview, progress, importFile, cancelImport }) => {
               onChange={bindOption('decimalSeparator')}
             />
           )}
-        </Card>
-        {!error && preview.summary && columns === preview.columns && (
-          <ImportSummary summary={preview.summary} verb="ready to import" />
-        )}
-      </ScrollColumn>
-      <View style={[tw`border-t`, styles.border]}>
-        <View style={tw`w-full max-w-180 self-center p-4 gap-3`}>
-          {error && <Notice tone="danger" message={error.message} />}
           <ImportProgress progress={progress} processingLabel="Importing…" />
           <View style={tw`flex-row gap-3`}>
             <Button
