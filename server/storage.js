@@ -3,7 +3,8 @@ import { createMediaStore } from './media/mediaStore.js';
 import { createRepositories } from './repositories.js';
 import { createTaskQueue } from './tasks/taskQueue.js';
 
-const QUERY_TIMEOUT_MS = 30_000;
+// Shorter than the app's request timeout, so that a database that stops answering is reported as such.
+const QUERY_TIMEOUT_MS = 15_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 
 /** Connects to PostgreSQL and the media directory. */

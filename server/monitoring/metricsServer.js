@@ -1,12 +1,14 @@
 import fs from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify, { LogController } from 'fastify';
 import { collectDefaultMetrics, Gauge, register } from 'prom-client';
 
+const READ_TIMEOUT_MS = 4000;
 const MANUAL_STATUSES = ['queued', 'processing', 'ready', 'failed'];
 
 /**
- * Registers a gauge that is read at each scrape. While `readValues` fails the gauge has no samples, so that an outage
- * does not hide the other metrics.
+ * Registers a gauge that is read at each scrape. While `readValues` fails or stalls the gauge has no samples, so that
+ * an outage does not hide the other metrics.
  *
  * @param {() => Promise<object>} readValues resolves a number for each value of the `state` label
  */
@@ -16,7 +18,10 @@ const createStateGauge = (name, help, readValues) =>
     help,
     labelNames: ['state'],
     async collect() {
-      const values = await readValues().catch(() => ({}));
+      const values = await Promise.race([
+        readValues().catch(() => ({})),
+        sleep(READ_TIMEOUT_MS, {}, { ref: false }),
+      ]);
       this.reset();
       Object.entries(values).forEach(([state, value]) =>
         this.set({ state }, value),
@@ -24,7 +29,7 @@ const createStateGauge = (name, help, readValues) =>
     },
   });
 
-function registerStorageMetrics({ config, databasePool, repositories }) {
+function registerStorageMetrics({ config, databasePool }) {
   createStateGauge(
     'sightglass_database_connections',
     'Pooled connections, and callers that wait for one',
@@ -46,13 +51,11 @@ function registerStorageMetrics({ config, databasePool, repositories }) {
     'sightglass_manuals',
     'Manuals by ingestion status',
     async () => {
-      const manuals = await repositories.manuals.listManuals();
-      return Object.fromEntries(
-        MANUAL_STATUSES.map(status => [
-          status,
-          manuals.filter(manual => manual.status === status).length,
-        ]),
+      const { rows } = await databasePool.query(
+        'select status, count(id) from unnest($1::text[]) status left join manuals using (status) group by status',
+        [MANUAL_STATUSES],
       );
+      return Object.fromEntries(rows.map(row => [row.status, row.count]));
     },
   );
 }
