@@ -20,10 +20,11 @@ async function runAndDispose(pendingResource, operation) {
   }
 }
 
-const scalePhoto = (photo, maxSize) =>
+/** On Android an image resized to its own size shares its bitmap, so the source must outlive `encodeImage`. */
+const encodeScaledPhoto = (photo, maxSize, encodeImage) =>
   runAndDispose(photo.toImageAsync(), image => {
     const { width, height } = fitImageSize(image, maxSize);
-    return image.resizeAsync(width, height);
+    return runAndDispose(image.resizeAsync(width, height), encodeImage);
   });
 
 /**
@@ -49,19 +50,18 @@ const CameraView = ({
     takePhoto: () =>
       runAndDispose(photoOutput.capturePhoto({}, {}), async photo => ({
         uri: await photo.saveToTemporaryFileAsync(),
-        thumbnailUri: await runAndDispose(
-          scalePhoto(photo, THUMBNAIL_SIZE),
-          image => image.saveToTemporaryFileAsync('jpg', SCALED_JPEG_QUALITY),
+        thumbnailUri: await encodeScaledPhoto(photo, THUMBNAIL_SIZE, image =>
+          image.saveToTemporaryFileAsync('jpg', SCALED_JPEG_QUALITY),
         ),
       })),
 
     async captureFrame({ maxSize }) {
-      const scaledImage = runAndDispose(
+      const { buffer } = await runAndDispose(
         photoOutput.capturePhoto({ enableShutterSound: false }, {}),
-        photo => scalePhoto(photo, maxSize),
-      );
-      const { buffer } = await runAndDispose(scaledImage, image =>
-        image.toEncodedImageDataAsync('jpg', SCALED_JPEG_QUALITY),
+        photo =>
+          encodeScaledPhoto(photo, maxSize, image =>
+            image.toEncodedImageDataAsync('jpg', SCALED_JPEG_QUALITY),
+          ),
       );
       return new Uint8Array(buffer);
     },

@@ -4,10 +4,16 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+
+const TSV_TYPE = Platform.select({
+  ios: 'public.tab-separated-values-text',
+  android: 'text/tab-separated-values',
+});
 
 const TYPES_BY_KIND = {
   pdf: [types.pdf],
-  spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx],
+  spreadsheet: [types.csv, TSV_TYPE, types.plainText, types.xls, types.xlsx],
   image: [types.images],
 };
 
@@ -16,15 +22,15 @@ export const documentPicker = {
   async pickFile({ kind }) {
     try {
       const [file] = await pick({ type: TYPES_BY_KIND[kind] });
-      const name = file.name ?? 'file';
       const [copy] = await keepLocalCopy({
-        files: [{ uri: file.uri, fileName: name }],
+        // A cloud provider's file name may contain a slash.
+        files: [{ uri: file.uri, fileName: 'picked-file' }],
         destination: 'cachesDirectory',
       });
       if (copy.status === 'error') {
         throw new Error(`The file could not be opened: ${copy.copyError}`);
       }
-      return { uri: copy.localUri, name, size: file.size };
+      return { uri: copy.localUri, name: file.name ?? 'file', size: file.size };
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return null;

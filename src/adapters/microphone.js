@@ -1,6 +1,7 @@
 import { CHUNK_SAMPLE_COUNT } from '@sightglass/domain/realtime/audioLevels';
 import { SAMPLE_RATE } from '@sightglass/domain/realtime/protocol';
 import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import LiveAudioStream from 'react-native-live-audio-stream';
 import Sound from 'react-native-sound';
 
@@ -10,12 +11,22 @@ const RELEASE_DELAY_MS = 300;
 
 let pendingRelease;
 
+/** The default category of iOS is muted in silent mode, and the recorder never restores the one that it replaces. */
+function selectPlaybackCategory() {
+  if (Platform.OS === 'ios') {
+    Sound.setCategory('Playback');
+  }
+}
+
+selectPlaybackCategory();
+
 async function releaseMicrophone() {
   // Not awaited: on Android its promise never settles.
   LiveAudioStream.stop();
   await new Promise(resolve => setTimeout(resolve, RELEASE_DELAY_MS));
   // On iOS other apps stay ducked until the audio session ends.
   Sound.setActive(false);
+  selectPlaybackCategory();
 }
 
 export const microphone = {

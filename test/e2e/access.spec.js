@@ -1,5 +1,5 @@
+import { addVirtualAuthenticator } from '../support/virtualAuthenticator.js';
 import {
-  addVirtualAuthenticator,
   APPLICANT,
   approveAccessRequest,
   getDrawerItem,

@@ -5,11 +5,8 @@ import { promisify } from 'node:util';
 import { createApiClient } from '../../dev/apiClient.js';
 import { waitUntil } from '../../dev/waitUntil.js';
 import { createTemporaryStorage } from '../support/testBackend.js';
-import {
-  addVirtualAuthenticator,
-  getDrawerItem,
-  signInWithInvitation,
-} from './accessSteps.js';
+import { addVirtualAuthenticator } from '../support/virtualAuthenticator.js';
+import { getDrawerItem, signInWithInvitation } from './accessSteps.js';
 import { test as baseTest, expect, getVisibleText } from './fixtures.js';
 
 const projectDirectory = path.join(import.meta.dirname, '../..');

@@ -6,12 +6,13 @@ const configFile = path.join(
   '../../dev/preview/vite.config.js',
 );
 
-/** Builds the browser preview and serves it on a free port. */
-export async function startPreviewServer() {
-  await build({ configFile, logLevel: 'error' });
+/** Builds the browser preview and serves it on a free port. `overrides` are Vite options. */
+export async function startPreviewServer(overrides) {
+  await build({ configFile, logLevel: 'error', ...overrides });
   const server = await preview({
     configFile,
     preview: { host: '127.0.0.1', port: 0 },
+    ...overrides,
   });
   return {
     url: `http://localhost:${server.httpServer.address().port}`,

@@ -64,6 +64,7 @@ const OutlineList = ({ manual: { outline }, page, onOpenPage }) => {
 
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={outline}
       renderItem={renderEntry}
       getItemLayout={(data, index) => ({

@@ -62,6 +62,7 @@ const ThumbnailGrid = ({ manual, page, width, onOpenPage }) => {
   const isScrollable = manual.pages.length > INITIAL_ROW_COUNT * columnCount;
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       key={columnCount}
       data={manual.pages}
       numColumns={columnCount}

@@ -27,7 +27,7 @@ const SignaturePad = ({ strokes, onChange }) => {
   }
 
   const gesture = usePanGesture({
-    disableReanimated: true,
+    runOnJS: true,
     enabled: size !== null,
     minDistance: 0,
     maxPointers: 1,

@@ -1,0 +1,5 @@
+module.exports = async function stopBrowser() {
+  for (const server of globalThis.browserServers) {
+    await server.close();
+  }
+};
