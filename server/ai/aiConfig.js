@@ -61,7 +61,7 @@ const environmentSchema = z
         [getVariableName(role, 'API_KEY'), z.string().optional()],
       ]),
     ),
-    AI_CONTEXT_TOKENS: createCountSchema(3072, 4096),
+    AI_CONTEXT_TOKENS: createCountSchema(2304, 4096),
     AI_EMBEDDING_BATCH_SIZE: createCountSchema(1, 16),
     AI_EMBEDDING_QUERY_PREFIX: z.string().default(''),
     AI_EMBEDDING_PASSAGE_PREFIX: z.string().default(''),

@@ -2,6 +2,7 @@ import { removeUnstorableCharacters } from '@sightglass/domain/schemas';
 import { splitSentences } from './splitSentences.js';
 
 const BLOCK_START_PATTERN = /^(?:\d+[.)] |[-*#])/;
+const LINE_WRAP_PATTERN = /(?<=\S) ?\n(?=[a-z]{2})/g;
 const LEADING_MARKERS_PATTERN = /^(\s*)((?:\[\d{1,2}\])+):?\s*(\S[^]*)$/;
 
 // A small model may continue after its reply with a second one of another kind.
@@ -9,10 +10,9 @@ const DECLARATION_PATTERN = /^[\s*]*(?:ANSWER|NOT_COVERED|CLARIFICATION)\b/;
 
 /** Moves a leading marker to the end, and separates a first sentence from text that is already released. */
 function normalizeSentence(rawSentence) {
-  const sentence = removeUnstorableCharacters(rawSentence).replace(
-    LEADING_MARKERS_PATTERN,
-    '$1$3 $2',
-  );
+  const sentence = removeUnstorableCharacters(rawSentence)
+    .replace(LINE_WRAP_PATTERN, ' ')
+    .replace(LEADING_MARKERS_PATTERN, '$1$3 $2');
   return /^\s/.test(sentence)
     ? sentence
     : (BLOCK_START_PATTERN.test(sentence) ? '\n\n' : ' ') + sentence;

@@ -1,11 +1,11 @@
 const ABBREVIATIONS =
   'in|ins|ft|lbs?|oz|fl|sq|no|figs?|approx|max|min|deg|vs|ref|sec|p|w|e\\.g|i\\.e';
 
-// A sentence ends at a line break, or at its punctuation and citation markers once the next sentence has started. A full
-// stop after an abbreviation or a list number ends nothing, so a number is never separated from its unit.
+// A sentence ends at a line break, or at its punctuation and citation markers, once what follows is not in lower case.
+// A full stop after an abbreviation or a list number ends nothing, so a number is never separated from its unit.
 const SENTENCE_END_PATTERN = new RegExp(
   [
-    '\\S(?<!^\\s*\\[\\d+\\])(?= *\\n\\s*(?:[^\\s[]|\\[\\d+\\] +\\w))',
+    '\\S(?<!^\\s*\\[\\d+\\])(?= *\\n\\s*(?:[^\\s[a-z]|[a-z][.)] |\\[\\d+\\] +\\w))',
     `(?<!\\b(?:${ABBREVIATIONS}|${ABBREVIATIONS.toUpperCase()}|No|Figs?|Max|Min|Approx)|^[\\s*]*\\d{1,2})[.!?][*)"”]*(?: ?\\[[^\\]]{1,20}\\])*(?= +[*"“(]*\\p{Lu})`,
   ].join('|'),
   'u',

@@ -181,7 +181,7 @@ it('withholds passages that the reranker scores below the minimum', async () => 
 
 it('reads a marker that precedes its sentence, and stops at a second declaration', async () => {
   const reply = await generateReply([
-    'ANSWER [3]\nThe gap is 1/8 inch.\n[1] Check the filter.\n\nNOT_COVERED\nAsk the maker.',
+    'ANSWER [3]\nThe gap is 1/8\ninch.\n[1] Check the filter.\n\nNOT_COVERED\nAsk the maker.',
   ]);
   assert.equal(reply.text, 'The gap is 1/8 inch. [1]\nCheck the filter. [2]');
 });

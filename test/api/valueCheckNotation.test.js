@@ -157,7 +157,7 @@ describeValueCases('conversions', {
 });
 
 describeValueCases('units in table headers', {
-  text: 'Ambient (°F) Resistance (kΩ)\n-10 118.1\n50 19.9\n77 10.0\nOil charge, oz 42 56\nFuse (A) 30 45\nPower supply 460-3-60',
+  text: 'Ambient (°F) Resistance (kΩ)\n-10 118.1\n50 19.9\n77 10.0\nOil charge, oz 42 56\nFuse (A) 30 45\nFan blades 4\nPower supply 460-3-60',
   accepted: [
     '10 kΩ at 77°F',
     '19,900 ohms',
@@ -175,6 +175,7 @@ describeValueCases('units in table headers', {
     '10°F',
     '77 psi',
     '42 A',
+    '4 A',
     '30 oz',
     '60 V',
     'single-phase',

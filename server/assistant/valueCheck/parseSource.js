@@ -67,12 +67,16 @@ function assignHeaderUnits(text, lines) {
       number.headerUnits =
         numbers.length === rowUnits.length ? [rowUnits[index]] : rowUnits;
     });
-    if (lineUnits.length > 0) {
+    // The unit of a row such as "Charge (oz) 42" belongs to that row alone.
+    const isHeader =
+      lineUnits.length > 0 &&
+      !(numbers.length > 0 && /\d\)? ?$/.test(line.text));
+    if (isHeader) {
       const isNewTable = !isHeaderOpen && numbers.length === 0;
       tableUnits = isNewTable ? lineUnits : [...tableUnits, ...lineUnits];
     }
     // A header spans lines until the first row of several numbers.
-    isHeaderOpen = numbers.length < 2 && (isHeaderOpen || lineUnits.length > 0);
+    isHeaderOpen = numbers.length < 2 && (isHeaderOpen || isHeader);
   }
 }
 
