@@ -1,7 +1,7 @@
 import { useAuth } from '../context/AuthContext.jsx';
 import { useConfirm } from '../context/ConfirmContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
-import { useCountUnsentWritesQuery } from '../store/localApi.js';
+import { useUnsentCounts } from '../hooks/useUnsentCounts.js';
 import { formatCount } from '../utils/formatting.js';
 import Button from './Button.jsx';
 
@@ -9,7 +9,7 @@ const SignOutButton = () => {
   const { signOut } = useAuth();
   const { fill, accent } = useTheme().tones.danger;
   const requestConfirmation = useConfirm();
-  const pendingCount = useCountUnsentWritesQuery().data?.pendingCount;
+  const { pendingCount } = useUnsentCounts();
 
   const confirmSignOut = async () => {
     const unsentText =

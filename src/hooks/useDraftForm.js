@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUserValue } from './useUserValue.js';
 
@@ -8,64 +8,81 @@ const pickEntries = (values, isPicked) =>
     Object.entries(values).filter(([field]) => isPicked(field)),
   );
 
+const getDifferences = (values, baseValues) =>
+  pickEntries(values, field => values[field] !== baseValues[field]);
+
+/** Returns `[draft, setDraft]`. A draft holds the edited fields of a form, and is null when there are none. */
+export const useDraft = draftKey => useUserValue(`draft:${draftKey}`);
+
 /**
- * A react-hook-form whose unsaved text is kept as a draft under `draftKey`.
+ * A react-hook-form whose unsaved text is kept as a draft under `draftKey`. Unedited fields follow `record`, whose
+ * form fields must be primitive values.
  *
- * `submit(save)` returns a press handler that validates, calls `save(values, changedValues)` and clears the draft.
- * `changedValues` holds only the fields that the user edited, which is what a patch must carry.
+ * `submit(save)` returns a press handler that validates and calls `save(values, changedValues)`. `changedValues` holds
+ * only the fields that the user edited, which is what a patch must carry. Text typed during `save` stays in the draft.
  */
 export function useDraftForm(draftKey, schema, record) {
-  const [draft, setDraft] = useUserValue(`draft:${draftKey}`);
-  const [initialValues] = useState(() =>
-    Object.fromEntries(
-      Object.keys(schema.shape).map(field => [field, record?.[field] ?? '']),
-    ),
+  const [draft, setDraft] = useDraft(draftKey);
+  const recordValues = Object.fromEntries(
+    Object.keys(schema.shape).map(field => [field, record?.[field] ?? '']),
   );
+  const recordValuesRef = useRef(recordValues);
+  // Unlike `recordValues`, these include submitted text that `record` does not show yet, or shows reformatted.
+  const savedValuesRef = useRef(recordValues);
   const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...initialValues, ...draft },
+    defaultValues: { ...recordValues, ...draft },
   });
-  const { subscribe } = form;
+  const { subscribe, getValues, setValue } = form;
+
+  const markSaved = values => {
+    savedValuesRef.current = { ...savedValuesRef.current, ...values };
+  };
+
+  const storeDraft = useCallback(() => {
+    const edits = getDifferences(getValues(), savedValuesRef.current);
+    return setDraft(Object.keys(edits).length > 0 ? edits : null);
+  }, [getValues, setDraft]);
 
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const edits = pickEntries(
-            values,
-            field => values[field] !== initialValues[field],
-          );
-          setDraft(Object.keys(edits).length > 0 ? edits : null);
-        },
-      }),
-    [subscribe, initialValues, setDraft],
+    () => subscribe({ formState: { values: true }, callback: storeDraft }),
+    [subscribe, storeDraft],
   );
+
+  useEffect(() => {
+    const updates = getDifferences(recordValues, recordValuesRef.current);
+    if (Object.keys(updates).length === 0) {
+      return;
+    }
+    const edits = getDifferences(getValues(), savedValuesRef.current);
+    recordValuesRef.current = recordValues;
+    markSaved(updates);
+    Object.entries(updates)
+      .filter(([field]) => !(field in edits))
+      .forEach(([field, value]) => setValue(field, value));
+    storeDraft();
+  });
 
   return {
     ...form,
+    hasChanges: draft !== null,
     isDraftRestored,
     discardDraft() {
-      form.reset(initialValues);
+      form.reset(savedValuesRef.current);
       setIsDraftRestored(false);
       setDraft(null);
     },
-    submit: save => async () => {
-      let isSaved = false;
-      await form.handleSubmit(async values => {
+    submit: save => () =>
+      form.handleSubmit(async values => {
+        const edits = getDifferences(getValues(), savedValuesRef.current);
         await save(
           values,
-          pickEntries(
-            values,
-            field => form.getValues(field) !== initialValues[field],
-          ),
+          pickEntries(values, field => field in edits),
         );
-        isSaved = true;
-      })();
-      if (isSaved) {
-        await setDraft(null);
-      }
-    },
+        markSaved(edits);
+        setIsDraftRestored(false);
+        await storeDraft();
+      })(),
   };
 }

@@ -77,7 +77,7 @@ const DrawerContent = ({ sections, state, navigation }) => {
             <AppText
               variant="badge"
               color="muted"
-              style={tw`uppercase tracking-wide px-2 py-2`}
+              style={tw`uppercase tracking-[0.5px] px-2 py-2`}
             >
               {section.title}
             </AppText>

@@ -4,16 +4,18 @@ import {
   approveAccessRequest,
   getDrawerItem,
   getRequestCard,
-  pressAndConfirm,
   readInvitationCode,
   signInWithInvitation,
   submitAccessRequest,
 } from './accessSteps.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressAndConfirm,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -39,22 +41,20 @@ test('an applicant is approved, signs in with a passkey, and is signed out by su
   const code = await approveAccessRequest(adminPage);
   await inspectScreen(adminPage, 'invitation');
   await getButton(adminPage, 'Close').click();
-  await expect(getVisibleText(adminPage, 'No pending requests')).toBeVisible();
+  await expectText(adminPage, 'No pending requests');
 
   await signInWithInvitation(page, { email: APPLICANT.email, code });
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expectText(page, 'No jobs yet');
   await expect(getDrawerItem(page, 'Requests')).toBeHidden();
   await pressAndConfirm(page, 'Sign out');
   await getButton(page, 'Sign in with passkey').click();
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expectText(page, 'No jobs yet');
 
   await getDrawerItem(adminPage, 'Users').click();
   const getUserCard = text =>
     adminPage.getByTestId('user-card').filter({ hasText: text });
   await pressAndConfirm(getUserCard('admin@example.com'), 'Make technician');
-  await expect(
-    getVisibleText(adminPage, /last admin cannot be removed/),
-  ).toBeVisible();
+  await expectText(adminPage, /last admin cannot be removed/);
   const userCard = getUserCard(APPLICANT.email);
   await pressAndConfirm(userCard, 'Make admin');
   await getButton(userCard, 'Make technician').waitFor();
@@ -65,12 +65,12 @@ test('an applicant is approved, signs in with a passkey, and is signed out by su
     'Make technician',
   );
   await expect(getDrawerItem(page, 'Users')).toBeHidden();
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expectText(page, 'No jobs yet');
   await pressAndConfirm(userCard, 'Suspend');
   await getButton(userCard, 'Reactivate').waitFor();
   await tablet.setNetwork('online');
   await getButton(page, 'Sign in with passkey').click();
-  await expect(getVisibleText(page, /Your account is suspended/)).toBeVisible();
+  await expectText(page, /Your account is suspended/);
   expect(
     await page.evaluate(() => localStorage.getItem('keychain')),
   ).toBeNull();
@@ -99,13 +99,11 @@ test('first sign-in survives no connection, a wrong code, a cancelled prompt and
   await tablet.setNetwork('offline');
   await getField(page, 'Work e-mail').fill(email.toUpperCase());
   await getButton(page, 'Continue').click();
-  await expect(
-    getVisibleText(page, /server could not be reached/),
-  ).toBeVisible();
+  await expectText(page, /server could not be reached/);
   await inspectScreen(page, 'sign-in-offline');
   await tablet.setNetwork('online');
   await getButton(page, 'Retry').click();
-  await expect(getVisibleText(page, 'Your access is pending')).toBeVisible();
+  await expectText(page, 'Your access is pending');
 
   await getField(page, 'Invitation code').fill('AAAA-AAAA-AAAA');
   await getButton(page, 'Create passkey').click();
@@ -134,8 +132,7 @@ test('first sign-in survives no connection, a wrong code, a cancelled prompt and
     route => route.fetch().then(() => route.abort()),
     { times: 1 },
   );
-  await getButton(page, 'Create passkey').click();
-  await getButton(page, 'Retry').click();
+  await pressButtons(page, 'Create passkey', 'Retry');
 
   await getDrawerItem(page, 'Settings').click();
   await getButton(page, 'Add a tablet').click();
@@ -166,8 +163,7 @@ test('Request access validates inline and asks before discarding', async ({
     'Choose your trade',
   ]);
   await inspectScreen(page, 'request-access');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+  await pressButtons(page, 'Back', 'Discard');
   await expect(getButton(page, 'Sign in with passkey')).toBeVisible();
 });
 
@@ -208,7 +204,7 @@ test('an admin declines, invites, reissues and revokes', async ({
   expect(await readInvitationCode(page)).not.toBe(firstCode);
   await getButton(page, 'Close').click();
   await pressAndConfirm(page, 'Revoke');
-  await expect(getVisibleText(page, 'No open invitations')).toBeVisible();
+  await expectText(page, 'No open invitations');
 
   await getDrawerItem(page, 'Jobs').click();
   for (let index = 0; index <= 50; index++) {
@@ -220,5 +216,5 @@ test('an admin declines, invites, reissues and revokes', async ({
   await getButton(page, 'Older').dispatchEvent('click');
   await expect(getButton(page, 'Revoke')).toHaveCount(1);
   await getButton(page, 'Newer').click();
-  await expect(getVisibleText(page, 'crew50@example.com')).toBeVisible();
+  await expectText(page, 'crew50@example.com');
 });

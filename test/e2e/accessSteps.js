@@ -1,4 +1,4 @@
-import { expect, getButton, getField, getVisibleText } from './fixtures.js';
+import { expectText, getButton, getField } from './fixtures.js';
 
 export const APPLICANT = {
   name: 'Noor Haddad',
@@ -20,7 +20,7 @@ export async function submitAccessRequest(page, applicant = APPLICANT) {
   await getField(page, 'Company').fill(applicant.company);
   await page.getByRole('radio', { name: 'Refrigeration' }).click();
   await getButton(page, 'Send request').click();
-  await expect(getVisibleText(page, 'Request sent')).toBeVisible();
+  await expectText(page, 'Request sent');
   await getButton(page, 'Back to sign-in').click();
 }
 
@@ -40,11 +40,4 @@ export async function signInWithInvitation(page, { email, code }) {
   await getField(page, 'Invitation code').fill(code);
   await getButton(page, 'Create passkey').click();
   await page.getByRole('heading', { name: 'Jobs', exact: true }).waitFor();
-}
-
-/** Presses the button `label` in `scope`, then the button of the same label in the confirmation dialog. */
-export async function pressAndConfirm(scope, label) {
-  const button = getButton(scope, label);
-  await button.click();
-  await getButton(button.page().getByRole('dialog'), label).click();
 }

@@ -9,9 +9,12 @@ import {
 } from './estimateSteps.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressAndConfirm,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -30,7 +33,7 @@ test('drafts, exports and sends offline, and stores the PDF that was shared', as
   await signInAndReserveNumbers(tablet);
   await tablet.setNetwork('offline');
   await openJobTab(tablet, 'Estimates');
-  await expect(getVisibleText(page, 'No estimates yet')).toBeVisible();
+  await expectText(page, 'No estimates yet');
   await inspectScreen(page, 'estimates-empty');
   await getButton(page, 'New estimate').click();
   await expect(getButton(page, 'Export PDF')).toBeDisabled();
@@ -69,7 +72,7 @@ test('drafts, exports and sends offline, and stores the PDF that was shared', as
   expect(pdf.text).toContain('Labour 1.5 $90.00 $135.00');
   expect(pdf.text).toContain('Total (USD) $243.00');
   await getButton(page.getByRole('dialog'), 'Mark as sent').click();
-  await expect(getVisibleText(page, /read-only/)).toBeVisible();
+  await expectText(page, /read-only/);
   await expect(page.getByRole('textbox')).toHaveCount(0);
 
   await tablet.setNetwork('online');
@@ -85,16 +88,16 @@ test('drafts, exports and sends offline, and stores the PDF that was shared', as
   });
   expect((await sharePdf(page)).content).toEqual(pdf.content);
 
-  await getButton(page, 'Mark as declined').click();
-  await getButton(page.getByRole('dialog'), 'Mark as declined').click();
-  await getButton(page, 'Duplicate').click();
-  await getButton(page, 'Move or remove line 2').click();
-  await getButton(page, 'Move up').click();
+  await pressAndConfirm(page, 'Mark as declined');
+  await pressButtons(page, 'Duplicate', 'Move or remove line 2', 'Move up');
   await inspectScreen(page, 'estimate-line-options');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Move or remove line 2').click();
-  await getButton(page, 'Remove line').click();
-  await getButton(page, 'Back').click();
+  await pressButtons(
+    page,
+    'Close',
+    'Move or remove line 2',
+    'Remove line',
+    'Back',
+  );
   await expect(page.getByTestId('estimate-card')).toHaveText([
     /Draft.*\$145\.80/,
     /Declined.*\$243\.00/,
@@ -153,9 +156,8 @@ test('goes from a finding to a PDF in three taps, and is signed offline', async 
   await inspectScreen(page, 'estimate-editor');
 
   await tablet.setNetwork('offline');
-  await getButton(page, 'Customer view').click();
-  await getButton(page, 'Accept and sign').click();
-  await expect(getVisibleText(page, 'Sign in the box above')).toBeVisible();
+  await pressButtons(page, 'Customer view', 'Accept and sign');
+  await expectText(page, 'Sign in the box above');
   await getField(page, 'Your name').fill('Elena Ruiz');
   const pad = await page
     .getByRole('img', { name: 'Signature pad' })

@@ -1,27 +1,22 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { createApiClient } from '../../dev/apiClient.js';
 import { waitUntil } from '../../dev/waitUntil.js';
+import { inviteAdmin } from '../support/inviteAdmin.js';
 import { createTemporaryStorage } from '../support/testBackend.js';
 import { addVirtualAuthenticator } from '../support/virtualAuthenticator.js';
 import { getDrawerItem, signInWithInvitation } from './accessSteps.js';
-import { test as baseTest, expect, getVisibleText } from './fixtures.js';
-
-const projectDirectory = path.join(import.meta.dirname, '../..');
-
-const getProcessOptions = environment => ({
-  cwd: projectDirectory,
-  env: { ...process.env, ...environment },
-});
+import { test as baseTest, expect, expectText } from './fixtures.js';
 
 const test = baseTest.extend({
   /** The production entry point on a migrated database without users. */
   async productionServer({ page }, provide) {
     const storage = await createTemporaryStorage();
     const serverProcess = spawn(process.execPath, ['server/index.js'], {
-      ...getProcessOptions({
+      cwd: path.join(import.meta.dirname, '../..'),
+      env: {
+        ...process.env,
         ...storage.environment,
         PORT: '0',
         LOG_LEVEL: 'info',
@@ -30,7 +25,7 @@ const test = baseTest.extend({
         // Required settings; this test makes no AI request.
         AI_BASE_URL: process.env.PREVIEW_URL,
         AI_CHAT_MODEL: 'unused',
-      }),
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const exitEvent = once(serverProcess, 'exit');
@@ -68,7 +63,6 @@ test('on the production entry point, `npm run invite` leads to a signed-in admin
   page,
   productionServer,
 }) => {
-  const email = 'owner@example.com';
   const { status } = await createApiClient(productionServer.url).request(
     'POST',
     '/dev/login',
@@ -76,12 +70,7 @@ test('on the production entry point, `npm run invite` leads to a signed-in admin
   );
   expect(status).toBe(404);
 
-  const { stdout } = await promisify(execFile)(
-    'npm',
-    ['run', 'invite', '--', '--email', email, '--role', 'admin'],
-    getProcessOptions({ DATABASE_URL: productionServer.databaseUrl }),
-  );
-  const [, code] = /Invitation code: (\S+)/.exec(stdout);
+  const { email, code } = await inviteAdmin(productionServer.databaseUrl);
   await addVirtualAuthenticator(page);
   await page.goto(process.env.PREVIEW_URL);
   await signInWithInvitation(page, { email, code });
@@ -90,9 +79,7 @@ test('on the production entry point, `npm run invite` leads to a signed-in admin
     /owner@example.com.*Active.*Admin/,
   ]);
   await page.getByRole('radio', { name: 'Audit list' }).click();
-  await expect(
-    getVisibleText(page, 'The server operator invited owner as admin'),
-  ).toBeVisible();
+  await expectText(page, 'The server operator invited owner as admin');
 
   const { token } = JSON.parse(
     await page.evaluate(() => localStorage.getItem('keychain')),

@@ -62,3 +62,19 @@ export async function pressButtons(scope, ...names) {
     await getButton(scope, name).click();
   }
 }
+
+/** Presses the button `label` in `scope`, then the button of the same label in the confirmation dialog. */
+export async function pressAndConfirm(scope, label) {
+  const button = getButton(scope, label);
+  await button.click();
+  await getButton(button.page().getByRole('dialog'), label).click();
+}
+
+/** Presses `buttonName` and answers the file picker with `file`: `{name, mimeType, buffer}`. */
+export async function chooseFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, buttonName).click(),
+  ]);
+  await fileChooser.setFiles(file);
+}

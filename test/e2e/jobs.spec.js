@@ -2,9 +2,11 @@ import { seedJobs } from '../../dev/seed/seedJobs.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -15,7 +17,7 @@ test('creates a job, with validation and a draft that survives a restart', async
   backend,
 }) => {
   await tablet.signIn();
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expectText(page, 'No jobs yet');
   await inspectScreen(page, 'jobs-empty');
   await getButton(page, 'New job').first().click();
   await getField(page, 'Customer name').fill('Lakeside Diner');
@@ -23,7 +25,7 @@ test('creates a job, with validation and a draft that survives a restart', async
   await getButton(page, 'New job').first().click();
   await expect(getField(page, 'Customer name')).toHaveValue('Lakeside Diner');
   await getButton(page, 'Save job').click();
-  await expect(getVisibleText(page, 'Enter a site label')).toBeVisible();
+  await expectText(page, 'Enter a site label');
   await inspectScreen(page, 'job-form');
 
   await getField(page, 'Site label').fill('RTU-2');
@@ -58,7 +60,7 @@ test('combines search with the status filter', async ({
   await page.getByRole('checkbox', { name: 'Closed: 2' }).click();
   await expect(cards).toHaveCount(1);
   await getField(page, 'Search jobs').fill('%');
-  await expect(getVisibleText(page, 'No matching jobs')).toBeVisible();
+  await expectText(page, 'No matching jobs');
   await getButton(page, 'Clear filters').click();
   await expect(cards).toHaveCount(5);
 });
@@ -104,8 +106,7 @@ test('edits, closes, reopens and deletes a job', async ({
     address: 'Set on another tablet',
   });
   await getField(page, 'Notes').fill('Ladder at the rear');
-  await getButton(page, 'Save job').click();
-  await getButton(page, 'Close job').click();
+  await pressButtons(page, 'Save job', 'Close job');
   await expect
     .poll(() => backend.technician.get(`/jobs/${job.id}`))
     .toMatchObject({
@@ -120,7 +121,7 @@ test('edits, closes, reopens and deletes a job', async ({
   await getButton(page, 'Delete job').click();
   await inspectScreen(page, 'job-delete');
   await getButton(page, 'Delete').click();
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+  await expectText(page, 'No jobs yet');
   await expect
     .poll(async () => (await backend.technician.get('/jobs')).items)
     .toEqual([]);
@@ -144,8 +145,8 @@ test('starts a new job at the same site and shows the unit history', async ({
   await expect(getField(page, 'Notes')).toHaveValue('');
   await getButton(page, 'Save job').click();
 
-  await expect(getVisibleText(page, 'Serial SN-1')).toBeVisible();
+  await expectText(page, 'Serial SN-1');
   await getButton(page, '1 earlier visit').click();
-  await expect(getVisibleText(page, /Mar \d, 2024/)).toBeVisible();
+  await expectText(page, /Mar \d, 2024/);
   await inspectScreen(page, 'unit-history');
 });

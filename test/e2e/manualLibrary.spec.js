@@ -1,11 +1,16 @@
+import sharp from 'sharp';
 import { getSeedManualPdf, seedManual } from '../../dev/seed/seedManual.js';
 import { createManualCopy } from '../support/manualFactories.js';
+import { createPdf, FILLER_LINES } from '../support/pdfFactories.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
 import {
+  chooseFile,
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -14,12 +19,12 @@ import { createJobInApp } from './jobSteps.js';
 const NO_MANUAL_TEXT = 'No manual found — answers will not be manual-grounded';
 
 async function choosePdf(page, name, buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose PDF').click(),
-  ]);
-  await fileChooser.setFiles({ name, buffer, mimeType: 'application/pdf' });
-  await expect(getVisibleText(page, name)).toBeVisible();
+  await chooseFile(page, 'Choose PDF', {
+    name,
+    buffer,
+    mimeType: 'application/pdf',
+  });
+  await expectText(page, name);
 }
 
 test('an admin answers a request with an upload, then edits and archives the manual', async ({
@@ -34,18 +39,18 @@ test('an admin answers a request with an upload, then edits and archives the man
   });
   await tablet.signIn('admin@example.com');
   await getButton(page, 'Manual library').click();
-  await expect(getVisibleText(page, 'No manuals yet')).toBeVisible();
+  await expectText(page, 'No manuals yet');
   await page.getByRole('radio', { name: 'Requested 1' }).click();
   await getButton(page, 'Upload its manual').click();
   await expect(getField(page, 'Manufacturer')).toHaveValue('Acme');
 
   await choosePdf(page, 'notes.pdf', Buffer.from('plain text'));
   await getButton(page, 'Upload').click();
-  await expect(getVisibleText(page, /not a PDF/)).toBeVisible();
+  await expectText(page, /not a PDF/);
   await getField(page, 'Test a model number').fill('rt 48d');
-  await expect(getVisibleText(page, 'No pattern matches')).toBeVisible();
+  await expectText(page, 'No pattern matches');
   await getField(page, 'Model patterns').fill('RT-36?, RT-48*');
-  await expect(getVisibleText(page, 'Matches RT-48*')).toBeVisible();
+  await expectText(page, 'Matches RT-48*');
   await inspectScreen(page, 'manual-upload');
   await choosePdf(page, 'RT-48_Service.pdf', pdf);
   await getButton(page, 'Upload').click();
@@ -59,9 +64,7 @@ test('an admin answers a request with an upload, then edits and archives the man
   await getField(page, 'Manufacturer').fill('Borealis');
   await getField(page, 'Model patterns').fill('B-1');
   await getButton(page, 'Upload').click();
-  await expect(
-    getVisibleText(page, 'already in the library as “RT-48 Service”'),
-  ).toBeVisible();
+  await expectText(page, 'already in the library as “RT-48 Service”');
   await choosePdf(page, 'truncated.pdf', pdf.subarray(0, 600));
   await getButton(page, 'Upload').click();
   await expect(getVisibleText(page, 'Failed', { exact: true })).toBeVisible();
@@ -83,11 +86,47 @@ test('an admin answers a request with an upload, then edits and archives the man
   await getField(page, 'Title').fill('Rooftop service manual');
   await getButton(page, 'Save manual').click();
   await expect(cards).toContainText(['Rooftop service manual']);
-  await getButton(page, 'Archive').click();
-  await getButton(page, 'Archive manual').click();
+  await pressButtons(page, 'Archive', 'Archive manual');
   await page.getByRole('radio', { name: 'Archived 1' }).click();
   await getButton(page, 'Restore').click();
   await expect(page.getByRole('radio', { name: 'Archived 0' })).toBeVisible();
+});
+
+test('an admin cancels an upload, repeats it and learns which page is unreadable', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  const drawing = await sharp(
+    Buffer.from(
+      '<svg width="400" height="400"><circle cx="200" cy="200" r="150"/></svg>',
+    ),
+  )
+    .png()
+    .toBuffer();
+  const pdf = await createPdf([FILLER_LINES, []], async document =>
+    document.getPage(1).drawImage(await document.embedPng(drawing)),
+  );
+  await tablet.signIn('admin@example.com');
+  await pressButtons(page, 'Manual library');
+  await getButton(page, 'Upload manual').first().click();
+  await choosePdf(page, 'Booklet.pdf', pdf);
+  await getField(page, 'Manufacturer').fill('Borealis');
+  await getField(page, 'Model patterns').fill('B-1');
+  await page.route(
+    '**/manuals',
+    route => route.request().method() !== 'POST' && route.continue(),
+  );
+  await pressButtons(page, 'Upload', 'Cancel upload');
+  await expectText(page, 'The upload was cancelled.');
+  await page.unroute('**/manuals');
+  expect((await backend.admin.get('/manuals')).items).toEqual([]);
+
+  await pressButtons(page, 'Upload');
+  await expect(page.getByTestId('library-card')).toContainText(
+    /Booklet.*Borealis.*1 unreadable page: 2/,
+    { timeout: 60_000 },
+  );
 });
 
 test('a technician confirms a near match, switches manuals and requests one, offline', async ({
@@ -146,8 +185,7 @@ test('keeps a manual for offline search and matching, and frees its storage', as
 }) => {
   const { title } = await seedManual(backend.admin);
   await tablet.signIn();
-  await getButton(page, 'Manuals').click();
-  await getButton(page, 'Keep on this tablet').click();
+  await pressButtons(page, 'Manuals', 'Keep on this tablet');
   await expect(getButton(page, 'Remove download')).toBeVisible();
   await inspectScreen(page, 'manuals');
 
@@ -175,11 +213,10 @@ test('keeps a manual for offline search and matching, and frees its storage', as
   await getButton(page, 'Settings').click();
   await getButton(page, 'Remove manuals').scrollIntoViewIfNeeded();
   await inspectScreen(page, 'storage');
-  await getButton(page, 'Remove manuals').click();
-  await getButton(page, 'Remove').click();
-  await expect(getVisibleText(page, 'Manuals · 0 KB')).toBeVisible();
+  await pressButtons(page, 'Remove manuals', 'Remove');
+  await expectText(page, 'Manuals · 0 KB');
   await getButton(page, 'Manuals').click();
   await expect(getButton(page, 'Keep on this tablet')).toBeVisible();
   await getVisibleText(page, title).click();
-  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await expectText(page, 'Needs connection');
 });

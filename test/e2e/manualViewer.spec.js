@@ -3,9 +3,11 @@ import { createCitedJob } from '../support/manualFactories.js';
 import { VIEWPORTS } from '../support/tablet.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -113,8 +115,7 @@ test('opens a citation at its highlight, then navigates, searches and zooms', as
   await dragFingers(page, [[150, -150]]);
   await expectManualPage(page, 5);
 
-  await getButton(page, 'All pages').click();
-  await getButton(page, 'Page 3').click();
+  await pressButtons(page, 'All pages', 'Page 3');
   await expectManualPage(page, 3);
   await getButton(page, 'Contents').click();
   await page.getByRole('button', { name: /Wiring diagram, page 6/ }).click();
@@ -165,7 +166,7 @@ test('opens citations and searches the manual of an open job offline', async ({
   const results = page.getByTestId('manual-search-result');
   await expect(results).toHaveCount(5);
   await results.filter({ hasText: 'Page 13' }).click();
-  await expect(getVisibleText(page, /This is the page’s text/)).toBeVisible();
+  await expectText(page, /This is the page’s text/);
   await expect(getVisibleElements(page, 'manual-highlight')).toContainText(
     /contactor/i,
   );
@@ -182,7 +183,7 @@ test('opens citations and searches the manual of an open job offline', async ({
   // A link that accepts requests and never answers delays neither text nor search.
   await tablet.setNetwork('stalled');
   await goToManualPage(page, 12);
-  await expect(getVisibleText(page, /Maintenance schedule/)).toBeVisible();
+  await expectText(page, /Maintenance schedule/);
   await getField(page, 'Search this manual').fill('CON-2P40-24');
   await results.filter({ hasText: 'Page 13' }).click();
   await tablet.setNetwork('online');

@@ -1,13 +1,15 @@
 import { createJob } from '../support/recordFactories.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressAndConfirm,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
-import { createJobInApp } from './jobSteps.js';
+import { createJobInApp, selectTab } from './jobSteps.js';
 
 const getBanner = page =>
   page.getByRole('button', { name: /Offline|could not be sent/ });
@@ -32,7 +34,7 @@ test('treats a captive portal as offline and lets the user discard a change', as
   await expect(getBanner(page)).toContainText('Offline · 1 change pending');
 
   await getBanner(page).click();
-  await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();
+  await expectText(page, 'Waiting for a connection');
   await inspectScreen(page, 'pending-changes');
   await getButton(page, 'Discard').click();
   await getButton(
@@ -40,7 +42,7 @@ test('treats a captive portal as offline and lets the user discard a change', as
     'Discard',
   ).click();
   await getButton(page, 'Close').click();
-  await expect(getVisibleText(page, 'Original notes')).toBeVisible();
+  await expectText(page, 'Original notes');
 });
 
 test('offers to restore unsent work on a job that was deleted elsewhere', async ({
@@ -62,7 +64,7 @@ test('offers to restore unsent work on a job that was deleted elsewhere', async 
   await expect(getButton(page, 'Restore as new job')).toBeVisible();
   await inspectScreen(page, 'restore-job');
   await getButton(page, 'Restore as new job').click();
-  await expect(getVisibleText(page, 'Replaced the belt')).toBeVisible();
+  await expectText(page, 'Replaced the belt');
   await expect
     .poll(async () =>
       (await backend.technician.get('/jobs')).items.map(item => item.notes),
@@ -85,9 +87,8 @@ test('keeps unsent work through a 401 and hides it from the next user', async ({
   await tablet.setNetwork('online');
 
   await getButton(page, 'tech2@example.com').click();
-  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expectText(page, 'No jobs yet');
+  await pressAndConfirm(page, 'Sign out');
   expect((await backend.otherTechnician.get('/jobs')).items).toEqual([]);
 
   await getButton(page, 'tech@example.com').click();
@@ -110,4 +111,40 @@ test('starts and saves without waiting for a stalled connection', async ({
   await tablet.setNetwork('online');
   await expect(getVisibleText(page, 'Pending', { exact: true })).toBeHidden();
   expect((await backend.technician.get('/jobs')).items).toHaveLength(1);
+});
+
+test('offers a restart after a rendering error, and keeps unsent work and drafts', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  await tablet.signIn();
+  await tablet.setNetwork('offline');
+  await createJobInApp(page, 'Lakeside Diner', 'RTU-2');
+  await getField(page, 'Question').fill('No cooling');
+
+  // Makes the queries of the open SQLite connection fail. A restart opens another connection.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const workers = [];
+    Worker.prototype.postMessage = function (message) {
+      workers.push(this);
+      const isFaulty = this === workers[0] && message.method === 'query';
+      postMessage.call(
+        this,
+        isFaulty ? { ...message, parameters: ['invalid sql'] } : message,
+      );
+    };
+  });
+  await selectTab(page, 'Parts');
+  await expectText(page, 'Something went wrong');
+  await inspectScreen(page, 'error-boundary');
+
+  await getButton(page, 'Restart Sightglass').click();
+  await tablet.openJob('Lakeside Diner');
+  await expect(getField(page, 'Question')).toHaveValue('No cooling');
+  await tablet.setNetwork('online');
+  await expect
+    .poll(() => backend.technician.get('/jobs'))
+    .toMatchObject({ items: [{ customerName: 'Lakeside Diner' }] });
 });

@@ -2,21 +2,19 @@ import { seedCatalog } from '../../dev/seed/seedCatalog.js';
 import { seedManual } from '../../dev/seed/seedManual.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
 import {
+  chooseFile,
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
+import { openJobTab } from './jobSteps.js';
 
 test.use({ permissions: ['camera'] });
-
-async function openPartsTab(tablet) {
-  await tablet.signIn();
-  await tablet.openJob();
-  await tablet.page.getByRole('tab', { name: 'Parts' }).click();
-}
 
 test('identifies a photographed part after reconnecting and sources it', async ({
   page,
@@ -28,20 +26,18 @@ test('identifies a photographed part after reconnecting and sources it', async (
     backend.technician,
     await createJob(backend.technician),
   );
-  await openPartsTab(tablet);
+  await tablet.signIn();
+  await openJobTab(tablet, 'Parts');
   await inspectScreen(page, 'parts-empty');
   await tablet.setNetwork('offline');
-  await getButton(page, 'Identify part').click();
-  await getButton(page, 'Shutter').click();
-  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await pressButtons(page, 'Identify part', 'Shutter');
+  await expectText(page, 'Needs connection');
 
   const { aiProvider } = backend.services;
   const { identifyPart } = aiProvider;
   aiProvider.identifyPart = () => Promise.reject(new Error('model failure'));
   await tablet.setNetwork('online');
-  await expect(
-    getVisibleText(page, 'Assistant unavailable, try again'),
-  ).toBeVisible();
+  await expectText(page, 'Assistant unavailable, try again');
   aiProvider.identifyPart = identifyPart;
   await getButton(page, 'Retry').click();
   const candidates = page.getByTestId('part-candidate');
@@ -63,8 +59,7 @@ test('identifies a photographed part after reconnecting and sources it', async (
   await getButton(page, 'Enter price').click();
   await getField(page, 'Your price').fill('19,5');
   await inspectScreen(page, 'part-form');
-  await getButton(page, 'Save part').click();
-  await getButton(page, 'Back').click();
+  await pressButtons(page, 'Save part', 'Back');
   await expect(cards).toHaveText([/Your price.*\$19\.50/, /\$28\.40/]);
   await inspectScreen(page, 'parts');
   await getButton(cards.first(), 'Add to estimate').click();
@@ -78,7 +73,8 @@ test('checks a part entered offline after reconnecting, and adds one from the ca
 }) => {
   await seedCatalog(backend.admin);
   await createJob(backend.technician);
-  await openPartsTab(tablet);
+  await tablet.signIn();
+  await openJobTab(tablet, 'Parts');
   await tablet.setNetwork('offline');
   await getButton(page, 'Enter manually').click();
   await getField(page, 'Part name').fill('Flame sensor');
@@ -109,32 +105,26 @@ test('an administrator corrects a previewed price list and imports it', async ({
 }) => {
   await tablet.signIn('admin@example.com');
   await getVisibleText(page, 'Parts catalog').click();
-  await expect(getVisibleText(page, 'No price lists yet')).toBeVisible();
-  const pendingChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import price list').click();
-  await (
-    await pendingChooser
-  ).setFiles({
+  await expectText(page, 'No price lists yet');
+  await chooseFile(page, 'Import price list', {
     name: 'spring.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(
       'Spring list\nPart No.;What it is;Price\n007;Compressor;1.234\n008;Coil;Call',
     ),
   });
-  await expect(
-    getVisibleText(page, /Row 3: the price “1.234” is ambiguous/),
-  ).toBeVisible();
+  await expectText(page, /Row 3: the price “1.234” is ambiguous/);
   await inspectScreen(page, 'catalog-preview');
   await page.getByRole('radio', { name: 'Comma' }).click();
   await getButton(page, 'Description column, No column').click();
   await inspectScreen(page, 'catalog-columns');
   await page.getByRole('radio', { name: 'B: What it is' }).click();
   await getButton(page, 'Import').click();
-  await expect(getVisibleText(page, 'Enter the supplier’s name')).toBeVisible();
+  await expectText(page, 'Enter the supplier’s name');
   await getField(page, 'Supplier name').fill('Harbor Trade Parts');
   await getButton(page, 'Import').click();
-  await expect(getVisibleText(page, '1 part imported')).toBeVisible();
-  await expect(getVisibleText(page, 'Row 4: no price for “008”')).toBeVisible();
+  await expectText(page, '1 part imported');
+  await expectText(page, 'Row 4: no price for “008”');
   await expect(page.getByTestId('supplier-card')).toContainText(
     'Harbor Trade Parts',
   );

@@ -1,12 +1,16 @@
+import { createEstimate } from '../support/estimateFactories.js';
 import { createPhoto } from '../support/photoFactories.js';
 import { createJob } from '../support/recordFactories.js';
-import { expect, getButton, getVisibleText, test } from './fixtures.js';
+import {
+  expect,
+  expectText,
+  getButton,
+  getVisibleText,
+  pressButtons,
+  test,
+} from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
-
-async function openPhotosTab(tablet) {
-  await tablet.openJob();
-  await tablet.page.getByRole('tab', { name: 'Photos' }).click();
-}
+import { openJobTab } from './jobSteps.js';
 
 const listServerPhotos = async (backend, job) =>
   (await backend.technician.get(`/photos?jobId=${job.id}`)).items;
@@ -24,23 +28,22 @@ test('an offline photo survives a restart, uploads by itself and reaches a secon
   await context.setGeolocation({ latitude: 41.88, longitude: -87.63 });
   const job = await createJob(backend.technician);
   await tablet.signIn();
-  await openPhotosTab(tablet);
+  await openJobTab(tablet, 'Photos');
   await inspectScreen(page, 'photos-empty');
   await tablet.setNetwork('offline');
 
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Shutter').click();
-  await expect(getVisibleText(page, '1 saved')).toBeVisible();
+  await pressButtons(page, 'Take photo', 'Shutter');
+  await expectText(page, '1 saved');
   await page.mouse.click(400, 400);
   await page.getByTestId('focus-ring').waitFor();
   await page.getByRole('radio', { name: 'Nameplate' }).click();
   await inspectScreen(page, 'camera');
   await page.getByRole('radio', { name: '2×' }).click();
   await getButton(page, 'Shutter').click();
-  await expect(getVisibleText(page, '2 saved')).toBeVisible();
+  await expectText(page, '2 saved');
 
   await tablet.startApp();
-  await openPhotosTab(tablet);
+  await openJobTab(tablet, 'Photos');
   const tiles = page.getByTestId('photo-tile');
   await expect(tiles).toHaveText([/Nameplate.*Pending/, /Component.*Pending/]);
   await expect(getLoadedImages(tiles)).toHaveCount(2);
@@ -54,7 +57,7 @@ test('an offline photo survives a restart, uploads by itself and reaches a secon
 
   const secondPage = secondTablet.page;
   await secondTablet.signIn();
-  await openPhotosTab(secondTablet);
+  await openJobTab(secondTablet, 'Photos');
   await secondPage.getByTestId('photo-tile').first().click();
   await getButton(secondPage, 'Next photo').click();
   await expect(
@@ -77,11 +80,11 @@ test('a denied camera recovers on return, and a failed upload is kept and retrie
   await context.grantPermissions([]);
   const job = await createJob(backend.technician);
   await tablet.signIn();
-  await openPhotosTab(tablet);
+  await openJobTab(tablet, 'Photos');
   await expect(getButton(page, 'Take photo')).toBeDisabled();
   await inspectScreen(page, 'photos-denied');
   await getButton(page, 'Open Settings').click();
-  await expect(getVisibleText(page, 'site settings')).toBeVisible();
+  await expectText(page, 'site settings');
 
   await context.grantPermissions(['camera']);
   await page.evaluate(() =>
@@ -91,11 +94,9 @@ test('a denied camera recovers on return, and a failed upload is kept and retrie
   const { write } = mediaStore;
   mediaStore.write = () =>
     Promise.reject(Object.assign(new Error('disk full'), { code: 'ENOSPC' }));
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Shutter').click();
-  await getButton(page, 'Done').click();
+  await pressButtons(page, 'Take photo', 'Shutter', 'Done');
   await page.getByTestId('photo-tile').filter({ hasText: 'Failed' }).click();
-  await expect(getVisibleText(page, 'storage is full')).toBeVisible();
+  await expectText(page, 'storage is full');
   await inspectScreen(page, 'photo-failed');
   await getButton(page, 'Retry').click();
   mediaStore.write = write;
@@ -123,10 +124,8 @@ test('a photo does not wait for a position, and the grid reaches the oldest phot
     Array.from({ length: 30 }, () => createPhoto(backend.technician, job)),
   );
   await tablet.signIn();
-  await openPhotosTab(tablet);
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Shutter').click();
-  await getButton(page, 'Done').click();
+  await openJobTab(tablet, 'Photos');
+  await pressButtons(page, 'Take photo', 'Shutter', 'Done');
   await expect.poll(() => listServerPhotos(backend, job)).toHaveLength(32);
   await page.evaluate(() =>
     window.reportPosition({ coords: { latitude: 1.5, longitude: 2.5 } }),
@@ -142,4 +141,44 @@ test('a photo does not wait for a position, and the grid reaches the oldest phot
       timeout: 200,
     });
   }).toPass();
+});
+
+test('frees the storage of uploaded photos only, and keeps a photo that is on a sent estimate', async ({
+  page,
+  context,
+  tablet,
+  backend,
+}) => {
+  await context.grantPermissions(['camera']);
+  const job = await createJob(backend.technician);
+  const tiles = page.getByTestId('photo-tile');
+  await tablet.signIn();
+  await openJobTab(tablet, 'Photos');
+  await pressButtons(page, 'Take photo', 'Shutter', 'Done');
+  await expect(tiles).toHaveText([/Uploaded/]);
+  await tablet.setNetwork('offline');
+  await pressButtons(page, 'Take photo', 'Shutter', 'Done');
+  await expect(tiles).toHaveText([/Pending/, /Uploaded/]);
+
+  await pressButtons(page, 'Back', 'Settings', 'Remove uploaded photos');
+  await expectText(page, /^1 photo .* will stay in your jobs/);
+  await pressButtons(page, 'Remove');
+  await expectText(page, /KB freed/);
+  await expect(getButton(page, 'Remove uploaded photos')).toBeHidden();
+
+  const [uploadedPhoto] = await listServerPhotos(backend, job);
+  const { id, number } = await createEstimate(backend.technician, job, {
+    photoIds: [uploadedPhoto.id],
+  });
+  await backend.technician.patch(`/estimates/${id}`, { status: 'sent' });
+  await tablet.setNetwork('online');
+  await pressButtons(page, 'Jobs');
+  await expect(page.getByTestId('job-card')).toContainText('Estimated');
+  await openJobTab(tablet, 'Photos');
+  await expect(tiles).toHaveText([/Uploaded/, /Uploaded/]);
+  await tiles.last().click();
+  await expect(getLoadedImages(page.getByTestId('zoom-view'))).toHaveCount(1);
+  await pressButtons(page, 'Delete photo');
+  await expectText(page, `the customer received it on estimate ${number}`);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

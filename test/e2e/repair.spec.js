@@ -5,12 +5,14 @@ import { createJob } from '../support/recordFactories.js';
 import { createDiagnosis } from '../support/repairFactories.js';
 import {
   expect,
+  expectText,
   getButton,
   getField,
-  getVisibleText,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
+import { selectTab } from './jobSteps.js';
 
 const UNAVAILABLE_TEXT = 'Assistant unavailable, try again';
 
@@ -18,15 +20,6 @@ test.use({ permissions: ['camera', 'microphone'] });
 
 const getStep = (page, order) =>
   page.getByRole('checkbox', { name: `Step ${order}:` });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const expectText = (scope, text) =>
-  expect(getVisibleText(scope, text).first()).toBeVisible();
-
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
 
 /** Handles the next call of one AI operation with `handler`. */
 function replaceNextCall({ services: { aiProvider } }, operationName, handler) {
@@ -89,7 +82,7 @@ test('goes from a nameplate photo to a cited answer, a finding, a repair plan an
     );
     await inspectScreen(page, 'finding');
     await pressButtons(page, 'Save finding');
-    await openTab(page, 'Findings');
+    await selectTab(page, 'Findings');
     await expect(page.getByTestId('finding-card')).toContainText(
       /every two minutes.*Medium confidence.*p\. 8/,
     );
@@ -124,7 +117,7 @@ test('goes from a nameplate photo to a cited answer, a finding, a repair plan an
     });
     await tablet.startApp();
     await tablet.openJob();
-    await openTab(page, 'Repair plans');
+    await selectTab(page, 'Repair plans');
     const card = page.getByTestId('plan-card');
     await expect(card).toContainText(/Pending.*1 of 6 steps done/);
     await tablet.setNetwork('online');
@@ -141,7 +134,7 @@ test('goes from a nameplate photo to a cited answer, a finding, a repair plan an
 
   await test.step('a photographed part is sourced', async () => {
     await pressButtons(page, 'Back');
-    await openTab(page, 'Parts');
+    await selectTab(page, 'Parts');
     await pressButtons(page, 'Identify part', 'Shutter');
     await getButton(page, 'Choose').first().click();
     await expectText(page, 'in stock');
@@ -228,7 +221,7 @@ test('plans straight from an ungrounded reply, and manages findings offline', as
     'Delete repair plan',
     'Delete',
   );
-  await openTab(page, 'Findings');
+  await selectTab(page, 'Findings');
   await expect(page.getByTestId('finding-card')).toContainText(
     /Tripped limit switch.*Low confidence.*Not manual-grounded/,
   );

@@ -1,7 +1,9 @@
 import { renderSampleLogo, seedCompany } from '../../dev/seed/seedCompany.js';
 import { getDrawerItem } from './accessSteps.js';
 import {
+  chooseFile,
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
@@ -21,27 +23,35 @@ test("settings work offline, survive a restart and merge with another tablet's",
   await seedCompany(backend.admin);
   await tablet.signIn();
   await getDrawerItem(page, 'Settings').click();
-  await expect(getVisibleText(page, 'North Ridge Mechanical')).toBeVisible();
+  await expectText(page, 'North Ridge Mechanical');
   await inspectScreen(page, 'settings');
 
   await tablet.setNetwork('offline');
   await getField(page, 'Default labour rate').fill('112,5');
   await getField(page, 'Default tax rate').fill('31');
   await getButton(page, 'Save settings').click();
-  await expect(getVisibleText(page, 'Enter at most 30')).toBeVisible();
+  await expectText(page, 'Enter at most 30');
   await getField(page, 'Default tax rate').fill('8.875%');
   await getButton(page, 'Save settings').click();
   await expect(getButton(page, 'Save settings')).toBeDisabled();
   await getButton(page, 'Use my own details').click();
   await getField(page, 'Phone').fill('(608) 555-0199');
   await inspectScreen(page, 'settings-company');
-  await getButton(page, 'Save details').click();
+  await getField(page, 'Parts markup').fill('35');
   await getChoice(page, 'Off').click();
   await getChoice(page, 'Dark').click();
   await tablet.startApp();
   await getDrawerItem(page, 'Settings').click();
   await expect(getField(page, 'Default labour rate')).toHaveValue('112.50');
   await expect(getVisibleText(page, 'Pending', { exact: true })).toBeVisible();
+  await expect(getField(page, 'Parts markup')).toHaveValue('35');
+  await expect(getField(page, 'Phone')).toHaveValue('(608) 555-0199');
+  await getButton(page, 'Save details').click();
+  await page
+    .getByRole('button', { name: 'Offline · 4 changes pending' })
+    .click();
+  await expectText(page, '4 changes · Waiting for a connection');
+  await getButton(page, 'Close').click();
 
   const secondPage = secondTablet.page;
   await secondTablet.signIn();
@@ -51,7 +61,6 @@ test("settings work offline, survive a restart and merge with another tablet's",
   const readUser = () => backend.technician.get('/me');
   await expect.poll(readUser).toMatchObject({ currency: 'CAD' });
 
-  await getField(page, 'Parts markup').fill('35');
   await tablet.setNetwork('online');
   await expect(getField(page, 'Currency')).toHaveValue('CAD');
   await getButton(page, 'Save settings').click();
@@ -68,9 +77,7 @@ test("settings work offline, survive a restart and merge with another tablet's",
     'background-color',
     'rgb(31, 41, 55)',
   );
-  await expect(
-    getVisibleText(secondPage, /Foundry Road[^]*555-0199/),
-  ).toBeVisible();
+  await expectText(secondPage, /Foundry Road[^]*555-0199/);
 });
 
 test('the admin sets the company details and logo for everyone', async ({
@@ -82,11 +89,7 @@ test('the admin sets the company details and logo for everyone', async ({
   await getDrawerItem(page, 'Company').click();
   await getField(page, 'Company name').fill('Harbor Cooling');
   await getField(page, 'Licence number').fill('R-1182');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose logo').click(),
-  ]);
-  await fileChooser.setFiles({
+  await chooseFile(page, 'Choose logo', {
     name: 'logo.png',
     mimeType: 'image/png',
     buffer: await renderSampleLogo(),
@@ -95,16 +98,17 @@ test('the admin sets the company details and logo for everyone', async ({
   await inspectScreen(page, 'company');
   await tablet.setNetwork('offline');
   await getButton(page, 'Save details').click();
-  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await expectText(page, 'Needs connection');
   await tablet.setNetwork('online');
   await page.route('**/company', async route => {
     await getField(page, 'Terms').fill('Typed during the save');
     await route.continue();
   });
   await getButton(page, 'Save details').click();
-  await expect(getVisibleText(page, 'Company details saved')).toBeVisible();
+  await expectText(page, 'Company details saved');
   await getDrawerItem(page, 'Settings').click();
-  await expect(getVisibleText(page, 'Licence R-1182')).toBeVisible();
+  await expectText(page, 'Licence R-1182');
+  await tablet.startApp();
   await getDrawerItem(page, 'Company').click();
   await expect(getField(page, 'Terms')).toHaveValue('Typed during the save');
   await getButton(page, 'Discard').click();

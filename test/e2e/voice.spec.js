@@ -4,6 +4,7 @@ import { joinSignals, SPOKEN_QUESTION } from '../support/audioSignals.js';
 import { createWrittenPlan } from '../support/voiceScenarios.js';
 import { expect, getButton, getField, getVisibleText } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
+import { openJobTab } from './jobSteps.js';
 import {
   expectOpenDevices,
   expectPhase,
@@ -82,8 +83,7 @@ test('reads an acknowledged repair plan and ticks a step on "done"', async ({
   services.aiProvider.transcribeAudio = async () =>
     (await technician.get(`/plans/${plan.id}`)).steps[0].done ? '' : 'Done.';
   await tablet.signIn();
-  await tablet.openJob();
-  await page.getByRole('tab', { name: /plans/i }).click();
+  await openJobTab(tablet, 'Repair plans');
   await getVisibleText(page, plan.title).click();
   const acknowledgeButton = page.getByRole('button', { name: /warnings/ });
   await expect(acknowledgeButton).toBeVisible();

@@ -1,8 +1,9 @@
 import { companyPatchSchema } from '@sightglass/domain/settings';
 import { useWatch } from 'react-hook-form';
 import tw from 'twrnc';
-import { useSyncedForm } from '../../hooks/useSyncedForm.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { showToast } from '../../utils/toasts.js';
+import DraftNotice from '../DraftNotice.jsx';
 import FieldRow from '../FieldRow.jsx';
 import FormField from '../FormField.jsx';
 import SaveChangesRow from '../SaveChangesRow.jsx';
@@ -18,15 +19,16 @@ const toFormValues = (details, fallbacks) =>
   );
 
 /** Edits company `details` below a live preview. A blank field shows its value in `fallbacks`. */
-const CompanyForm = ({ details, fallbacks, onSave, onCancel }) => {
-  const form = useSyncedForm(
+const CompanyForm = ({ draftKey, details, fallbacks, onSave, onCancel }) => {
+  const form = useDraftForm(
+    draftKey,
     companyPatchSchema,
     toFormValues(details),
-    async changes => {
-      await onSave(changes);
-      showToast('Company details saved');
-    },
   );
+  const saveChanges = async changes => {
+    await onSave(changes);
+    showToast('Company details saved');
+  };
   const { control } = form;
   const getFieldProps = name => ({
     control,
@@ -35,6 +37,7 @@ const CompanyForm = ({ details, fallbacks, onSave, onCancel }) => {
   });
   return (
     <>
+      <DraftNotice form={form} />
       <Letterhead company={toFormValues(useWatch({ control }), fallbacks)} />
       <FormField
         label="Company name"
@@ -63,7 +66,12 @@ const CompanyForm = ({ details, fallbacks, onSave, onCancel }) => {
         multiline
         {...getFieldProps('terms')}
       />
-      <SaveChangesRow form={form} label="Save details" onCancel={onCancel} />
+      <SaveChangesRow
+        form={form}
+        label="Save details"
+        onSave={saveChanges}
+        onCancel={onCancel}
+      />
     </>
   );
 };

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import tw from 'twrnc';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useCountUnsentWritesQuery } from '../../store/localApi.js';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts.js';
 import { formatCount } from '../../utils/formatting.js';
 import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
@@ -45,8 +45,7 @@ function describeSyncState({
 const SyncBanner = () => {
   const { tones } = useTheme();
   const isOnline = useIsOnline();
-  const { pendingCount = 0, rejectedCount = 0 } =
-    useCountUnsentWritesQuery().data ?? {};
+  const { pendingCount, rejectedCount } = useUnsentCounts();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isSendingSlowly, setIsSendingSlowly] = useState(false);
   const hasPendingWrites = pendingCount > 0;
@@ -85,10 +84,7 @@ const SyncBanner = () => {
         </Touchable>
       )}
       {isSheetOpen && (
-        <UnsentWritesSheet
-          pendingCount={pendingCount}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <UnsentWritesSheet onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import tw from 'twrnc';
 import { useConfirm } from '../../context/ConfirmContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRecordWrites } from '../../hooks/useRecords.js';
 import { formatCount } from '../../utils/formatting.js';
 import AppText from '../AppText.jsx';
@@ -21,15 +20,13 @@ const OPERATION_LABELS = {
 /** One job's unsent writes, each with its reason, Retry and Discard. */
 const UnsentJobCard = ({
   group: { jobId, customerName, siteLabel, isDeletedOnServer, writes },
+  waitingReason,
   onRestored,
 }) => {
   const { styles } = useTheme();
   const { retryWrite, discardWrite, restoreAsNewJob, discardDeletedJob } =
     useRecordWrites();
   const requestConfirmation = useConfirm();
-  const waitingReason = useIsOnline()
-    ? 'Waiting to be sent'
-    : 'Waiting for a connection';
   const title = customerName ? `${customerName} · ${siteLabel}` : 'Deleted job';
 
   const confirmDiscard = isWholeJob =>

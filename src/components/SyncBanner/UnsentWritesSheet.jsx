@@ -1,22 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWorkspace } from '../../context/WorkspaceContext.jsx';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useUnsentCounts } from '../../hooks/useUnsentCounts.js';
 import { showJob } from '../../navigation/showJob.js';
 import { useListUnsentWritesQuery } from '../../store/localApi.js';
 import { formatCount } from '../../utils/formatting.js';
 import AppText from '../AppText.jsx';
+import Card from '../Card.jsx';
 import EmptyState from '../EmptyState.jsx';
 import Notice from '../Notice.jsx';
 import Sheet from '../Sheet.jsx';
 import UnsentJobCard from './UnsentJobCard.jsx';
 
-const UnsentWritesSheet = ({ pendingCount, onClose }) => {
+const UnsentWritesSheet = ({ onClose }) => {
   const navigation = useNavigation();
   const { syncEngine } = useWorkspace();
   const isOnline = useIsOnline();
+  const waitingReason = isOnline
+    ? 'Waiting to be sent'
+    : 'Waiting for a connection';
+  const { pendingCount, settingsCount } = useUnsentCounts();
   const { data: groups } = useListUnsentWritesQuery();
   const unlistedCount = groups
-    ? pendingCount - groups.flatMap(group => group.writes).length
+    ? pendingCount -
+      settingsCount -
+      groups.flatMap(group => group.writes).length
     : 0;
   const showRestoredJob = jobId => {
     onClose();
@@ -35,10 +43,18 @@ const UnsentWritesSheet = ({ pendingCount, onClose }) => {
         <UnsentJobCard
           key={group.jobId}
           group={group}
+          waitingReason={waitingReason}
           onRestored={showRestoredJob}
         />
       ))}
-      {groups?.length === 0 && (
+      {settingsCount > 0 && (
+        <Card title="Settings">
+          <AppText color="muted">
+            {formatCount(settingsCount, 'change')} · {waitingReason}
+          </AppText>
+        </Card>
+      )}
+      {pendingCount === 0 && (
         <EmptyState
           icon="cloud-check-outline"
           title="Nothing is waiting"

@@ -15,7 +15,11 @@ const AdminCompanyScreen = () => {
           their own in Settings. Estimates that were already sent do not change.
         </AppText>
         <Card>
-          <CompanyForm details={companyDefaults} onSave={saveCompanyDefaults} />
+          <CompanyForm
+            draftKey="companyDefaults"
+            details={companyDefaults}
+            onSave={saveCompanyDefaults}
+          />
         </Card>
       </ScrollColumn>
     </Screen>

@@ -17,7 +17,7 @@ const AdminManualsScreen = () => {
     skip: isHidden,
   });
   return (
-    <Screen title="Manual library">
+    <Screen title="Admin – Manual library">
       <ResourceState resource={library}>
         {manuals => (
           <AdminManualList

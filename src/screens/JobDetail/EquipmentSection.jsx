@@ -26,7 +26,7 @@ const EquipmentSection = ({ onStartDiagnosis }) => {
         role="heading"
         variant="badge"
         color="muted"
-        style={tw`uppercase tracking-wide`}
+        style={tw`uppercase tracking-[0.5px]`}
       >
         Equipment
       </AppText>

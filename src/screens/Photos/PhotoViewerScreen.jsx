@@ -1,3 +1,4 @@
+import { requireDeletablePhoto } from '@sightglass/domain/estimates/photos';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
@@ -53,6 +54,10 @@ const PhotoViewerScreen = ({ route, navigation }) => {
   const showPhoto = ({ id }) => navigation.setParams({ photoId: id });
 
   const deletePhoto = async () => {
+    requireDeletablePhoto(
+      photo.id,
+      await workspace.reader.list('estimates', { jobId }),
+    );
     const adjacentPhoto = photos[index + 1] ?? photos[index - 1];
     if (await confirmAndDelete(photo.id)) {
       return adjacentPhoto ? showPhoto(adjacentPhoto) : navigation.goBack();

@@ -5,12 +5,16 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import CompanyForm from '../../components/Company/CompanyForm.jsx';
 import Letterhead from '../../components/Company/Letterhead.jsx';
+import { useDraft } from '../../hooks/useDraftForm.js';
 import { useSettings } from '../../hooks/useSettings.js';
+
+const DRAFT_KEY = 'companyOverrides';
 
 const CompanyCard = () => {
   const { company, companyDefaults, companyOverrides, saveCompanyOverrides } =
     useSettings();
-  const [isEditing, setIsEditing] = useState(false);
+  const [draft] = useDraft(DRAFT_KEY);
+  const [isEditing, setIsEditing] = useState(draft !== null);
   const hasOverrides = Object.values(companyOverrides).some(Boolean);
   const closeForm = () => setIsEditing(false);
   return (
@@ -21,6 +25,7 @@ const CompanyCard = () => {
             Leave a field blank to use what your administrator set.
           </AppText>
           <CompanyForm
+            draftKey={DRAFT_KEY}
             details={companyOverrides}
             fallbacks={companyDefaults}
             onSave={changes => saveCompanyOverrides(changes).then(closeForm)}

@@ -8,13 +8,14 @@ import tw from 'twrnc';
 import AppText from '../../components/AppText.jsx';
 import Avatar from '../../components/Avatar.jsx';
 import Card from '../../components/Card.jsx';
+import DraftNotice from '../../components/DraftNotice.jsx';
 import FieldRow from '../../components/FieldRow.jsx';
 import FormField from '../../components/FormField.jsx';
 import PendingChip from '../../components/PendingChip.jsx';
 import RoleChip from '../../components/RoleChip.jsx';
 import SaveChangesRow from '../../components/SaveChangesRow.jsx';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { useSyncedForm } from '../../hooks/useSyncedForm.js';
 import { showToast } from '../../utils/toasts.js';
 
 const formSchema = settingsSchema.pick({ name: true, currency: true }).extend({
@@ -36,14 +37,11 @@ const toFormValues = ({ name, currency, laborRate, taxRate, partsMarkup }) => ({
 
 const ProfileCard = () => {
   const { settings, saveSettings, isPending } = useSettings();
-  const form = useSyncedForm(
-    formSchema,
-    toFormValues(settings),
-    async changes => {
-      await saveSettings(changes);
-      showToast('Settings saved');
-    },
-  );
+  const form = useDraftForm('settings', formSchema, toFormValues(settings));
+  const saveChanges = async changes => {
+    await saveSettings(changes);
+    showToast('Settings saved');
+  };
   const { control } = form;
   const amountProps = {
     control,
@@ -61,6 +59,7 @@ const ProfileCard = () => {
         <PendingChip record={{ isPending }} />
         <RoleChip role={settings.role} />
       </View>
+      <DraftNotice form={form} />
       <FormField
         control={control}
         name="name"
@@ -103,7 +102,7 @@ const ProfileCard = () => {
           {...amountProps}
         />
       </FieldRow>
-      <SaveChangesRow form={form} label="Save settings" />
+      <SaveChangesRow form={form} label="Save settings" onSave={saveChanges} />
     </Card>
   );
 };
