@@ -1,10 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
 import { createApiClient } from '../../dev/apiClient.js';
-import { waitUntil } from '../../dev/waitUntil.js';
+import { createCluster } from '../support/cluster.js';
 import { inviteAdmin } from '../support/inviteAdmin.js';
-import { createTemporaryStorage } from '../support/testBackend.js';
 import { addVirtualAuthenticator } from '../support/virtualAuthenticator.js';
 import { getDrawerItem, signInWithInvitation } from './accessSteps.js';
 import { test as baseTest, expect, expectText } from './fixtures.js';
@@ -12,29 +8,12 @@ import { test as baseTest, expect, expectText } from './fixtures.js';
 const test = baseTest.extend({
   /** The production entry point on a migrated database without users. */
   async productionServer({ page }, provide) {
-    const storage = await createTemporaryStorage();
-    const serverProcess = spawn(process.execPath, ['server/index.js'], {
-      cwd: path.join(import.meta.dirname, '../..'),
-      env: {
-        ...process.env,
-        ...storage.environment,
-        PORT: '0',
-        LOG_LEVEL: 'info',
-        PASSKEY_RP_ID: 'localhost',
-        PASSKEY_ORIGINS: process.env.PREVIEW_URL,
-        // Required settings; this test makes no AI request.
-        AI_BASE_URL: process.env.PREVIEW_URL,
-        AI_CHAT_MODEL: 'unused',
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+    const cluster = await createCluster({
+      PASSKEY_ORIGINS: process.env.PREVIEW_URL,
     });
-    const exitEvent = once(serverProcess, 'exit');
-    let logText = '';
-    serverProcess.stdout.on('data', chunk => (logText += chunk));
     try {
-      const [url] = await waitUntil(() =>
-        /http:\/\/127\.0\.0\.1:\d+/.exec(logText),
-      );
+      const api = await cluster.startApi();
+      const { url } = api;
       // Production sends no CORS headers, so the page reaches it through a reverse proxy on its own origin.
       const proxyUrl = `${process.env.PREVIEW_URL}/api`;
       await page.addInitScript(`window.SIGHTGLASS_SERVER_URL = '${proxyUrl}'`);
@@ -47,14 +26,12 @@ const test = baseTest.extend({
       );
       await provide({
         url,
-        databaseUrl: storage.environment.DATABASE_URL,
-        readLog: () => logText,
+        databaseUrl: cluster.environment.DATABASE_URL,
+        readLog: () => api.output,
       });
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     } finally {
-      serverProcess.kill();
-      await exitEvent;
-      await storage.remove();
+      await cluster.close();
     }
   },
 });
