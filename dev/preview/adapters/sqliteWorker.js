@@ -1,6 +1,9 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { createWasmConnection } from '../../wasmConnection.js';
 
+// The library warns at each start that its other OPFS backend, which we do not use, needs cross-origin isolation.
+globalThis.sqlite3ApiConfig = { warn: console.debug };
+
 let connection;
 
 async function openDatabase(name) {
