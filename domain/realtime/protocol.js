@@ -20,6 +20,7 @@ export const createLiveEndedError = () =>
 /** After an `error` message, the server closes with this code plus the error's HTTP status. */
 export const ERROR_CLOSE_CODE_BASE = 4000;
 
+/** Prefixes `bytes` with one of PAYLOAD_TYPES. */
 export function encodePayload(payloadType, bytes) {
   const message = new Uint8Array(bytes.length + 1);
   message[0] = payloadType;

@@ -17,6 +17,8 @@ const SPOKEN_TEXT_BY_MARKDOWN = {
   'Order CAP-4505-440 for the RT-48W.':
     'Order C A, P, 4 5 0 5, 4 4 0 for the R T, 4 8 W.',
   'E3, F.12 or RT-48C/230': 'E 3, F point 1 2 or R T, 4 8 C/230',
+  'E1 50 psi': 'E 1, 50 P S I',
+  'Clearance 36 min.': 'Clearance 36 min.',
   'R-410A or R-22': 'R 4 10 A, or R 22',
   '3.5" w.c. or .35 in. w.c.':
     '3.5 inches of water column or 0.35 inches of water column.',
@@ -100,6 +102,7 @@ test('what a model writes for noise is no transcript', () => {
     [' (fan whirring) ', ''],
     ['Thanks for watching!', ''],
     ['Acme, RT-48C, E1, E2.', ''],
+    ['Acme, RT-48C', ''],
     ['...', ''],
     ['E3', 'E3'],
     ['It hums [click]\n and stops (E2).', 'It hums and stops (E2).'],

@@ -13,6 +13,8 @@ import WebSocket from 'ws';
 import { waitUntil } from '../../dev/waitUntil.js';
 import { createSilence, joinSignals, SPOKEN_QUESTION } from './audioSignals.js';
 
+const PING_INTERVAL_MS = 20_000;
+
 /** Opens an unauthenticated socket. `messages` holds the unread ones, each with its `receiveTime`; a binary one is `{type: 'wav', wav}`. */
 export async function openSocket(baseUrl, channel, { timeoutMs } = {}) {
   const socket = new WebSocket(`${baseUrl}/ai/${channel}`);
@@ -32,9 +34,7 @@ export async function openSocket(baseUrl, channel, { timeoutMs } = {}) {
   /** Resolves the unread messages up to the next one of `type`. */
   async function readThrough(type) {
     const lastMessage = await waitUntil(
-      () =>
-        messages
-          .find(message => [type, 'close'].includes(message.type)),
+      () => messages.find(message => [type, 'close'].includes(message.type)),
       { timeoutMs, intervalMs: 5 },
     );
     if (lastMessage.type !== type) {
@@ -104,5 +104,10 @@ export async function requestSession(client, channel, fields, options) {
 
 export async function startSession(...parameters) {
   const session = await requestSession(...parameters);
-  return { ...session, ready: await session.waitForMessage('ready') };
+  const ready = await session.waitForMessage('ready');
+  const pingTimer = setInterval(session.sendMessage, PING_INTERVAL_MS, {
+    type: 'ping',
+  }).unref();
+  session.socket.on('close', () => clearInterval(pingTimer));
+  return { ...session, ready };
 }

@@ -82,6 +82,8 @@ function formatFraction(text, whole, numerator, denominator, inches) {
 }
 
 const VALUE_REPLACEMENTS = [
+  // Only text that follows a code starts with a space. Without a pause, "E1 50 psi" sounds like 150.
+  [/^ (?=\d)/, ', '],
   [/(?<![\d/.])(\d+)-(?=\d{1,2}\/\d{1,2}\b)/g, '$1 '],
   [/±|\+ ?\/ ?-/g, ' plus or minus '],
   [

@@ -76,7 +76,8 @@ const UNIT_NAMES = [
   ['g', 'grams'],
   ['ms', 'milliseconds'],
   [`secs?${DOT}|(?<= )s`, 'seconds'],
-  [`mins?${DOT}`, 'minutes'],
+  // "min" may mean minimum, so it stays.
+  [`mins${DOT}`, 'minutes'],
   [`hrs?${DOT}|(?<= )h`, 'hours'],
   ['AWG', 'gauge'],
   ['ph', 'phase'],

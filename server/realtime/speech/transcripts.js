@@ -9,12 +9,34 @@ const NON_QUESTION_PATTERN =
   /^(?:|you|bye|u[hm]+|hm+|oh|thank you|(?:thanks|thank you) for watching)$/;
 const MIN_ECHO_WORD_COUNT = 4;
 
+// In noise, a general model replaces these with everyday words.
+const TRADE_TERMS = [
+  'contactor',
+  'capacitor',
+  'microfarads',
+  'megohms',
+  'superheat',
+  'subcooling',
+  'short cycling',
+  'TXV',
+  'inducer',
+  'thermistor',
+  'VFD',
+  'impeller',
+  'cavitation',
+];
+
 /** Returns the terms that transcription should recognize for `unit`, most important first. */
 export async function listVocabulary(retrieval, unit) {
   const faultCodes = unit?.manualId
     ? await retrieval.listFaultCodes(unit.manualId)
     : [];
-  return [unit?.manufacturer, unit?.model, ...faultCodes].filter(Boolean);
+  return [
+    unit?.manufacturer,
+    unit?.model,
+    ...faultCodes,
+    ...TRADE_TERMS,
+  ].filter(Boolean);
 }
 
 /** Returns '' when `text` is only what a model writes for noise, which includes repeating its `vocabulary`. */
@@ -28,7 +50,7 @@ export function cleanTranscript(text, vocabulary) {
   const phrase = words.join(' ');
   const prompt = listWords(vocabulary.join(' ')).join(' ');
   const isEcho =
-    phrase === prompt ||
+    (words.length > 1 && prompt.startsWith(phrase)) ||
     (words.length >= MIN_ECHO_WORD_COUNT && prompt.includes(phrase));
   return isEcho || NON_QUESTION_PATTERN.test(phrase) ? '' : transcript;
 }
