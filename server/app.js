@@ -26,11 +26,13 @@ import { registerConnectionDraining } from './lifecycle/connectionDraining.js';
 import { registerPeriodicCleanup } from './lifecycle/periodicCleanup.js';
 import { registerRequestMonitoring } from './monitoring/requestMonitoring.js';
 import { createServices } from './services.js';
+import { createCursorGuard } from './sync/cursors.js';
 
 /** Registers every feature's routes behind access control. Each receives `services` as its options. */
 async function registerFeatureRoutes(app, services) {
   registerAccessControl(app, services);
   await registerRateLimits(app, services);
+  app.addHook('preHandler', createCursorGuard(services.repositories.records));
   await registerOpenApi(app);
   FEATURE_ROUTES.forEach(registerRoutes =>
     app.register(registerRoutes, services),

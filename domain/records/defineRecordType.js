@@ -14,6 +14,9 @@ import { idSchema, timestampSchema } from '../schemas.js';
  * @param {(record, previous) => string | null} [definition.getJobEvent] job status event that a write causes
  * @param {(record) => object[]} [definition.getRestoreWrites] the create body, then the patches, that rebuild a record
  *   which the server no longer has; empty when a client cannot rebuild it
+ * @param {(record, base) => object[]} [definition.getRecoveryPatches] the patches that turn `base`, the older copy in a
+ *   restored backup, into `record`
+ * @param {(record) => boolean} [definition.isDeletable] false for a state that takes precedence over a deletion
  * @param {boolean} [definition.isCreatedByUpload] the create request is multipart, with the file at `localPath`
  */
 export function defineRecordType({
@@ -25,6 +28,8 @@ export function defineRecordType({
   applyPatch = (record, patch) => ({ ...record, ...patch }),
   getJobEvent = () => null,
   getRestoreWrites = record => [record],
+  getRecoveryPatches = record => getRestoreWrites(record),
+  isDeletable = () => true,
   isCreatedByUpload = false,
 }) {
   const isJob = collection === 'jobs';
@@ -43,6 +48,8 @@ export function defineRecordType({
     applyPatch,
     getJobEvent,
     getRestoreWrites,
+    getRecoveryPatches,
+    isDeletable,
     isCreatedByUpload,
   };
 }

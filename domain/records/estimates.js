@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { mergeContent } from '../estimates/content.js';
+import { mergeContent, pickContent } from '../estimates/content.js';
 import { estimateNumberSchema } from '../estimates/numbers.js';
-import { applyEstimatePatch, buildStatusPatch } from '../estimates/patches.js';
+import {
+  applyEstimatePatch,
+  buildEditPatch,
+  buildStatusPatch,
+} from '../estimates/patches.js';
 import {
   contentSchema,
   detailsSchema,
@@ -9,6 +13,11 @@ import {
 } from '../estimates/schemas.js';
 import { idSchema, timestampSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
+
+const isDraft = estimate => estimate.status === 'draft';
+
+const getStatusPatches = estimate =>
+  isDraft(estimate) ? [] : [buildStatusPatch(estimate)];
 
 export const estimateType = defineRecordType({
   collection: 'estimates',
@@ -66,6 +75,11 @@ export const estimateType = defineRecordType({
     estimate.sentAt && !previous?.sentAt ? 'estimateSent' : null,
   getRestoreWrites: estimate => [
     { ...estimate, canRenumber: true },
-    ...(estimate.status === 'draft' ? [] : [buildStatusPatch(estimate)]),
+    ...getStatusPatches(estimate),
   ],
+  getRecoveryPatches: (estimate, base) => [
+    ...(isDraft(base) ? [buildEditPatch(base, pickContent(estimate))] : []),
+    ...getStatusPatches(estimate),
+  ],
+  isDeletable: isDraft,
 });

@@ -37,4 +37,7 @@ export const jobType = defineRecordType({
   }),
   getRestoreWrites: job =>
     job.status === 'closed' ? [job, { status: 'closed' }] : [job],
+  getRecoveryPatches: job => [
+    { ...job, status: job.status === 'closed' ? 'closed' : 'open' },
+  ],
 });

@@ -75,6 +75,12 @@ export const partType = defineRecordType({
     citation: null,
     sourcing: UNCHECKED_SOURCING,
   }),
+  getRecoveryPatches: part => [
+    {
+      ...part,
+      mpnSource: part.mpnSource === 'catalog' ? 'catalog' : 'technician',
+    },
+  ],
   applyPatch(part, { mpnSource = 'technician', ...patch }) {
     const patched = { ...part, ...patch };
     return {

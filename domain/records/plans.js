@@ -60,6 +60,9 @@ function applyPatch(
   };
 }
 
+const getProgressPatches = ({ acknowledgedSafety, steps }) =>
+  acknowledgedSafety ? [{ acknowledgedSafety, steps }] : [];
+
 /**
  * The server generates a plan from its finding. A regenerated plan could have other steps than those that were ticked,
  * so a tablet restores a lost plan by sending its text as `restoredContent`. Only the server sets manual references, so
@@ -103,8 +106,7 @@ export const planType = defineRecordType({
       ...plan,
       restoredContent: { ...plan, steps: plan.steps.map(step => step.text) },
     },
-    ...(plan.acknowledgedSafety
-      ? [{ acknowledgedSafety: true, steps: plan.steps }]
-      : []),
+    ...getProgressPatches(plan),
   ],
+  getRecoveryPatches: getProgressPatches,
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { resolveCursor } from './cursors.js';
 
 const querystring = z.object({
   cursor: z
@@ -18,13 +19,8 @@ export default async function registerSyncRoutes(
     { schema: { summary, querystring } },
     async request => {
       const { cursor, limit } = request.query;
-      const { epoch, version: latestVersion } = await records.getChangeState(
-        request.user.id,
-      );
-      const [cursorEpoch, cursorVersion] = cursor?.split('.') ?? [epoch, 0];
-      const isReset =
-        cursorEpoch !== epoch || Number(cursorVersion) > latestVersion;
-      const afterVersion = isReset ? 0 : Number(cursorVersion);
+      const { epoch, latestVersion, afterVersion, isReset } =
+        await resolveCursor(records, request.user.id, cursor);
       const rows =
         afterVersion < latestVersion
           ? await records.listChanges(request.user.id, afterVersion, limit + 1)

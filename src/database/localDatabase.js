@@ -18,8 +18,19 @@ export async function openLocalDatabase(sqlite, name) {
   const runExclusively = pLimit(1);
   const listeners = new Set();
 
+  let isClosed = false;
+
+  // The native library addresses a connection by file name, so a late call would reach the next session's connection.
+  function requireConnection() {
+    if (isClosed) {
+      throw new Error(`Database ${name} is closed`);
+    }
+    return connection;
+  }
+
   return {
-    query: connection.query,
+    query: async (statement, parameters) =>
+      requireConnection().query(statement, parameters),
 
     write: callback =>
       runExclusively(async () => {
@@ -32,7 +43,7 @@ export async function openLocalDatabase(sqlite, name) {
           },
         });
         if (statements.length > 0) {
-          await connection.runBatch(statements);
+          await requireConnection().runBatch(statements);
           listeners.forEach(listener => listener([...topics]));
         }
         return result;
@@ -43,6 +54,10 @@ export async function openLocalDatabase(sqlite, name) {
       return () => listeners.delete(listener);
     },
 
-    close: () => runExclusively(connection.close),
+    close: () =>
+      runExclusively(() => {
+        isClosed = true;
+        return connection.close();
+      }),
   };
 }

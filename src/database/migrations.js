@@ -2,6 +2,7 @@
 const MIGRATIONS = [
   [
     // server_data is the server's copy; data is that copy with the unsent writes applied, or null once deleted.
+    // A row with neither is a tombstone.
     `create table records (
       collection text not null,
       id text not null,
@@ -29,6 +30,7 @@ const MIGRATIONS = [
       body text not null,
       file_path text,
       job_event text,
+      error_code text,
       error_message text,
       is_rejected integer not null default 0
     )`,

@@ -29,11 +29,11 @@ export function buildEntry(
   };
 }
 
-export const insertEntry = (batch, entry) =>
+const insertEntryAt = (batch, entry, sequenceExpression) =>
   batch.add(
     OUTBOX_TOPIC,
-    `insert into outbox (idempotency_key, queue, collection, record_id, job_id, operation, body, file_path, job_event)
-      values (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `insert into outbox (sequence, idempotency_key, queue, collection, record_id, job_id, operation, body, file_path, job_event)
+      values (${sequenceExpression}, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       entry.idempotencyKey,
       entry.queue,
@@ -46,6 +46,21 @@ export const insertEntry = (batch, entry) =>
       entry.jobEvent,
     ],
   );
+
+export const insertEntry = (batch, entry) =>
+  insertEntryAt(batch, entry, 'null');
+
+/** Inserts `entries`, in their order, ahead of every unsent write. */
+export const prependEntries = (batch, entries) =>
+  [...entries]
+    .reverse()
+    .forEach(entry =>
+      insertEntryAt(
+        batch,
+        entry,
+        'coalesce((select min(sequence) from outbox where sequence < 0), 0) - 1',
+      ),
+    );
 
 /** Reads entries in replay order. A negative `limit` reads all. */
 export async function selectEntries(
@@ -93,9 +108,14 @@ export const setEntryBody = (batch, entry, body) =>
     entry.sequence,
   ]);
 
-export const setEntryError = (batch, entry, message, isRejected) =>
+/** Stores the outcome of the entry's last attempt. Without an error it clears that outcome. */
+export const setEntryError = (
+  batch,
+  entry,
+  { code = null, message = null, isRejection = false } = {},
+) =>
   batch.add(
     OUTBOX_TOPIC,
-    'update outbox set error_message = ?, is_rejected = ? where sequence = ?',
-    [message, Number(isRejected), entry.sequence],
+    'update outbox set error_code = ?, error_message = ?, is_rejected = ? where sequence = ?',
+    [code, message, Number(isRejection), entry.sequence],
   );

@@ -72,3 +72,18 @@ export function deleteJobRows(batch, jobId) {
     [jobId],
   );
 }
+
+/** Replaces a record, or a job and all that it holds, with a tombstone, so that no stale copy brings it back. */
+export function putTombstone(batch, row) {
+  if (row.collection === 'jobs') {
+    deleteJobRows(batch, row.id);
+  } else {
+    deleteRow(batch, row);
+  }
+  putRow(batch, {
+    ...row,
+    serverRecord: null,
+    record: null,
+    isDeletedOnServer: true,
+  });
+}

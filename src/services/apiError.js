@@ -2,7 +2,8 @@ import { ASSISTANT_UNAVAILABLE_MESSAGE } from '@sightglass/domain/errors';
 
 export const NEEDS_CONNECTION_MESSAGE = 'Needs connection';
 
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 412, 429];
+const REQUEST_INDEPENDENT_STATUSES = [0, 401, 412, 429, 503];
 
 /** A failed request. `status` is 0 when no response came from our server. `message` is fit to show. */
 export class ApiError extends Error {
@@ -13,6 +14,8 @@ export class ApiError extends Error {
     this.code = code;
     this.isOffline = status === 0;
     this.isTimeout = code === 'timeout';
+    /** Any other request would fail now too. */
+    this.isUnavailable = REQUEST_INDEPENDENT_STATUSES.includes(status);
     /** Sending the same request again would fail the same way. */
     this.isRejection =
       status >= 400 &&

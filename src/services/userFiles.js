@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import { createTimeoutError } from './apiError.js';
+import { ApiError, createTimeoutError } from './apiError.js';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 45_000;
 
@@ -118,7 +118,11 @@ export function createUserFiles(fileSystem, userId, apiClient) {
       { fields = {}, fileName = path.split('/').pop(), ...options } = {},
     ) {
       if (!(await fileSystem.exists(resolvePath(path)))) {
-        throw new Error('The file is no longer on this tablet.');
+        throw new ApiError(
+          422,
+          'file_missing',
+          'The file is no longer on this tablet.',
+        );
       }
       const response = await runTransfer(fileSystem.upload, url, path, {
         ...options,

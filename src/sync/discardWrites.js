@@ -1,11 +1,11 @@
+import { deleteEntry, selectEntries } from '../database/outboxEntries.js';
 import {
-  deleteEntry,
-  selectEntries,
-  setEntryBody,
-} from '../database/outboxEntries.js';
-import { deleteJobRows, findRow } from '../database/recordRows.js';
+  deleteJobRows,
+  findRow,
+  putTombstone,
+} from '../database/recordRows.js';
 import { reprojectRow } from './projection.js';
-import { replaceIds } from './restoreRecords.js';
+import { removeReferences } from './references.js';
 
 /** Drops one unsent write. Dropping a create also drops the record's later writes and the references to it. */
 export const discardWrite = (database, sequence) =>
@@ -16,31 +16,23 @@ export const discardWrite = (database, sequence) =>
       [sequence],
     );
     const entry = jobEntries.find(candidate => candidate.sequence === sequence);
-    if (!entry) {
+    const jobRow = entry && (await findRow(database, 'jobs', entry.jobId));
+    // A job that was deleted elsewhere is restored or discarded as a whole.
+    if (!entry || jobRow.isDeletedOnServer) {
       return;
     }
     const row = await findRow(database, entry.collection, entry.recordId);
-    const jobRow = await findRow(database, 'jobs', entry.jobId);
     const removesRecord = entry.operation === 'create' && !row.serverRecord;
-    const discarded = removesRecord
-      ? jobEntries.filter(other => other.recordId === row.id)
-      : [entry];
-    if (
-      (removesRecord && row.collection === 'jobs') ||
-      (jobRow.isDeletedOnServer && discarded.length === jobEntries.length)
-    ) {
+    if (removesRecord && row.collection === 'jobs') {
       deleteJobRows(batch, entry.jobId);
       return;
     }
     if (removesRecord) {
-      jobEntries.forEach(other =>
-        setEntryBody(
-          batch,
-          other,
-          replaceIds(other.body, id => (id === row.id ? null : id)),
-        ),
-      );
+      removeReferences(batch, jobEntries, new Set([row.id]));
     }
+    const discarded = removesRecord
+      ? jobEntries.filter(other => other.recordId === row.id)
+      : [entry];
     discarded.forEach(other => deleteEntry(batch, other));
     await reprojectRow(database, batch, row, discarded);
     await reprojectRow(database, batch, jobRow, discarded);
@@ -48,4 +40,6 @@ export const discardWrite = (database, sequence) =>
 
 /** Drops a job that was deleted elsewhere, with its unsent work. */
 export const discardDeletedJob = (database, jobId) =>
-  database.write(batch => deleteJobRows(batch, jobId));
+  database.write(async batch =>
+    putTombstone(batch, await findRow(database, 'jobs', jobId)),
+  );

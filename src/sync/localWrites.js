@@ -20,6 +20,7 @@ import {
   selectRows,
 } from '../database/recordRows.js';
 import { putProjectedRow } from './projection.js';
+import { removeReferences } from './references.js';
 
 function parseInput(schema, input) {
   const result = schema.safeParse(input);
@@ -97,9 +98,8 @@ export function createLocalWrites(database, onEnqueue) {
       !entry.isRejected &&
       !entry.filePath &&
       (entry.operation === 'create' || (entry.jobEvent && !isBlocked));
-    entries
-      .filter(entry => !isKept(entry))
-      .forEach(entry => deleteEntry(batch, entry));
+    const dropped = entries.filter(entry => !isKept(entry));
+    dropped.forEach(entry => deleteEntry(batch, entry));
     if (isJob) {
       const editedRows = await selectRows(
         database,
@@ -107,6 +107,14 @@ export function createLocalWrites(database, onEnqueue) {
         [row.id],
       );
       editedRows.forEach(childRow => putProjectedRow(batch, childRow, []));
+    } else if (
+      dropped.some(entry => entry.operation === 'create' && entry.isRejected)
+    ) {
+      removeReferences(
+        batch,
+        await selectEntries(database, 'job_id = ?', [row.jobId]),
+        new Set([row.id]),
+      );
     }
   }
 

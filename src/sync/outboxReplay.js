@@ -1,11 +1,17 @@
+import { SYNC_CURSOR_HEADER } from '@sightglass/domain/protocol';
 import pLimit from 'p-limit';
 import { selectEntries, setEntryError } from '../database/outboxEntries.js';
-import { ApiError } from '../services/apiError.js';
+import { createOfflineError } from '../services/apiError.js';
 import { coalesceCalls } from '../utils/coalesceCalls.js';
+import { readPullState } from './pullChanges.js';
 import { acknowledgeEntry } from './serverChanges.js';
 
 const JOB_QUEUE_CONCURRENCY = 4;
 const FILE_QUEUE_CONCURRENCY = 2;
+
+// No later write depends on a change to a record that was deleted or made read-only elsewhere.
+const IS_NOT_OBSOLETE =
+  "coalesce(error_code, '') not in ('deleted', 'read_only')";
 
 /** Sends the outbox over the REST routes, in order within each queue. */
 export function createOutboxReplay({
@@ -13,6 +19,7 @@ export function createOutboxReplay({
   apiClient,
   files,
   onDelivered,
+  onServerRestored,
 }) {
   const drainByQueue = new Map();
 
@@ -26,15 +33,16 @@ export function createOutboxReplay({
     }
   }
 
-  function sendEntry({
-    collection,
-    recordId,
-    operation,
-    body,
-    filePath,
-    idempotencyKey,
-  }) {
-    const options = { headers: { 'Idempotency-Key': idempotencyKey } };
+  function sendEntry(
+    { collection, recordId, operation, body, filePath, idempotencyKey },
+    { cursor },
+  ) {
+    const options = {
+      headers: {
+        'Idempotency-Key': idempotencyKey,
+        ...(cursor && { [SYNC_CURSOR_HEADER]: cursor }),
+      },
+    };
     const recordUrl = `/${collection}/${recordId}`;
     switch (operation) {
       case 'create':
@@ -76,27 +84,51 @@ export function createOutboxReplay({
     return blockers.length > 0;
   }
 
+  async function deliverEntry(entry, pullState) {
+    const record = await sendEntry(entry, pullState);
+    const job = entry.jobEvent && (await apiClient.get(`/jobs/${entry.jobId}`));
+    await database.write(async batch => {
+      // A response from before a restore acknowledges nothing.
+      if ((await readPullState(database)).resetCount === pullState.resetCount) {
+        await acknowledgeEntry(database, batch, entry, { record, job });
+      }
+    });
+    onDelivered(entry);
+  }
+
   /** Resolves the entry that blocks `queue`, if any. Throws when an entry should be retried later. */
   async function sendQueue(queue) {
     for (;;) {
-      const [entry] = await selectEntries(database, 'queue = ?', [queue], 1);
+      // The write lock makes both reads see one state: the end of a recovery puts other entries first.
+      const [[entry], pullState] = await database.write(() =>
+        Promise.all([
+          selectEntries(
+            database,
+            `queue = ? and ${IS_NOT_OBSOLETE}`,
+            [queue],
+            1,
+          ),
+          readPullState(database),
+        ]),
+      );
+      if (pullState.isRecovering) {
+        throw createOfflineError();
+      }
       if (!entry || entry.isRejected || (await isWaitingForJobQueue(entry))) {
         return entry;
       }
       try {
-        const record = await sendEntry(entry);
-        const job =
-          entry.jobEvent && (await apiClient.get(`/jobs/${entry.jobId}`));
-        await acknowledgeEntry(database, entry, { record, job });
-        onDelivered(entry);
+        await deliverEntry(entry, pullState);
       } catch (error) {
-        const isRejected = error instanceof ApiError && error.isRejection;
-        if (error.isTimeout || !(error.isOffline || error.status === 401)) {
-          await database.write(batch =>
-            setEntryError(batch, entry, error.message, isRejected),
-          );
+        if (error.code === 'server_restored') {
+          onServerRestored();
+        } else if (
+          error.isTimeout ||
+          !(error.isOffline || error.status === 401)
+        ) {
+          await database.write(batch => setEntryError(batch, entry, error));
         }
-        if (!isRejected) {
+        if (!error.isRejection) {
           throw error;
         }
       }
@@ -113,23 +145,27 @@ export function createOutboxReplay({
     return drainByQueue.get(queue)();
   }
 
-  /** Drains every matching queue. One failure stops no other queue, unless the server is unreachable. */
+  /**
+   * Drains every matching queue. One failure stops no other queue, unless the server is unavailable. Queues that have
+   * failed before go last and in random order, so that those which always time out starve no other.
+   */
   async function drainQueues(condition, concurrency, firstJobId) {
     const rows = await database.query(
-      `select queue from outbox where ${condition} group by queue order by job_id is ? desc, count(error_message), min(sequence)`,
+      `select queue from outbox where ${condition} group by queue
+        order by count(error_message) > sum(is_rejected), iif(count(error_message) > sum(is_rejected), random(), job_id is not ?), min(sequence)`,
       [firstJobId],
     );
     let failure;
-    const drainUnlessOffline = async queue => {
-      if (!failure?.isOffline) {
+    const drainUnlessUnavailable = async queue => {
+      if (!failure?.isUnavailable) {
         await drainQueue(queue).catch(error => {
-          failure = error;
+          failure = failure?.isUnavailable ? failure : error;
         });
       }
     };
     const runLimited = pLimit(concurrency);
     await Promise.all(
-      rows.map(row => runLimited(drainUnlessOffline, row.queue)),
+      rows.map(row => runLimited(drainUnlessUnavailable, row.queue)),
     );
     if (failure) {
       throw failure;

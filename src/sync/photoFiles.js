@@ -107,6 +107,8 @@ export async function measurePhotoStorage({ database, files }) {
 export async function freeUploadedPhotos({ database, files }) {
   await database.write(async batch => {
     for (const photo of await listUploadedFiles(database)) {
+      // The file goes first, because a full disk refuses the database write.
+      await files.remove(photo.path);
       putAttachments(batch, photo, { localPath: null });
     }
   });

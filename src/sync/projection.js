@@ -5,7 +5,7 @@ import {
   selectEntries,
   selectRecordEntries,
 } from '../database/outboxEntries.js';
-import { deleteRow, putRow } from '../database/recordRows.js';
+import { deleteRow, putRow, putTombstone } from '../database/recordRows.js';
 
 function applyEntry(type, record, { collection, operation, body, jobEvent }) {
   if (collection !== type.collection) {
@@ -50,7 +50,9 @@ export const selectAffectingEntries = (database, row) =>
 
 /** Stores `row` with its local view recomputed from `entries`, or removes it when neither side has the record. */
 export function putProjectedRow(batch, row, entries) {
-  if (entries.length === 0 && (row.isDeletedOnServer || !row.serverRecord)) {
+  if (entries.length === 0 && row.isDeletedOnServer) {
+    putTombstone(batch, row);
+  } else if (entries.length === 0 && !row.serverRecord) {
     deleteRow(batch, row);
   } else {
     putRow(batch, { ...row, record: projectRecord(row, entries) });

@@ -8,7 +8,14 @@ export const PULL_STATE_KEY = 'pullState';
 const PAGE_SIZE = 500;
 const SLOW_LINK_PAGE_SIZE = 25;
 
-/** Returns a function that pulls every change since the stored cursor. Each page commits together with its cursor. */
+/** Resolves `{cursor, resetCount, isRecovering}`. Recovery lasts from a change of epoch to the end of its full pull. */
+export const readPullState = async database =>
+  (await readStoredValue(database, PULL_STATE_KEY)) ?? { resetCount: 0 };
+
+/**
+ * Returns a function that pulls every change since the stored cursor, and resolves whether that completed a recovery.
+ * Each page commits together with its cursor.
+ */
 export function createChangePuller(database, apiClient) {
   let limit = PAGE_SIZE;
 
@@ -26,34 +33,42 @@ export function createChangePuller(database, apiClient) {
   }
 
   return async function pullChanges() {
-    let state = (await readStoredValue(database, PULL_STATE_KEY)) ?? {};
+    let state = await readPullState(database);
+    const commitState = (changes, writeChanges) =>
+      database.write(async batch => {
+        await writeChanges(batch);
+        state = { ...state, ...changes };
+        putStoredValue(batch, PULL_STATE_KEY, state);
+      });
+
     let hasMore = true;
     while (hasMore) {
       const page = await fetchPage(state.cursor);
-      const nextState = {
-        cursor: page.nextCursor,
-        isRecovering: state.isRecovering || page.isReset,
-      };
-      if (page.isReset || nextState.cursor !== state.cursor) {
-        if (page.isReset) {
-          // Versions of different epochs do not compare. A row still at 0 after the pull is missing on the server.
-          await database.write(batch =>
+      if (page.isReset) {
+        // Versions of different epochs do not compare. A row still at 0 after the pull is missing on the server.
+        await commitState(
+          {
+            cursor: undefined,
+            resetCount: state.resetCount + 1,
+            isRecovering: true,
+          },
+          batch =>
             batch.add(ALL_RECORDS_TOPIC, 'update records set version = 0'),
-          );
-        }
-        await database.write(async batch => {
-          await applyServerChanges(database, batch, page.items);
-          putStoredValue(batch, PULL_STATE_KEY, nextState);
-        });
+        );
       }
-      state = nextState;
+      if (page.nextCursor !== state.cursor) {
+        await commitState({ cursor: page.nextCursor }, batch =>
+          applyServerChanges(database, batch, page.items),
+        );
+      }
       hasMore = page.hasMore;
     }
-    if (state.isRecovering) {
-      await database.write(async batch => {
-        await resendMissingRecords(database, batch);
-        putStoredValue(batch, PULL_STATE_KEY, { cursor: state.cursor });
-      });
+    if (!state.isRecovering) {
+      return false;
     }
+    await commitState({ isRecovering: false }, batch =>
+      resendMissingRecords(database, batch),
+    );
+    return true;
   };
 }

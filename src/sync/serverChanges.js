@@ -1,16 +1,18 @@
 import { RECORD_TYPES } from '@sightglass/domain/records/recordTypes';
 import {
+  buildEntry,
   deleteEntry,
+  insertEntry,
+  prependEntries,
   selectEntries,
   selectRecordEntries,
   setEntryError,
 } from '../database/outboxEntries.js';
 import {
   createEmptyRow,
-  deleteJobRows,
-  deleteRow,
   findRow,
   putRow,
+  putTombstone,
   selectRows,
 } from '../database/recordRows.js';
 import {
@@ -18,6 +20,12 @@ import {
   reprojectRow,
   selectAffectingEntries,
 } from './projection.js';
+import { buildRecoveryEntries } from './restoreRecords.js';
+
+const JOB_DELETED_ERROR = {
+  message: 'This job was deleted on another tablet.',
+  isRejection: true,
+};
 
 const getRowKey = ({ collection, id }) => `${collection}/${id}`;
 
@@ -37,16 +45,17 @@ async function applyJobTombstone(database, batch, row) {
   const entries = await selectEntries(database, 'job_id = ?', [row.id]);
   if (row.record && entries.some(entry => entry.operation !== 'delete')) {
     putRow(batch, row);
-    entries.forEach(entry =>
-      setEntryError(
-        batch,
-        entry,
-        'This job was deleted on another tablet.',
-        true,
-      ),
-    );
+    entries.forEach(entry => setEntryError(batch, entry, JOB_DELETED_ERROR));
   } else {
-    deleteJobRows(batch, row.id);
+    putTombstone(batch, row);
+  }
+}
+
+/** Deletes again a record that a delayed create or a restored backup brought back. Unsent work on it stays rejected. */
+function repeatDeletion(batch, row, record) {
+  if (!row.record && record.version > row.version) {
+    putRow(batch, mergeServerRecord(row, record));
+    insertEntry(batch, buildEntry(row, 'delete'));
   }
 }
 
@@ -81,14 +90,21 @@ export async function applyServerChanges(database, batch, changes) {
       : { ...storedRow, version, isDeletedOnServer: true };
     if (collection === 'jobs' && !record) {
       await applyJobTombstone(database, batch, row);
+    } else if (
+      record &&
+      storedRow.isDeletedOnServer &&
+      RECORD_TYPES[collection].isDeletable(record)
+    ) {
+      repeatDeletion(batch, storedRow, record);
     } else {
-      putProjectedRow(
-        batch,
-        row,
-        pendingJobIds.has(jobId)
-          ? await selectAffectingEntries(database, row)
-          : [],
-      );
+      const recoveryEntries = record
+        ? buildRecoveryEntries(storedRow, record)
+        : [];
+      const unsentEntries = pendingJobIds.has(jobId)
+        ? await selectAffectingEntries(database, row)
+        : [];
+      prependEntries(batch, recoveryEntries);
+      putProjectedRow(batch, row, [...recoveryEntries, ...unsentEntries]);
     }
   }
 }
@@ -97,12 +113,29 @@ export async function applyServerChanges(database, batch, changes) {
 export const storeServerRecord = (database, collection, record) =>
   database.write(async batch => {
     const jobId = RECORD_TYPES[collection].getJobId(record);
-    if (await findRow(database, 'jobs', jobId)) {
+    if ((await findRow(database, 'jobs', jobId))?.record) {
       await applyServerChanges(database, batch, [
         { collection, id: record.id, jobId, version: record.version, record },
       ]);
     }
   });
+
+function acknowledgeDeletion(database, batch, row, settledEntries) {
+  const deletedRow = { ...row, isDeletedOnServer: true };
+  if (row.collection === 'jobs') {
+    return applyJobTombstone(database, batch, deletedRow);
+  }
+  // A pull that overtook this response may have shown that the record outlived the deletion.
+  const isDeleted =
+    !row.serverRecord ||
+    RECORD_TYPES[row.collection].isDeletable(row.serverRecord);
+  return reprojectRow(
+    database,
+    batch,
+    isDeleted ? deletedRow : row,
+    settledEntries,
+  );
+}
 
 /**
  * Removes a delivered `entry` from the outbox and stores the server's response.
@@ -110,34 +143,53 @@ export const storeServerRecord = (database, collection, record) =>
  * @param {object} [response.record] absent for a delete
  * @param {object} [response.job] the job after a write that changed its status
  */
-export const acknowledgeEntry = (database, entry, { record, job }) =>
-  database.write(async batch => {
-    const row = await findRow(database, entry.collection, entry.recordId);
-    deleteEntry(batch, entry);
-    if (!row) {
-      return;
-    }
-    if (!record) {
-      return row.collection === 'jobs'
-        ? deleteJobRows(batch, row.id)
-        : deleteRow(batch, row);
-    }
-    // While later writes remain, the local view already includes them; recomputing it would make a backlog quadratic.
-    const hasLaterEntry =
-      (await selectRecordEntries(database, row, 2)).length > 1;
-    if (hasLaterEntry) {
-      putRow(batch, mergeServerRecord(row, record));
-    } else {
-      await reprojectRow(database, batch, mergeServerRecord(row, record), [
-        entry,
-      ]);
-    }
-    if (job) {
-      await reprojectRow(
-        database,
-        batch,
-        mergeServerRecord(await findRow(database, 'jobs', job.id), job),
-        [entry],
-      );
-    }
-  });
+export async function acknowledgeEntry(
+  database,
+  batch,
+  entry,
+  { record, job },
+) {
+  // An earlier entry is a rejected edit of a deleted draft, which sending that estimate supersedes.
+  const settledEntries = await selectEntries(
+    database,
+    'collection = ? and record_id = ? and sequence <= ? and +queue = ?',
+    [entry.collection, entry.recordId, entry.sequence, entry.queue],
+  );
+  if (!settledEntries.some(({ sequence }) => sequence === entry.sequence)) {
+    // The entry was dropped while in flight. The next pull brings its effect.
+    return;
+  }
+  const jobRow = await findRow(database, 'jobs', entry.jobId);
+  if (jobRow.isDeletedOnServer) {
+    return applyJobTombstone(database, batch, jobRow);
+  }
+  const row = await findRow(database, entry.collection, entry.recordId);
+  settledEntries.forEach(settled => deleteEntry(batch, settled));
+  if (!record) {
+    return acknowledgeDeletion(database, batch, row, settledEntries);
+  }
+  // While later writes remain, the local view already includes them; recomputing it would make a backlog quadratic.
+  const entries = await selectRecordEntries(
+    database,
+    row,
+    settledEntries.length + 1,
+  );
+  if (entries.length > settledEntries.length) {
+    putRow(batch, mergeServerRecord(row, record));
+  } else {
+    await reprojectRow(
+      database,
+      batch,
+      mergeServerRecord(row, record),
+      settledEntries,
+    );
+  }
+  if (job) {
+    await reprojectRow(
+      database,
+      batch,
+      mergeServerRecord(jobRow, job),
+      settledEntries,
+    );
+  }
+}

@@ -1,4 +1,5 @@
 import { createConflictError } from '@sightglass/domain/errors';
+import pLimit from 'p-limit';
 import { removeOrphanedFiles } from '../database/attachments.js';
 import {
   selectRecordEntries,
@@ -13,6 +14,7 @@ import { createRetryLoop } from './retryLoop.js';
 import { storeServerRecord } from './serverChanges.js';
 
 const POLL_INTERVAL_MS = 15_000;
+const NEW_FILE_CONCURRENCY = 2;
 
 /**
  * Keeps one user's database in step with the server. Three independent loops pull changes, send records and send files.
@@ -24,24 +26,35 @@ export function createSyncEngine({ database, apiClient, files, onPulled }) {
   let isStarted = false;
   let hasDeliveredSincePull = false;
 
+  const runNewFileLimited = pLimit(NEW_FILE_CONCURRENCY);
   const pullChanges = createChangePuller(database, apiClient);
   const replay = createOutboxReplay({
     database,
     apiClient,
     files,
-    onDelivered() {
+    onDelivered({ collection, operation }) {
       hasDeliveredSincePull = true;
+      if (isStarted && collection === 'jobs' && operation === 'create') {
+        fileLoop.runNow();
+      }
     },
+    onServerRestored: () => pullLoop.requestRun(),
   });
 
   // The pull doubles as the reachability probe, so its backoff stays short.
   const pullLoop = createRetryLoop(
     async () => {
       hasDeliveredSincePull = false;
-      await pullChanges();
-      recordLoop.requestRun();
-      onPulled?.();
-      await removeOrphanedFiles(database, files);
+      try {
+        if (await pullChanges()) {
+          requestSync();
+        }
+        recordLoop.requestRun();
+        onPulled?.();
+      } finally {
+        // On a full disk, no pull succeeds until these files are gone.
+        await removeOrphanedFiles(database, files);
+      }
     },
     { intervalMs: POLL_INTERVAL_MS, maxRetryDelayMs: 8000 },
   );
@@ -62,14 +75,19 @@ export function createSyncEngine({ database, apiClient, files, onPulled }) {
     }
   }
 
-  // A new write is sent at once, even while another job's queue is slow or is waiting to retry.
-  function handleEnqueue(entry) {
-    if (entry.queue !== entry.jobId) {
-      fileLoop.requestRun();
-    } else if (isStarted) {
-      replay
-        .drainQueue(entry.queue)
-        .then(requestDependentRuns, recordLoop.requestRun);
+  // A new write is sent at once, even while another queue is slow or is waiting to retry.
+  async function handleEnqueue({ jobId, queue }) {
+    if (!isStarted) {
+      return;
+    }
+    try {
+      await replay.drainQueue(jobId);
+      if (queue !== jobId) {
+        await runNewFileLimited(replay.drainQueue, queue);
+      }
+      requestDependentRuns();
+    } catch {
+      recordLoop.requestRun();
     }
   }
 

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
-import { captureDetails } from '@sightglass/domain/estimates/details';
-import {
-  buildEditPatch,
-  buildStatusPatch,
-} from '@sightglass/domain/estimates/patches';
+import { buildEditPatch } from '@sightglass/domain/estimates/patches';
+import { nanoid } from 'nanoid';
 import {
   createNumberedEstimate,
   refillEstimateNumbers,
@@ -17,7 +14,11 @@ import {
   createEstimate,
 } from '../support/estimateFactories.js';
 import { createJob } from '../support/recordFactories.js';
-import { createSyncClient, createTechnician } from '../support/syncClient.js';
+import {
+  createSyncClient,
+  createTechnician,
+  deliverLocalEstimate,
+} from '../support/syncClient.js';
 
 const buildLines = description => ({ lines: [buildLine(description, 1, 100)] });
 
@@ -27,7 +28,6 @@ describeEachStorage('estimates on two tablets', backend => {
   let original;
   let first;
   let second;
-  let clockTime = Date.now();
 
   async function syncTablets() {
     for (const tablet of [first, second, first]) {
@@ -66,30 +66,8 @@ describeEachStorage('estimates on two tablets', backend => {
   /** Sends the estimate, or signs it as `signerName`, and queues a PDF. Resolves that PDF. */
   async function deliverEstimate(tablet, signerName) {
     const estimate = await tablet.reader.find('estimates', original.id);
-    const timestamp = new Date(++clockTime).toISOString();
-    const { details } = await captureDetails(tablet.reader, estimate, {
-      company: {},
-    });
-    const patch = buildStatusPatch({
-      ...estimate,
-      ...(estimate.status === 'draft' && { details, sentAt: timestamp }),
-      status: signerName ? 'accepted' : 'sent',
-      ...(signerName && {
-        signerName,
-        signedAt: timestamp,
-        signatureStrokes: 'M1 1L90 90',
-      }),
-    });
-    await tablet.patchRecord('estimates', original.id, patch);
-    const pdf = await buildPdf(timestamp);
-    const path = `${clockTime}.pdf`;
-    await tablet.files.writeBase64(path, pdf.toString('base64'));
-    await tablet.uploadRecordFile('estimates', original.id, {
-      action: 'pdf',
-      field: 'pdfPath',
-      path,
-      fields: { sentAt: patch.sentAt, signedAt: patch.signedAt },
-    });
+    const pdf = await buildPdf(nanoid());
+    await deliverLocalEstimate(tablet, estimate, signerName, pdf);
     return pdf;
   }
 

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import {
+  setImmediate as yieldToEventLoop,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import fc from 'fast-check';
+import { waitUntil } from '../../dev/waitUntil.js';
 import { FAULT_NAMES, startFaultyLink } from '../support/faultyLink.js';
 import { createSyncClient, createTechnician } from '../support/syncClient.js';
 import {
@@ -13,6 +18,9 @@ import { startTestBackend } from '../support/testBackend.js';
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 60);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const MAX_SETTLING_ROUNDS = 30;
+// The steps that follow a delay overlap with its request. No assertion depends on how many do.
+const DELAY_MS = 40;
+const DELAY_NAMES = ['delayedRequest', 'delayedResponse'];
 
 const collectionArbitrary = fc.constantFrom(...Object.keys(SCENARIO_RECORDS));
 const ACTION_WEIGHTS = {
@@ -21,7 +29,9 @@ const ACTION_WEIGHTS = {
   delete: 1,
   toggleClosed: 1,
   generatePlan: 1,
+  deliverEstimate: 2,
   sync: 5,
+  flushJob: 2,
   repeatOldRequest: 1,
   restart: 1,
   resolveRejections: 1,
@@ -37,9 +47,15 @@ const stepArbitrary = fc.record({
   collection: collectionArbitrary,
   choice: fc.nat(59),
   fieldChoice: fc.nat(5),
-  faults: fc.array(fc.constantFrom('none', 'none', ...FAULT_NAMES), {
-    maxLength: 5,
-  }),
+  faults: fc.array(
+    fc.oneof(fc.constant('none'), fc.constantFrom(...DELAY_NAMES), {
+      arbitrary: fc.constantFrom(...FAULT_NAMES),
+      weight: 3,
+    }),
+    {
+      maxLength: 5,
+    },
+  ),
 });
 
 const sortById = items =>
@@ -47,12 +63,16 @@ const sortById = items =>
 
 function omitLocalFields({
   collection,
-  record: { isPending, syncError, localPath, ...record },
+  record: { isPending, syncError, localPath, pdfPath, ...record },
 }) {
   return { collection, record };
 }
 
-async function runSequence(backend, link, sharedCollection, steps) {
+async function runSequence(
+  backend,
+  link,
+  { sharedCollection, areLoopsRunning, steps },
+) {
   const server = await createTechnician(backend);
   const tablets = [
     await createSyncClient(link.url, server),
@@ -60,17 +80,45 @@ async function runSequence(backend, link, sharedCollection, steps) {
   ];
   const scenario = createSyncScenario(server);
   let pendingFaults = [];
+  let onDelay;
+  function startDelay() {
+    onDelay();
+    return sleep(DELAY_MS);
+  }
+  const delays = {
+    delayedRequest: deliver => startDelay().then(deliver),
+    delayedResponse: deliver => deliver().finally(startDelay),
+  };
   Object.assign(link, {
     sentWrites: [],
     selectFault: () => pendingFaults.shift() ?? 'none',
   });
 
+  /** Resolves when `operation` ends or when the link delays a request, whichever is first. */
+  const runWithFaults = (faults, operation) =>
+    new Promise(resolve => {
+      pendingFaults = faults.map(name => delays[name] ?? name);
+      onDelay = resolve;
+      operation().then(resolve, resolve);
+    });
+
   const actions = {
     ...scenario.actions,
-    restart: tablet => tablet.restart(),
-    async sync(tablet, { faults = [] } = {}) {
-      pendingFaults = [...faults];
-      await tablet.syncEngine.syncOnce();
+    async restart(tablet) {
+      await tablet.restart();
+      if (areLoopsRunning) {
+        tablet.syncEngine.start();
+      }
+    },
+    sync: (tablet, { faults = [] } = {}) =>
+      runWithFaults(faults, tablet.syncEngine.syncOnce),
+    async flushJob(tablet, { faults }) {
+      const [group] = await tablet.listUnsentWrites();
+      if (group) {
+        await runWithFaults(faults, () =>
+          tablet.syncEngine.flushJob(group.jobId),
+        );
+      }
     },
     repeatOldRequest: (tablet, { choice }) =>
       link.sentWrites.length > 0 &&
@@ -82,24 +130,39 @@ async function runSequence(backend, link, sharedCollection, steps) {
   await actions.create(tablets[0], { collection: sharedCollection, choice: 0 });
   for (const tablet of tablets) {
     await actions.sync(tablet);
+    await actions.restart(tablet);
   }
   for (const step of steps) {
     await actions[step.action](tablets[step.tabletIndex], step);
+    // The in-memory database needs only microtasks, so no response interrupts a user action that starts its own task.
+    await yieldToEventLoop();
+    await scenario.assertDeletionsHold();
   }
 
-  for (let roundIndex = 0, unsentCount = 1; unsentCount > 0; roundIndex++) {
+  pendingFaults = [];
+  for (const tablet of tablets) {
+    await tablet.syncEngine.syncOnce();
+    await tablet.restart();
+  }
+  await waitUntil(() => link.activeRequestCount === 0, { intervalMs: 2 });
+  // A round is final when it sends no write, so that both tablets have pulled the last one.
+  for (let roundIndex = 0, isSettled = false; !isSettled; roundIndex++) {
     assert.ok(
       roundIndex < MAX_SETTLING_ROUNDS,
-      `${unsentCount} writes are stuck in an outbox`,
+      'writes are stuck in an outbox',
     );
-    unsentCount = 0;
+    link.sentWrites = [];
+    let unsentCount = 0;
     for (const tablet of tablets) {
       await actions.resolveRejections(tablet);
-      await actions.sync(tablet);
+      assert.ok(
+        await tablet.syncEngine.syncOnce(),
+        'sync failed without a fault',
+      );
       unsentCount += (await tablet.countUnsentWrites()).pendingCount;
     }
+    isSettled = unsentCount === 0 && link.sentWrites.length === 0;
   }
-  await actions.sync(tablets[0]);
 
   const { items: changes } = await server.get('/sync/changes?limit=1000');
   const serverItems = sortById(
@@ -111,7 +174,7 @@ async function runSequence(backend, link, sharedCollection, steps) {
     assert.deepEqual(sortById(items.map(omitLocalFields)), serverItems);
     assert.equal(
       tablet.storedFiles.size,
-      items.filter(({ record }) => record.localPath).length,
+      items.filter(({ record }) => record.localPath ?? record.pdfPath).length,
       'stored files',
     );
     await tablet.close();
@@ -127,10 +190,20 @@ it('two tablets converge with no lost or duplicated record under random faults',
   });
   await fc.assert(
     fc.asyncProperty(
-      collectionArbitrary,
-      fc.array(stepArbitrary, { minLength: 4, maxLength: 24, size: 'max' }),
-      (collection, steps) => runSequence(backend, link, collection, steps),
+      fc.record({
+        sharedCollection: fc.oneof(
+          { arbitrary: collectionArbitrary, weight: 3 },
+          fc.constant('estimates'),
+        ),
+        areLoopsRunning: fc.boolean(),
+        steps: fc.array(stepArbitrary, {
+          minLength: 4,
+          maxLength: 24,
+          size: 'max',
+        }),
+      }),
+      sequence => runSequence(backend, link, sequence),
     ),
-    { numRuns: SEQUENCE_COUNT, seed: SEED },
+    { numRuns: SEQUENCE_COUNT, seed: SEED, endOnFailure: true },
   );
 });

@@ -25,6 +25,7 @@ const FAULTS = {
   duplicatedRequest: deliver =>
     Promise.all([deliver(), deliver()]).then(responses => responses[1]),
   errorBeforeCommit: () => SERVER_ERROR,
+  unavailable: () => ({ ...SERVER_ERROR, statusCode: 503 }),
   errorAfterCommit: deliver => deliver().then(() => SERVER_ERROR),
   captivePortal: () => ({
     statusCode: 200,
@@ -35,10 +36,15 @@ const FAULTS = {
 
 export const FAULT_NAMES = Object.keys(FAULTS);
 
-/** A loopback HTTP front for `app`. `link.selectFault(request)` names the fault for each request. */
+/** A loopback HTTP front for `app`. `link.selectFault(request)` gives each request's fault: a name or a function. */
 export async function startFaultyLink(app) {
-  const link = { selectFault: () => 'none', sentWrites: [] };
+  const link = {
+    selectFault: () => 'none',
+    sentWrites: [],
+    activeRequestCount: 0,
+  };
   const server = http.createServer(async (incoming, outgoing) => {
+    link.activeRequestCount += 1;
     const request = {
       method: incoming.method,
       url: incoming.url,
@@ -51,7 +57,9 @@ export async function startFaultyLink(app) {
       }
       return app.inject(request);
     };
-    const response = await FAULTS[await link.selectFault(request)](deliver);
+    const fault = await link.selectFault(request);
+    const response = await (FAULTS[fault] ?? fault)(deliver);
+    link.activeRequestCount -= 1;
     if (response) {
       outgoing
         .writeHead(response.statusCode, response.headers)
@@ -63,6 +71,27 @@ export async function startFaultyLink(app) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(link, {
     url: `http://127.0.0.1:${server.address().port}`,
+    /**
+     * Holds the next request whose "METHOD url" starts with `prefix`, before or after the server handles it. Resolves,
+     * once it is held, a function that releases it and resolves when the server has handled it.
+     *
+     * @param {'request' | 'response'} phase
+     */
+    holdNext: (phase, prefix) =>
+      new Promise(resolveHeld => {
+        link.selectFault = ({ method, url }) => {
+          if (!`${method} ${url}`.startsWith(prefix)) {
+            return 'none';
+          }
+          link.selectFault = () => 'none';
+          return async deliver => {
+            const response = phase === 'response' ? await deliver() : null;
+            return new Promise(resolve =>
+              resolveHeld(async () => resolve(response ?? (await deliver()))),
+            );
+          };
+        };
+      }),
     close: () => server.close().closeAllConnections(),
   });
 }

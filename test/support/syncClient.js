@@ -1,3 +1,5 @@
+import { captureDetails } from '@sightglass/domain/estimates/details';
+import { buildStatusPatch } from '@sightglass/domain/estimates/patches';
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { nanoid } from 'nanoid';
 import sharp from 'sharp';
@@ -17,6 +19,7 @@ import { createRecordReader } from '../../src/database/recordQueries.js';
 import { createApiClient } from '../../src/services/apiClient.js';
 import { createUserFiles } from '../../src/services/userFiles.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
+import { buildPdf } from './estimateFactories.js';
 
 const sqlite3 = await initializeSqlite();
 
@@ -59,13 +62,16 @@ export async function createSyncClient(serverUrl, { token, user }) {
   const connection = createWasmConnection(new sqlite3.oo1.DB(':memory:'));
   const storedFiles = new Map();
   const client = {
+    connection,
     storedFiles,
     countUnsentWrites: () => countUnsentWrites(client.database),
     listUnsentWrites: () => listUnsentWrites(client.database),
     async restart() {
       client.syncEngine?.stop();
+      await client.database?.close();
       const database = await openLocalDatabase({
-        openDatabase: async () => connection,
+        openDatabase: async () =>
+          Object.create(connection, { close: { value() {} } }),
       });
       const apiClient = createApiClient({ serverUrl, token });
       const files = createUserFiles(
@@ -82,9 +88,10 @@ export async function createSyncClient(serverUrl, { token, user }) {
         reader: createRecordReader(database),
       });
     },
-    close() {
+    async close() {
       client.syncEngine.stop();
-      return client.database.close();
+      await client.database.close();
+      await connection.close();
     },
   };
   return client.restart();
@@ -105,4 +112,39 @@ export async function createLocalPhoto(client, fields, jpeg = SMALL_JPEG) {
     { kind: 'component', ...fields },
     { localPath },
   );
+}
+
+const SMALL_PDF = await buildPdf('Estimate');
+let lastDeliveryTime = Date.now();
+
+/** Sends `estimate`, or signs it as `signerName`, and queues its PDF, as the estimate screens do. Resolves the estimate. */
+export async function deliverLocalEstimate(
+  client,
+  estimate,
+  signerName,
+  pdf = SMALL_PDF,
+) {
+  const timestamp = new Date(++lastDeliveryTime).toISOString();
+  const { details } = await captureDetails(client.reader, estimate, {
+    company: {},
+  });
+  const patch = buildStatusPatch({
+    ...estimate,
+    ...(estimate.status === 'draft' && { details, sentAt: timestamp }),
+    status: signerName ? 'accepted' : 'sent',
+    ...(signerName && {
+      signerName,
+      signedAt: timestamp,
+      signatureStrokes: 'M1 1L90 90',
+    }),
+  });
+  await client.patchRecord('estimates', estimate.id, patch);
+  const path = `estimates/${nanoid()}.pdf`;
+  await client.files.writeBase64(path, pdf.toString('base64'));
+  return client.uploadRecordFile('estimates', estimate.id, {
+    action: 'pdf',
+    field: 'pdfPath',
+    path,
+    fields: { sentAt: patch.sentAt, signedAt: patch.signedAt },
+  });
 }

@@ -1,0 +1,228 @@
+import assert from 'node:assert/strict';
+import { afterEach, describe, it, mock } from 'node:test';
+import { buildEditPatch } from '@sightglass/domain/estimates/patches';
+import { sql } from 'kysely';
+import { nanoid } from 'nanoid';
+import { buildLine } from '../support/estimateFactories.js';
+import {
+  createLocalPhoto,
+  deliverLocalEstimate,
+} from '../support/syncClient.js';
+import { setUpSyncFixture } from '../support/syncFixture.js';
+
+describe('a restored server backup', () => {
+  let backend, link, server, tablet;
+  const { createJob, createChild, syncOnce, listOnServer } = setUpSyncFixture(
+    fixture => ({ backend, link, server, tablet } = fixture),
+  );
+  afterEach(() => mock.restoreAll());
+
+  /** Synchronizes and copies the technician's rows. Resolves a function that restores them under a new epoch. */
+  async function takeBackup() {
+    await syncOnce();
+    const { records } = backend.services.repositories;
+    const { getChangeState } = records;
+    const ownerId = server.user.id;
+    const changes = await records.listChanges(ownerId, 0, 1000);
+    return async () => {
+      await records.transact(ownerId, async ({ executor }) => {
+        for (const table of [
+          'records',
+          'idempotency_keys',
+          'change_counters',
+        ]) {
+          await sql`delete from ${sql.table(table)} where owner_id = ${ownerId}`.execute(
+            executor,
+          );
+        }
+      });
+      await records.transact(ownerId, async transaction => {
+        for (const { collection, jobId, record } of changes) {
+          await transaction.put(collection, jobId, record);
+        }
+      });
+      mock.method(records, 'getChangeState', async id => ({
+        ...(await getChangeState(id)),
+        epoch: 'restored',
+      }));
+    };
+  }
+
+  async function completeRecovery() {
+    await syncOnce();
+    assert.ok(await syncOnce());
+    assert.deepEqual(await tablet.listUnsentWrites(), []);
+  }
+
+  it('gets the records that it lacks, ahead of unsent edits', async () => {
+    await createJob('In the backup');
+    const restoreBackup = await takeBackup();
+    const job = await createJob('After the backup');
+    await createChild('equipment', job);
+    await createLocalPhoto(tablet, { jobId: job.id });
+    await syncOnce();
+    await tablet.patchRecord('jobs', job.id, { notes: 'Unsent edit' });
+    await restoreBackup();
+    await completeRecovery();
+    assert.equal((await server.get(`/jobs/${job.id}`)).notes, 'Unsent edit');
+    assert.equal((await listOnServer('equipment', job)).length, 1);
+    assert.equal((await listOnServer('photos', job)).length, 1);
+  });
+
+  it('gets the later edits of each record type, ahead of unsent edits', async () => {
+    const job = await createJob();
+    const finding = await createChild('findings', job);
+    await syncOnce();
+    const plan = await server.post('/plans', {
+      id: nanoid(),
+      findingId: finding.id,
+    });
+    const edits = [
+      [
+        'jobs',
+        job,
+        { customerName: 'Renamed', notes: 'Sent', status: 'closed' },
+      ],
+      ['equipment', await createChild('equipment', job), { serial: 'SN-1' }],
+      [
+        'photos',
+        await createLocalPhoto(tablet, { jobId: job.id }),
+        { kind: 'part' },
+      ],
+      ['messages', await createChild('messages', job), { text: 'No heating' }],
+      ['parts', await createChild('parts', job), { price: 12.5 }],
+      [
+        'plans',
+        plan,
+        {
+          acknowledgedSafety: true,
+          steps: plan.steps.map(step => ({ ...step, done: true })),
+        },
+      ],
+    ];
+    const restoreBackup = await takeBackup();
+    edits.push([
+      'findings',
+      finding,
+      { equipmentId: (await createChild('equipment', job)).id },
+    ]);
+    for (const [collection, { id }, patch] of edits) {
+      await tablet.patchRecord(collection, id, patch);
+    }
+    await syncOnce();
+    await tablet.patchRecord('jobs', job.id, { notes: 'Unsent' });
+    await restoreBackup();
+    await completeRecovery();
+    for (const [collection, { id }, patch] of edits) {
+      const expected = id === job.id ? { ...patch, notes: 'Unsent' } : patch;
+      const onServer = await server.get(`/${collection}/${id}`);
+      for (const record of [
+        onServer,
+        await tablet.reader.find(collection, id),
+      ]) {
+        assert.deepEqual(record, { ...record, ...expected });
+      }
+    }
+  });
+
+  it('gets the later lines and signature of its draft estimate, without a copy', async () => {
+    const job = await createJob();
+    const { id } = await createChild('estimates', job);
+    const restoreBackup = await takeBackup();
+    const edited = await tablet.patchRecord('estimates', id, draft =>
+      buildEditPatch(draft, { lines: [buildLine('Fan motor', 1, 300)] }),
+    );
+    await deliverLocalEstimate(tablet, edited, 'Elena');
+    await syncOnce();
+    await restoreBackup();
+    await completeRecovery();
+    assert.deepEqual(
+      (await listOnServer('estimates', job)).map(({ lines, signerName }) => [
+        lines[0].description,
+        signerName,
+      ]),
+      [['Fan motor', 'Elena']],
+    );
+  });
+
+  it('gets the later deletions', async () => {
+    const [keptJob, deletedJob] = [await createJob(), await createJob()];
+    const unit = await createChild('equipment', keptJob);
+    await createChild('findings', deletedJob);
+    const restoreBackup = await takeBackup();
+    await tablet.deleteRecord('equipment', unit.id);
+    await server.delete(`/jobs/${deletedJob.id}`);
+    await syncOnce();
+    await restoreBackup();
+    await completeRecovery();
+    assert.deepEqual(
+      (await server.get('/jobs')).items.map(job => job.id),
+      [keptJob.id],
+    );
+    assert.deepEqual(await listOnServer('equipment', keptJob), []);
+    assert.deepEqual(await tablet.reader.list('findings'), []);
+  });
+
+  it('completes with an unsent deletion of a job whose child it lacks', async () => {
+    const job = await createJob();
+    const restoreBackup = await takeBackup();
+    await createChild('equipment', job);
+    await syncOnce();
+    await tablet.deleteRecord('jobs', job.id);
+    await restoreBackup();
+    link.selectFault = ({ method }) =>
+      method === 'DELETE' ? 'errorBeforeCommit' : 'none';
+    const laterJob = await createJob();
+    await syncOnce();
+    await tablet.syncEngine.flushJob(laterJob.id);
+    link.selectFault = () => 'none';
+    await completeRecovery();
+    assert.deepEqual(
+      (await server.get('/jobs')).items.map(item => item.id),
+      [laterJob.id],
+    );
+  });
+
+  it('accepts an unsent record that names one which cannot be sent again', async () => {
+    const job = await createJob();
+    const restoreBackup = await takeBackup();
+    const unit = await createChild('equipment', job);
+    await tablet.deleteRecord('equipment', unit.id);
+    await syncOnce();
+    await createChild('findings', job, { equipmentId: unit.id });
+    await restoreBackup();
+    await completeRecovery();
+    assert.equal((await listOnServer('findings', job)).length, 1);
+  });
+
+  it('gets a write whose response from the previous server arrives after the recovery', async () => {
+    const job = await createJob();
+    const restoreBackup = await takeBackup();
+    const holdingPull = link.holdNext('request', 'GET /sync');
+    const syncing = syncOnce();
+    const releasePull = await holdingPull;
+    await tablet.patchRecord('jobs', job.id, { notes: 'In flight' });
+    const holdingWrite = link.holdNext('response', 'PATCH');
+    const flushing = tablet.syncEngine.flushJob(job.id);
+    const releaseWrite = await holdingWrite;
+    await restoreBackup();
+    await releasePull();
+    await syncing;
+    await releaseWrite();
+    await flushing;
+    await completeRecovery();
+    assert.equal((await server.get(`/jobs/${job.id}`)).notes, 'In flight');
+  });
+
+  it('leaves the offer to restore a job that was deleted after it', async () => {
+    const job = await createJob();
+    const restoreBackup = await takeBackup();
+    await server.delete(`/jobs/${job.id}`);
+    await createChild('findings', job);
+    await syncOnce();
+    await restoreBackup();
+    await syncOnce();
+    await syncOnce();
+    assert.ok((await tablet.listUnsentWrites())[0]?.isDeletedOnServer);
+  });
+});
