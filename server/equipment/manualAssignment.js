@@ -1,9 +1,10 @@
-import {
-  getManufacturerKey,
-  listMatchingManuals,
-} from '@sightglass/domain/manuals/manualMatching';
+import { listMatchingManuals } from '@sightglass/domain/manuals/manualMatching';
 import { equipmentType } from '@sightglass/domain/records/equipment';
-import { AVAILABLE_MANUALS, requireManual } from '../manuals/manualRecords.js';
+import {
+  AVAILABLE_MANUALS,
+  listManufacturerManuals,
+  requireManual,
+} from '../manuals/manualRecords.js';
 import { saveRecord } from '../records/recordWrites.js';
 
 /** Returns the manuals that `assignManual` chooses from. Throws 404 when the technician chose an unknown manual. */
@@ -11,12 +12,7 @@ export async function loadCandidateManuals(manuals, unit) {
   if (unit.isManualChosen) {
     await requireManual(manuals, unit.manualId);
   }
-  return manuals.listManuals({
-    filter: {
-      ...AVAILABLE_MANUALS,
-      manufacturerKey: getManufacturerKey(unit.manufacturer),
-    },
-  });
+  return listManufacturerManuals(manuals, unit.manufacturer);
 }
 
 export const assignManual = (unit, candidates) =>

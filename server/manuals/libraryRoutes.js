@@ -8,6 +8,7 @@ import { idParamsSchema } from '../records/recordRoutes.js';
 import {
   AVAILABLE_MANUALS,
   formatManual,
+  listManufacturerManuals,
   requireManual,
 } from './manualRecords.js';
 
@@ -45,9 +46,15 @@ export function registerLibraryRoutes(
         }),
       },
     },
-    async request => {
-      const library = await manuals.listManuals({ filter: AVAILABLE_MANUALS });
-      return matchManual(library.map(formatManual), request.query);
+    async ({ query: unit }) => {
+      const matchUnit = candidates =>
+        matchManual(candidates.map(formatManual), unit);
+      const match = matchUnit(
+        await listManufacturerManuals(manuals, unit.manufacturer),
+      );
+      return match.manual
+        ? match
+        : matchUnit(await manuals.listManuals({ filter: AVAILABLE_MANUALS }));
     },
   );
 

@@ -39,6 +39,14 @@ export const formatManual = ({
   ...manual
 }) => manual;
 
+export const listManufacturerManuals = (manuals, manufacturer) =>
+  manuals.listManuals({
+    filter: {
+      ...AVAILABLE_MANUALS,
+      manufacturerKey: getManufacturerKey(manufacturer),
+    },
+  });
+
 export async function requireManual(manuals, id) {
   const manual = await manuals.findManual(id);
   if (!manual) {

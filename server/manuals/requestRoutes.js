@@ -1,4 +1,5 @@
 import { createNotFoundError } from '@sightglass/domain/errors';
+import { groupBy } from '@sightglass/domain/groupBy';
 import { normalizeSearchText } from '@sightglass/domain/jobSearch';
 import {
   getManufacturerKey,
@@ -46,8 +47,17 @@ export function registerRequestRoutes(app, { repositories: { manuals } }) {
     },
     async () => {
       const library = await manuals.listManuals({ filter: AVAILABLE_MANUALS });
+      const libraryByManufacturer = groupBy(
+        library,
+        manual => manual.manufacturerKey,
+      );
+      const getCandidates = ({ manufacturer }) =>
+        libraryByManufacturer.get(getManufacturerKey(manufacturer)) ?? [];
       const items = (await manuals.listManualRequests())
-        .filter(request => listMatchingManuals(library, request).length === 0)
+        .filter(
+          request =>
+            listMatchingManuals(getCandidates(request), request).length === 0,
+        )
         .map(formatRequest);
       return { items, nextCursor: null };
     },

@@ -44,23 +44,27 @@ export function createRetrievalService(services) {
       .map(part => part.query)
       .join(' ')
       .trim();
-    if (!modelQuery) {
-      return [];
+    const ranking = rankPages(index, queryParts);
+    const buildCandidates = ({ pages, scores }) =>
+      pages
+        .slice(0, Math.max(limit, RERANKED_PAGE_COUNT))
+        .map(({ page, score }) => ({
+          passage: buildPassage(index, page, scores),
+          score,
+        }));
+    const selectPassages = candidates =>
+      candidates.slice(0, limit).map(({ passage }) => passage);
+    // Models do not tell one code from another, so a code that has a row in the manual is ranked without them.
+    if (!modelQuery || ranking.scores.codeRows.size > 0) {
+      return selectPassages(buildCandidates(ranking));
     }
-    const { pages, scores } = fuseSimilarities(
-      index,
-      rankPages(index, queryParts),
-      await findSimilarities(manual, modelQuery, signal),
+    const similarities = await findSimilarities(manual, modelQuery, signal);
+    const fusedCandidates = buildCandidates(
+      fuseSimilarities(index, ranking, similarities),
     );
-    const candidates = pages
-      .slice(0, Math.max(limit, RERANKED_PAGE_COUNT))
-      .map(({ page, score }) => ({
-        passage: buildPassage(index, page, scores),
-        score,
-      }));
-    return (await rerankCandidates(candidates, modelQuery, signal))
-      .slice(0, limit)
-      .map(({ passage }) => passage);
+    return selectPassages(
+      await rerankCandidates(fusedCandidates, modelQuery, signal),
+    );
   }
 
   /** Returns `listItems(index, manual)`, or no items when the manual is not ready. */

@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 const IDLE_TIMEOUT_MS = 120_000;
+// Lets the API and PostgreSQL run first on a shared host.
+const BACKGROUND_NICE_INCREMENT = 5;
 
 /**
  * Returns `run(name, parameters)`, which calls an export of `moduleUrl` in a pool of worker threads. An operation that
@@ -12,7 +14,7 @@ export function createThreadPool({
   moduleUrl,
   maxThreadCount,
   timeoutMs,
-  ...piscinaOptions
+  isBackground = false,
 }) {
   const maxThreads = Math.min(maxThreadCount, os.availableParallelism());
   const pool = new Piscina({
@@ -20,7 +22,7 @@ export function createThreadPool({
     minThreads: 0,
     maxThreads,
     idleTimeout: IDLE_TIMEOUT_MS,
-    ...piscinaOptions,
+    niceIncrement: isBackground ? BACKGROUND_NICE_INCREMENT : 0,
   });
   // Operations wait here, so that the timeout does not count time in the queue.
   const limitConcurrency = pLimit(maxThreads);

@@ -19,7 +19,7 @@ function createPool({ config, logger }, { concurrency, tasks }) {
         events,
         noHandleSignals: true,
         gracefulShutdownAbortTimeout: 0,
-        crontab: '',
+        parsedCronItems: [],
         // Batched results are retried while PostgreSQL is down; unbatched ones become unhandled rejections.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         logger: new Logger(

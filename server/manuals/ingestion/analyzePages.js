@@ -1,6 +1,6 @@
+import { groupBy } from '@sightglass/domain/groupBy';
 import { findContentsLines } from './contentsPages.js';
 import { createBlockSplitter } from './headings.js';
-import { groupBy } from './pageLayout.js';
 import { separateRunningLines } from './runningLines.js';
 
 // A heading that recurs more often labels a part of each section, such as its list of causes.

@@ -1,5 +1,5 @@
+import { groupBy } from '@sightglass/domain/groupBy';
 import { isCaption } from './headings.js';
-import { groupBy } from './pageLayout.js';
 
 const LEVEL_COUNT = 3;
 const MIN_PAGES_PER_LEVEL = 4;

@@ -16,6 +16,7 @@ const runInOcrThread = createThreadPool({
   moduleUrl: import.meta.resolve('./ocrThread.js'),
   maxThreadCount: OCR_THREAD_COUNT,
   timeoutMs: 300_000,
+  isBackground: true,
 });
 
 export const isIndexCurrent = (manual, { models }) =>

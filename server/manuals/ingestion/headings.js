@@ -1,5 +1,6 @@
+import { groupBy } from '@sightglass/domain/groupBy';
 import { normalizeSearchText } from '@sightglass/domain/jobSearch';
-import { countCharacters, getStyleKey, groupBy } from './pageLayout.js';
+import { countCharacters, getStyleKey } from './pageLayout.js';
 
 const MAX_HEADING_LENGTH = 90;
 const MAX_HEADING_LINES = 3;

@@ -1,10 +1,11 @@
 // Runs in a worker thread, so that a timeout or a crash of the OCR engine costs one page and not the process.
+import { groupBy } from '@sightglass/domain/groupBy';
 import { BOX_SCALE } from '@sightglass/domain/manuals/boxes';
 import englishData from '@tesseract.js-data/eng';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import { renderPage } from '../pdf/pdfOperations.js';
-import { groupBy, isInMargin } from './pageLayout.js';
+import { isInMargin } from './pageLayout.js';
 import { selectLegibleLines } from './textQuality.js';
 
 // 300 dpi on a Letter page.

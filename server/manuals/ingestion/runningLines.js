@@ -1,4 +1,5 @@
-import { groupBy, isInMargin } from './pageLayout.js';
+import { groupBy } from '@sightglass/domain/groupBy';
+import { isInMargin } from './pageLayout.js';
 
 const MIN_REPEAT_COUNT = 3;
 const BOILERPLATE_PAGE_SHARE = 0.4;

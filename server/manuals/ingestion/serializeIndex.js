@@ -1,3 +1,4 @@
+import { groupBy } from '@sightglass/domain/groupBy';
 import {
   findCodeTerms,
   findLeadingCodeTerms,
@@ -11,7 +12,6 @@ import {
 } from '@sightglass/domain/manuals/words';
 import { LRUCache } from 'lru-cache';
 import { rateChunkIntents, rateTroubleshootingPage } from './chunkIntents.js';
-import { groupBy } from './pageLayout.js';
 
 const FAULT_TABLE_WORDS =
   /\b(codes?|faults?|errors?|alarms?|flash(es)?|blinks?|malfunction|lockout)\b/i;

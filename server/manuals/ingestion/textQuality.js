@@ -1,9 +1,5 @@
-import {
-  countCharacters,
-  getStyleKey,
-  groupBy,
-  isInMargin,
-} from './pageLayout.js';
+import { groupBy } from '@sightglass/domain/groupBy';
+import { countCharacters, getStyleKey, isInMargin } from './pageLayout.js';
 
 const MIN_BODY_CHARACTERS = 120;
 const MIN_GARBLED_WORD_COUNT = 10;
