@@ -16,6 +16,12 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline-color: #2563eb;
+      }
+      textarea[aria-label='Question'] {
+        outline: none;
+      }
     </style>
   </head>
   <body>

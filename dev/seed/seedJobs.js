@@ -40,6 +40,25 @@ const SAMPLE_JOBS = [
     equipment: [
       { manufacturer: 'Polarcrest', model: 'WC-300', serial: 'PC-300-55127' },
     ],
+    finding: {
+      summary: 'Defrost heater is open, so the evaporator ices over',
+      probableCause: 'The element burnt through at its left bend.',
+      confidence: 'high',
+    },
+    estimateLines: [
+      {
+        kind: 'part',
+        description: 'Defrost heater, 230 V',
+        qty: 1,
+        unitPrice: 148,
+      },
+      {
+        kind: 'labor',
+        description: 'Thaw the coil and replace the heater',
+        qty: 2.5,
+        unitPrice: 90,
+      },
+    ],
   },
   {
     ageHours: 75,
@@ -51,6 +70,11 @@ const SAMPLE_JOBS = [
     equipment: [
       { manufacturer: 'Voltaris', model: 'LP-225', serial: 'LP-40488' },
     ],
+    finding: {
+      summary: 'Breaker 14 trips when the sterilizer heats',
+      probableCause: 'A loose load terminal overheated the breaker.',
+      confidence: 'high',
+    },
     isClosed: true,
   },
   {
@@ -64,6 +88,12 @@ const SAMPLE_JOBS = [
     equipment: [
       { manufacturer: 'Acme', model: 'RT-48C', serial: 'A2209-48113' },
     ],
+    finding: {
+      summary: 'Oil stain at the liquid line service port',
+      probableCause:
+        'The valve core may leak. Check the charge on the next visit.',
+      confidence: 'medium',
+    },
     isClosed: true,
   },
 ];
@@ -75,7 +105,7 @@ export async function seedJobs(client) {
   }
   for (const [
     index,
-    { ageHours, job, equipment, question, isClosed },
+    { ageHours, job, equipment, question, finding, estimateLines, isClosed },
   ] of SAMPLE_JOBS.entries()) {
     const jobId = `sample-job-${index}`;
     const createdAt = dayjs().subtract(ageHours, 'hour').toISOString();
@@ -99,6 +129,21 @@ export async function seedJobs(client) {
         text: question,
       });
       await client.post('/ai/chat', { messageId: message.id });
+    }
+    if (finding) {
+      await createChild('findings', 'finding', {
+        equipmentId: unit.id,
+        ...finding,
+      });
+    }
+    if (estimateLines) {
+      const { id } = await createChild('estimates', 'estimate', {
+        scope: finding.summary,
+        lines: estimateLines,
+        taxRate: 8,
+        validUntil: dayjs().add(30, 'day').format('YYYY-MM-DD'),
+      });
+      await client.patch(`/estimates/${id}`, { status: 'sent' });
     }
     if (isClosed) {
       await client.patch(`/jobs/${jobId}`, { status: 'closed' });

@@ -2,6 +2,7 @@ import {
   createConflictError,
   createDeletedError,
 } from '@sightglass/domain/errors';
+import { requireDeletablePhoto } from '@sightglass/domain/estimates/photos';
 import {
   FULL_IMAGE_SIZE,
   photoType,
@@ -40,6 +41,11 @@ export function createPhotoService({ repositories: { records }, mediaStore }) {
 
   return {
     ...createRecordService(records, photoType, {
+      beforeDelete: async ({ record: { id, jobId }, transaction }) =>
+        requireDeletablePhoto(
+          id,
+          await transaction.list('estimates', { jobId }),
+        ),
       afterDelete: ({ user, record }) => record && removeImages(user, record),
     }),
 

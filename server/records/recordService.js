@@ -19,7 +19,7 @@ import {
  * @param {({user, record, input, prepared, transaction}) => Promise<object>} [hooks.completeCreate] returns the record
  * @param {({user, previous, patch, reader}) => Promise<any>} [hooks.preparePatch]
  * @param {({user, previous, patch, prepared, transaction}) => Promise<object>} [hooks.completePatch] returns the record
- * @param {({record}) => void} [hooks.beforeDelete] throws to refuse the deletion
+ * @param {({record, transaction}) => Promise<void>} [hooks.beforeDelete] throws to refuse the deletion
  * @param {({user, id, record}) => Promise<void>} [hooks.afterDelete] `record` is null for a replayed delete
  */
 export function createRecordService(repository, type, hooks = {}) {
@@ -114,7 +114,7 @@ export function createRecordService(repository, type, hooks = {}) {
           throw createNotFoundError(type.label);
         }
         if (stored) {
-          beforeDelete?.({ record: stored });
+          await beforeDelete?.({ record: stored, transaction });
           await deleteRecord(transaction, type, stored);
         }
         return stored;

@@ -9,6 +9,7 @@ import {
   buildPdf,
   createEstimate,
 } from '../support/estimateFactories.js';
+import { createPhoto } from '../support/photoFactories.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
 import { createTechnician } from '../support/syncClient.js';
 
@@ -35,6 +36,21 @@ describeEachStorage('estimates', backend => {
       JSON.stringify(body)?.slice(0, 200),
     );
   }
+
+  test('refuses to delete a photo once an estimate with it is sent', async () => {
+    const draftPhoto = await createPhoto(client, job);
+    const sentPhoto = await createPhoto(client, job);
+    await createEstimate(client, job, { photoIds: [draftPhoto.id] });
+    const { id } = await createEstimate(client, job, {
+      photoIds: [sentPhoto.id],
+    });
+    await client.patch(`/estimates/${id}`, { status: 'sent' });
+
+    await client.delete(`/photos/${draftPhoto.id}`);
+    await assertRefusal('409 read_only', 'DELETE', `/photos/${sentPhoto.id}`);
+    await client.delete(`/jobs/${job.id}`);
+    await assertRefusal('404 not_found', 'GET', `/photos/${sentPhoto.id}`);
+  });
 
   test('computes totals itself and stores the currency of the time', async () => {
     await client.patch('/settings', { currency: 'EUR' });

@@ -17,9 +17,11 @@ import { sendQuestion } from './chatSteps.js';
 import {
   test as baseTest,
   expect,
+  expectText,
   getButton,
   getField,
   getVisibleText,
+  pressButtons,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
 
@@ -79,13 +81,10 @@ test('answers about the chosen unit, from text and photos, and keeps an offline 
 
   await getButton(page, 'Asking about Unlisted Z-1').click();
   await page.getByRole('radio', { name: 'Acme RT-48C' }).click();
-  await getButton(page, 'Attach a photo').click();
-  await getButton(page, 'Shutter').click();
-  await getButton(page, 'Attach job photos').click();
+  await pressButtons(page, 'Attach a photo', 'Shutter', 'Attach job photos');
   await page.getByRole('checkbox', { checked: false }).click();
   await inspectScreen(page, 'chat-photos');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Send').click();
+  await pressButtons(page, 'Done', 'Send');
   await expect(getLatestReply(page)).toContainText(
     'Replace a pitted contactor',
   );
@@ -108,7 +107,7 @@ test('answers about the chosen unit, from text and photos, and keeps an offline 
   await expect(getField(page, 'Question')).toHaveValue(
     'compressor short cycling',
   );
-  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await expectText(page, 'Needs connection');
   await inspectScreen(page, 'chat-offline');
   await page.setViewportSize(VIEWPORTS.portrait);
   await getButton(page, 'Search the manual').click();
@@ -141,12 +140,12 @@ test('streams, stops and retries a reply without losing the question', async ({
   await getButton(page, 'Try again').click();
   await expect(streamingReply).toContainText('50 psig');
   await page.clock.fastForward(30_000);
-  await expect(getVisibleText(page, UNAVAILABLE)).toBeVisible();
+  await expectText(page, UNAVAILABLE);
   await inspectScreen(page, 'chat-unavailable');
 
   await tablet.setNetwork('captivePortal');
   await getButton(page, 'Try again').click();
-  await expect(getVisibleText(page, 'Needs connection')).toBeVisible();
+  await expectText(page, 'Needs connection');
   await tablet.setNetwork('online');
 
   model.setResponses(
@@ -154,7 +153,7 @@ test('streams, stops and retries a reply without losing the question', async ({
     respondWithStream(DIAGNOSIS),
   );
   await getButton(page, 'Try again').click();
-  await expect(getVisibleText(page, UNAVAILABLE)).toBeVisible();
+  await expectText(page, UNAVAILABLE);
   await tablet.startApp();
   await tablet.openJob();
   await getButton(page, 'Try again').click();
@@ -199,9 +198,7 @@ test('opens a long conversation at its latest turn and loads earlier ones in pla
   await expect(page.getByText('Reply 15.')).toBeInViewport();
 
   await getField(page, 'Question').fill('x'.repeat(8001));
-  await expect(
-    getVisibleText(page, 'Use at most 8,000 characters'),
-  ).toBeVisible();
+  await expectText(page, 'Use at most 8,000 characters');
   await page.getByText('Question 1?').scrollIntoViewIfNeeded();
   await getField(page, 'Question').fill('no cooling');
   await getField(page, 'Question').press('Enter');

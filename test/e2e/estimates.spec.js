@@ -150,6 +150,11 @@ test('goes from a finding to a PDF in three taps, and is signed offline', async 
   );
   expect(draftPdf.text).not.toMatch(/36\.4|25%|markup/i);
   await getButton(page, 'Not yet').click();
+  await getButton(page, 'Draft from diagnosis').click();
+  await expect(
+    page.getByRole('dialog').getByRole('checkbox', { checked: false }),
+  ).toHaveText(Array(2).fill(/Already on this estimate/));
+  await getButton(page, 'Add lines').click();
   const photoChoice = page.getByRole('checkbox', { name: 'Include photo 1' });
   await photoChoice.click();
   await expect(photoChoice.locator('img')).toBeAttached();

@@ -55,8 +55,10 @@ test('combines search with the status filter', async ({
   await expect(cards).toHaveCount(5);
   await inspectScreen(page, 'jobs');
 
+  await getField(page, 'Search jobs').fill('defrost heater');
+  await expect(cards).toHaveText([/Fairway Market.*Finding: Defrost heater/]);
   await getField(page, 'Search jobs').fill('2209 48');
-  await expect(cards).toHaveCount(2);
+  await expect(cards).toHaveText(Array(2).fill(/Serial A2209-48113/));
   await page.getByRole('checkbox', { name: 'Closed: 2' }).click();
   await expect(cards).toHaveCount(1);
   await getField(page, 'Search jobs').fill('%');

@@ -56,11 +56,11 @@ test('identifies a photographed part after reconnecting and sources it', async (
   await getButton(candidates.last(), 'Choose').click();
   await expect(cards.first()).toContainText('Not in catalog — enter manually');
   await inspectScreen(page, 'part-sourced');
-  await getButton(page, 'Enter price').click();
-  await getField(page, 'Your price').fill('19,5');
+  await getButton(page, 'Enter cost').click();
+  await getField(page, 'Your cost').fill('19,5');
   await inspectScreen(page, 'part-form');
   await pressButtons(page, 'Save part', 'Back');
-  await expect(cards).toHaveText([/Your price.*\$19\.50/, /\$28\.40/]);
+  await expect(cards).toHaveText([/Your cost.*\$19\.50/, /\$28\.40/]);
   await inspectScreen(page, 'parts');
   await getButton(cards.first(), 'Add to estimate').click();
   await expect(getButton(cards.first(), 'Open estimate')).toBeVisible();

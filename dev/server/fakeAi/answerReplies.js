@@ -1,12 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import {
-  findBestQuoteIndex,
-  isWarning,
-  listQuotes,
-  scoreQuote,
-} from './passageQuotes.js';
+import { findBestMatch, listQuotes, scoreText } from './passageQuotes.js';
 
-const MAX_CHECK_COUNT = 3;
+const MAX_CHECK_COUNT = 4;
+const MAX_OTHER_CAUSE_COUNT = 2;
 const VAGUE_QUESTION_PATTERN =
   /^(help|(it'?s |it is |it |the unit is )?(broken|not working|does ?n[o']t work))\W*$/i;
 
@@ -14,14 +10,6 @@ const LOOKUP_QUESTION_PATTERN =
   /^(what(?! does this show)|which|where|how)\b|part number/i;
 
 const SPOKEN_CHANNELS = ['voice', 'live'];
-
-// A heading between two sentences, or the start of a fault code's row.
-const SECTION_BOUNDARY_PATTERN =
-  /(?<=\.)\n[A-Z][A-Za-z -]{5,40}\n(?=[A-Z])|\n(?=[A-Z]\d{1,3} )/;
-
-// The first cell of a table row, which only a capital letter separates from the second.
-const FIRST_CELL_PATTERN =
-  /^[A-Z][a-z-]+(?: (?!the|and|for|with)[a-z-]{3,}){1,3}(?= [A-Z][a-z]+ [a-z\d])/;
 
 const CLARIFICATION =
   'What does the unit do when it is called to run: nothing at all, start and stop, or show a fault code?';
@@ -43,47 +31,57 @@ const PHOTO_DESCRIPTION = {
   readings: '',
 };
 
-/** Returns the statements of `passage` from the one that best matches `query` to the end of its section, with their marker. */
-function quoteStatements(passage, passageNumber, query) {
-  const sections = passage.text
-    .split(SECTION_BOUNDARY_PATTERN)
-    .map(text => listQuotes({ text }).filter(quote => !isWarning(quote)));
-  const bestQuote = sections.flat()[findBestQuoteIndex(sections.flat(), query)];
-  const section = sections.find(quotes => quotes.includes(bestQuote)) ?? [];
-  return section
-    .slice(section.indexOf(bestQuote))
-    .map(
-      quote =>
-        `${quote.replace(FIRST_CELL_PATTERN, '$&:')} [${passageNumber}].`,
-    );
-}
-
-function composeGroundedAnswer([bestPassage, secondPassage], query, channel) {
-  const [cause, ...statements] = quoteStatements(bestPassage, 1, query);
-  const checks = statements.slice(0, channel === 'live' ? 1 : MAX_CHECK_COUNT);
-  const warning = listQuotes(bestPassage)
-    .find(isWarning)
-    ?.replace(/^\w+\W+/, '');
-  if (SPOKEN_CHANNELS.includes(channel)) {
-    return [cause, ...checks, warning && `Warning: ${warning} [1].`]
-      .filter(Boolean)
-      .join(' ');
+/** Quotes the row or paragraph that best matches `query`, from the first passage that has any. */
+function composeGroundedAnswer(passages, query, channel) {
+  const passage = passages.find(item => listQuotes(item, query).length > 0);
+  if (!passage) {
+    return `${passages[0].excerpt.split('\n')[0]} [1].`;
   }
-  const [related] = secondPassage
-    ? quoteStatements(secondPassage, 2, query)
-    : [];
+  const addMarker = text => `${text} [${passages.indexOf(passage) + 1}].`;
+  // The words of the section title apply to every row below it.
+  const rowQuery = query
+    .replace(/part number/i, '')
+    .split(' ')
+    .filter(word => scoreText(passage.sectionTitle ?? '', word) === 0)
+    .join(' ');
+  const quotes = listQuotes(passage, query);
+  const quote = findBestMatch(quotes, item => item.description, rowQuery);
+  const description = quote.description && addMarker(quote.description);
+  const checks = quote.instructions
+    .slice(0, channel === 'live' ? 1 : MAX_CHECK_COUNT)
+    .map(addMarker);
+  if (SPOKEN_CHANNELS.includes(channel)) {
+    return [description, ...checks].filter(Boolean).join(' ');
+  }
+
+  const isDiagnosis = checks.length > 0 && !LOOKUP_QUESTION_PATTERN.test(query);
+  // An excerpt that starts inside a table can run on into the next one.
+  const startsAtTitle = passage.excerpt
+    .replaceAll('\n', ' ')
+    .includes(passage.sectionTitle);
+  const otherCauses = quotes
+    .filter(
+      item =>
+        isDiagnosis &&
+        startsAtTitle &&
+        item !== quote &&
+        item.description &&
+        item.instructions.length > 0,
+    )
+    .slice(0, MAX_OTHER_CAUSE_COUNT)
+    .map(
+      item => `- ${addMarker(`${item.description}. ${item.instructions[0]}`)}`,
+    );
+  const formatList = (title, lines) =>
+    lines.length > 0 && [`**${title}**`, ...lines].join('\n');
   return [
-    cause &&
-      `**${LOOKUP_QUESTION_PATTERN.test(query) ? 'From the manual' : 'Likely cause'}:** ${cause}`,
-    checks.length > 0 &&
-      [
-        '**Check next**',
-        ...checks.map((check, index) => `${index + 1}. ${check}`),
-      ].join('\n'),
-    related &&
-      scoreQuote(related, query) > 1 &&
-      `**Also in the manual:** ${related}`,
-    warning && `**Warning:** ${warning} [1].`,
+    description &&
+      `**${isDiagnosis ? 'Likely cause' : 'From the manual'}:** ${description}`,
+    formatList(
+      description ? 'Check next' : 'From the manual',
+      checks.map((check, index) => `${index + 1}. ${check}`),
+    ),
+    formatList('Other causes', otherCauses),
   ]
     .filter(Boolean)
     .join('\n\n');

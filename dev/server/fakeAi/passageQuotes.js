@@ -1,50 +1,98 @@
-const MIN_QUOTE_WORDS = 3;
-const MAX_QUOTE_WORDS = 45;
-const STEM_LENGTH = 4;
+import { FAULT_CODE_PATTERN, listStatements } from './passageStatements.js';
 
-// A sentence end, a bullet, or a line break before a line that does not continue a sentence.
-const QUOTE_BOUNDARY =
-  /(?<=[\p{L})%][.!?]|\S\d[.!?])\s+(?=[A-Z]|\d+[.)] )|\s*[•▪●]\s*|\n(?=[A-Z]|\d+[.)] |[a-z]\) |- )/u;
-const LIST_MARKER = /^(?:\d+[.)]|[a-z]\)|-)\s+/;
+const STEM_LENGTH = 4;
 
 const listStems = text =>
   (text.toLowerCase().match(/[a-z]{4,}|\w*\d\w*/g) ?? []).map(word =>
     word.slice(0, STEM_LENGTH),
   );
 
-/** Headings and table headers neither end like a sentence nor hold a value. */
-const isStatement = words =>
-  words.length >= MIN_QUOTE_WORDS &&
-  /[.!?]$|(^| )[\d/.]+( |$)/.test(words.join(' '));
-
-/** Splits a passage into single-line statements without list markers or final punctuation. */
-export const listQuotes = passage =>
-  passage.text
-    .split(QUOTE_BOUNDARY)
-    .map(quote => quote.trim().replace(LIST_MARKER, '').split(/\s+/))
-    .filter(
-      (words, index, quotes) =>
-        isStatement(words) || (words[0] && !quotes.some(isStatement)),
-    )
-    .map(words =>
-      words
-        .slice(0, MAX_QUOTE_WORDS)
-        .join(' ')
-        .replace(/\[(\d+)\]/g, '($1)')
-        .replace(/[.:;,]+$/, ''),
-    );
-
-/** Counts the words that `quote` shares with `query`. A code counts as three. */
-export function scoreQuote(quote, query) {
-  const quoteStems = listStems(quote);
+/** Counts the words that `text` shares with `query`. A code counts as three. */
+export function scoreText(text, query) {
+  const textStems = listStems(text);
   return [...new Set(listStems(query))]
-    .filter(stem => quoteStems.includes(stem))
+    .filter(stem => textStems.includes(stem))
     .reduce((score, stem) => score + (/\d/.test(stem) ? 3 : 1), 0);
 }
 
-export function findBestQuoteIndex(quotes, query) {
-  const scores = quotes.map(quote => scoreQuote(quote, query));
-  return scores.indexOf(Math.max(...scores));
+/** Returns the first of `items` whose `getText(item)` best matches `query`. */
+export function findBestMatch(items, getText, query) {
+  const scores = items.map(item => scoreText(getText(item), query));
+  return items[scores.indexOf(Math.max(...scores))];
 }
 
-export const isWarning = quote => /^(warning|danger|caution)\b/i.test(quote);
+const isInstruction = statement => statement.kind === 'instruction';
+
+const hasFaultCode = statement => FAULT_CODE_PATTERN.test(statement.text);
+
+/** A row is a value, a fault code with all its cells, or a description with the instructions that follow it. */
+function startsNewRow(statement, row) {
+  if (hasFaultCode(statement) || hasFaultCode(row[0])) {
+    return hasFaultCode(statement);
+  }
+  if (isInstruction(statement)) {
+    return row[0].kind === 'value';
+  }
+  return [...row, statement].some(({ kind }) => kind !== 'sentence');
+}
+
+function groupRows(statements) {
+  const rows = [];
+  for (const statement of statements) {
+    const row = rows.at(-1);
+    if (!row || (statement.startsBlock && startsNewRow(statement, row))) {
+      rows.push([]);
+    }
+    rows.at(-1).push(statement);
+  }
+  return rows;
+}
+
+/** Puts a colon after the part number or name that starts a row of values. */
+const formatValueRow = text =>
+  text.replace(/^\S*\d\S*(?= \p{Lu})|^\D*\p{Ll}(?= \d)/u, '$&:');
+
+/** Returns the row's labels and its last sentence before the instructions, which is the cause in a fault table. */
+function formatLabelledRow(description) {
+  const labels = description
+    .filter(({ kind }) => kind === 'label')
+    .map(({ text }) => text.replace(/^(\p{Lu}\d+) (\d+ \w+)$/u, '$1 ($2)'));
+  const sentence = description.findLast(({ kind }) => kind !== 'label');
+  return [...labels, sentence?.text].filter(Boolean).join(': ');
+}
+
+function quoteRow(row, query) {
+  const instructionIndex = row.findIndex(isInstruction);
+  const hasInstructions = instructionIndex >= 0;
+  const description = hasInstructions ? row.slice(0, instructionIndex) : row;
+  const formatters = {
+    value: () => formatValueRow(row[0].text),
+    label: () => formatLabelledRow(description),
+    sentence: () => findBestMatch(description, ({ text }) => text, query).text,
+    instruction: () => '',
+  };
+  return {
+    description: formatters[row[0].kind](),
+    instructions: row
+      .slice(description.length)
+      .filter(({ kind }) => kind !== 'label')
+      // A sentence that explains an instruction stays with it.
+      .reduce(
+        (texts, statement) =>
+          isInstruction(statement)
+            ? [...texts, statement.text]
+            : texts.with(-1, `${texts.at(-1)}. ${statement.text}`),
+        [],
+      ),
+  };
+}
+
+/**
+ * Quotes each table row or paragraph of the highlighted excerpt of `passage`, without final punctuation.
+ *
+ * @returns {{description: string, instructions: string[]}[]}
+ */
+export const listQuotes = (passage, query) =>
+  groupRows(listStatements(passage))
+    .filter(row => row.some(({ kind }) => kind !== 'label'))
+    .map(row => quoteRow(row, query));

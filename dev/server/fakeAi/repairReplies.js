@@ -1,8 +1,9 @@
 import { draftFinding } from '@sightglass/domain/findingDraft';
-import { findBestQuoteIndex, isWarning, listQuotes } from './passageQuotes.js';
+import { findBestMatch, listQuotes, scoreText } from './passageQuotes.js';
 
 const MAX_STEP_COUNT = 10;
-const MAX_QUOTED_STEP_COUNT = 4;
+const MIN_TITLE_SCORE = 2;
+const GENERAL_WARNING_QUERY = 'electric shock power voltage before servicing';
 
 const NAMEPLATE = {
   manufacturer: 'Acme',
@@ -38,45 +39,66 @@ const listNumberedSteps = passage =>
     ),
   ].map(match => match[1].replace(/\s+/g, ' '));
 
-const listSentences = passage => listQuotes(passage).map(quote => `${quote}.`);
+const listTools = passage =>
+  /^Tools: (.+)\.$/m.exec(passage.text)?.[1].split(', ');
 
-/** Returns the numbered procedure that best matches `finding`, or else sentences of the first passage. */
-function selectProcedure(passages, finding) {
-  const procedures = passages.filter(
-    passage => passage.warnings && listNumberedSteps(passage).length > 1,
+/** Returns the numbered procedure whose title matches `finding`. One shared word suffices where it lists its tools. */
+function findProcedure(passages, finding) {
+  const procedures = passages
+    .map(passage => ({ passage, steps: listNumberedSteps(passage) }))
+    .filter(
+      ({ passage, steps }) =>
+        steps.length > 1 &&
+        scoreText(passage.sectionTitle, finding) >=
+          (listTools(passage) ? 1 : MIN_TITLE_SCORE),
+    );
+  return findBestMatch(
+    procedures,
+    ({ passage }) => passage.sectionTitle,
+    finding,
   );
-  if (procedures.length > 0) {
-    const titles = procedures.map(procedure => procedure.sectionTitle);
-    const passage = procedures[findBestQuoteIndex(titles, finding)];
-    return {
-      passage,
-      steps: listNumberedSteps(passage).slice(0, MAX_STEP_COUNT),
-    };
-  }
-  const sentences = listSentences(passages[0]);
-  return {
-    passage: passages[0],
-    steps: sentences
-      .slice(findBestQuoteIndex(sentences, finding))
-      .slice(0, MAX_QUOTED_STEP_COUNT),
-  };
 }
 
-function composeGroundedPlan(passages, finding) {
-  const { passage, steps } = selectProcedure(passages, finding);
-  const warningIndex = passages.findIndex(({ text }) => isWarning(text));
+/** Returns the instructions of the table row or paragraph that best matches `finding`. */
+function findRemedy(passages, finding) {
+  const remedies = passages.flatMap(passage =>
+    listQuotes(passage, finding)
+      .filter(({ instructions }) => instructions.length > 0)
+      .map(({ description, instructions }) => ({
+        passage,
+        description,
+        steps: instructions.map(text => `${text}.`),
+      })),
+  );
+  return findBestMatch(remedies, ({ description }) => description, finding);
+}
+
+function composePlan(passages, finding) {
+  const sections = passages.filter(passage => passage.warnings);
+  const { passage, steps } =
+    findProcedure(sections, finding) ?? findRemedy(sections, finding) ?? {};
+  if (!passage) {
+    return UNGROUNDED_PLAN;
+  }
+  const warning = findBestMatch(
+    passages.filter(({ text }) =>
+      /^(warning|danger|caution|attention)\b/i.test(text),
+    ),
+    ({ text }) => text,
+    GENERAL_WARNING_QUERY,
+  );
   return {
-    warnings:
-      warningIndex < 0
-        ? []
-        : buildItems(
-            listSentences(passages[warningIndex]).slice(0, 1),
-            warningIndex + 1,
-          ),
-    tools:
-      /^Tools: (.+)\.$/m.exec(passage.text)?.[1].split(', ') ??
-      UNGROUNDED_PLAN.tools,
-    steps: buildItems(steps, passages.indexOf(passage) + 1),
+    warnings: warning
+      ? buildItems(
+          [warning.text.replace(/\s+/g, ' ').split('. ')[0]],
+          passages.indexOf(warning) + 1,
+        )
+      : [],
+    tools: listTools(passage) ?? UNGROUNDED_PLAN.tools,
+    steps: buildItems(
+      steps.slice(0, MAX_STEP_COUNT),
+      passages.indexOf(passage) + 1,
+    ),
   };
 }
 
@@ -87,7 +109,5 @@ export const createRepairReplies = () => ({
     draftFinding({ text: reply }, question),
 
   generateRepairPlan: async ({ finding, passages }) =>
-    passages.length > 0
-      ? composeGroundedPlan(passages, finding)
-      : UNGROUNDED_PLAN,
+    composePlan(passages, finding),
 });

@@ -14,10 +14,10 @@ const OPERATION_LABELS = {
   create: 'added',
   patch: 'edited',
   delete: 'deleted',
-  upload: 'file',
+  upload: 'file attached',
 };
 
-/** One job's unsent writes, each with its reason, Retry and Discard. */
+/** One job's unsent writes, each with its reason and Discard, and Retry after a failure. */
 const UnsentJobCard = ({
   group: { jobId, customerName, siteLabel, isDeletedOnServer, writes },
   waitingReason,
@@ -88,11 +88,13 @@ const UnsentJobCard = ({
                 )) && discardWrite(sequence)
               }
             />
-            <Button
-              label="Retry"
-              variant="secondary"
-              onPress={() => retryWrite(sequence)}
-            />
+            {errorMessage && (
+              <Button
+                label="Retry"
+                variant="secondary"
+                onPress={() => retryWrite(sequence)}
+              />
+            )}
           </View>
         </View>
       ))}

@@ -8,7 +8,7 @@ import { useChatDraft } from './useChatDraft.js';
 
 const SUGGESTIONS = [
   { label: "It won't start", icon: 'power' },
-  { label: 'It keeps shutting off', icon: 'sync-alert' },
+  { label: 'It is short cycling', icon: 'sync-alert' },
   { label: 'It is noisy', icon: 'volume-high' },
 ];
 

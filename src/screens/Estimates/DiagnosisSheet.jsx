@@ -19,7 +19,7 @@ const CHOICE_ICONS = {
   checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
 };
 
-const Choice = ({ role, label, isChecked, style, onPress }) => (
+const Choice = ({ role, label, hint, isChecked, style, onPress }) => (
   <Touchable
     role={role}
     aria-checked={isChecked}
@@ -32,9 +32,14 @@ const Choice = ({ role, label, isChecked, style, onPress }) => (
       size={28}
       color={isChecked ? 'link' : 'muted'}
     />
-    <AppText numberOfLines={3} style={tw`flex-1`}>
-      {label}
-    </AppText>
+    <View style={tw`flex-1`}>
+      <AppText numberOfLines={3}>{label}</AppText>
+      {hint && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
   </Touchable>
 );
 
@@ -68,17 +73,17 @@ const DiagnosisSheet = ({ jobId, findingId, estimate, onDrafted, onClose }) => {
 
   const isOfOtherUnit = ({ equipmentId }) =>
     equipmentId && finding.equipmentId && equipmentId !== finding.equipmentId;
-  const buildEditedRow = (key, line, isChosen) => ({
+  const buildEditedRow = (key, line, { isOnEstimate, isRelevant = true }) => ({
     ...buildRow(line, key),
-    isChosen,
+    isOnEstimate,
+    isChosen: isRelevant && !isOnEstimate,
     ...editsByKey[key],
   });
   const partRows = parts.records.map(part =>
-    buildEditedRow(
-      `part:${part.id}`,
-      buildPartLine(part),
-      !isOfOtherUnit(part) && !(estimate && hasPartLine(estimate, part)),
-    ),
+    buildEditedRow(`part:${part.id}`, buildPartLine(part), {
+      isOnEstimate: estimate && hasPartLine(estimate, part),
+      isRelevant: !isOfOtherUnit(part),
+    }),
   );
   const laborRow = buildEditedRow(
     'labor',
@@ -88,7 +93,11 @@ const DiagnosisSheet = ({ jobId, findingId, estimate, onDrafted, onClose }) => {
       qty: 1,
       unitPrice: settings.laborRate || null,
     },
-    true,
+    {
+      isOnEstimate:
+        estimate?.findingId === finding.id &&
+        estimate.lines.some(line => line.kind === 'labor'),
+    },
   );
   const results = [...partRows, laborRow]
     .filter(row => row.isChosen)
@@ -99,6 +108,16 @@ const DiagnosisSheet = ({ jobId, findingId, estimate, onDrafted, onClose }) => {
       ...edits,
       [key]: { ...edits[key], ...changes },
     }));
+  const renderCheckbox = (row, style) => (
+    <Choice
+      role="checkbox"
+      label={row.description}
+      hint={row.isOnEstimate && 'Already on this estimate'}
+      isChecked={row.isChosen}
+      onPress={() => editRow(row, { isChosen: !row.isChosen })}
+      style={style}
+    />
+  );
   const renderField = (row, field, props) => (
     <TextField
       inputMode="decimal"
@@ -139,26 +158,25 @@ const DiagnosisSheet = ({ jobId, findingId, estimate, onDrafted, onClose }) => {
           />
         ))}
       </Card>
-      <Card title="Labour">
-        <View style={tw`flex-row gap-3`}>
-          {renderField(laborRow, 'qty', { label: 'Hours' })}
-          {renderField(laborRow, 'unitPrice', { label: `Rate (${currency})` })}
-        </View>
+      <Card title="Labour" style={tw`gap-1`}>
+        {renderCheckbox(laborRow)}
+        {laborRow.isChosen && (
+          <View style={tw`flex-row gap-3`}>
+            {renderField(laborRow, 'qty', { label: 'Hours' })}
+            {renderField(laborRow, 'unitPrice', {
+              label: `Rate (${currency})`,
+            })}
+          </View>
+        )}
       </Card>
       {partRows.length > 0 && (
         <Card title="Parts" style={tw`gap-2`}>
           <AppText variant="caption" color="muted">
-            The customer's prices, in {currency}
+            The customer’s prices, in {currency}
           </AppText>
           {partRows.map(row => (
             <View key={row.key} style={tw`flex-row items-start gap-3`}>
-              <Choice
-                role="checkbox"
-                label={row.description}
-                isChecked={row.isChosen}
-                onPress={() => editRow(row, { isChosen: !row.isChosen })}
-                style={tw`flex-1`}
-              />
+              {renderCheckbox(row, tw`flex-1`)}
               {row.isChosen &&
                 renderField(row, 'unitPrice', {
                   'aria-label': `Price of ${row.description}`,

@@ -34,6 +34,9 @@ const JobFields = ({ job, showsHeading }) => (
         <PendingChip record={job} />
       </View>
     )}
+    {!showsHeading && (
+      <FieldLine icon="account-outline" text={job.customerName} />
+    )}
     <FieldLine icon="map-marker-outline" text={job.address} />
     <FieldLine icon="calendar-outline" text={formatDayAndTime(job.createdAt)} />
     <FieldLine icon="note-text-outline" text={job.notes} />

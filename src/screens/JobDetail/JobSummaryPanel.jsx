@@ -89,7 +89,7 @@ const JobSummaryPanel = () => {
       {(isWide || isExpanded) && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={!isWide && { maxHeight: height * 0.45 }}
+          style={!isWide && { maxHeight: height * 0.55 }}
           contentContainerStyle={[
             tw`p-4 gap-4`,
             isWide && { paddingBottom: 16 + insets.bottom },

@@ -9,8 +9,9 @@ import ListCard from '../../components/ListCard.jsx';
 import PendingChip from '../../components/PendingChip.jsx';
 import { formatDay } from '../../utils/formatting.js';
 import { JOB_STATUS_STYLES } from '../../utils/jobStatusStyles.js';
+import SearchMatches from './SearchMatches.jsx';
 
-const JobCard = ({ job }) => {
+const JobCard = ({ job, query }) => {
   const navigation = useNavigation();
   const { icon, tone } = JOB_STATUS_STYLES[job.status];
   return (
@@ -36,6 +37,7 @@ const JobCard = ({ job }) => {
         <PendingChip record={job} />
         <JobStatusChip status={job.status} />
       </View>
+      {query ? <SearchMatches job={job} query={query} /> : null}
     </ListCard>
   );
 };

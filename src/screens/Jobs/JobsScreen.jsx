@@ -19,8 +19,6 @@ import JobFilters from './JobFilters.jsx';
 const PAGE_SIZE = 12;
 const NO_FILTERS = { query: '', status: null, limit: PAGE_SIZE };
 
-const renderJob = ({ item }) => <JobCard job={item} />;
-
 const JobsScreen = ({ navigation }) => {
   const { user } = useAuth();
   const isOnline = useIsOnline();
@@ -75,7 +73,9 @@ const JobsScreen = ({ navigation }) => {
     <Screen title="Jobs" actions={[{ element: profileButton }]}>
       <CardList
         data={jobs}
-        renderItem={renderJob}
+        renderItem={({ item }) => (
+          <JobCard job={item} query={filters.query.trim()} />
+        )}
         ListHeaderComponent={
           <JobFilters
             filters={filters}

@@ -49,7 +49,7 @@ const PartCard = ({ part, showsPhoto = false }) => {
       />
       {part.price !== null && (
         <View style={tw`flex-row justify-between gap-3`}>
-          <AppText variant="strong">Your price</AppText>
+          <AppText variant="strong">Your cost</AppText>
           <AppText variant="heading">
             {formatUnitPrice(part.price, currency)}
           </AppText>
@@ -59,18 +59,20 @@ const PartCard = ({ part, showsPhoto = false }) => {
         <IconButton
           icon="pencil-outline"
           label="Edit part"
+          color="muted"
           onPress={() => setSheetProps({})}
         />
         <IconButton
           icon="trash-can-outline"
           label="Delete part"
-          color="error"
+          color="muted"
           onPress={() => confirmAndDelete(id)}
         />
         {mpn && (
           <IconButton
             icon="refresh"
             label="Check the catalog again"
+            color="muted"
             disabled={!isOnline || part.isPending}
             onPress={() => patchRecord('parts', id, { mpn })}
           />

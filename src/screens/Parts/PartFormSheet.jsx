@@ -70,7 +70,7 @@ const PartFormSheet = ({ part, origin, isPriceFocused = false, onClose }) => {
       <FormField
         control={control}
         name="price"
-        label="Your price"
+        label="Your cost"
         hint={`Each, in ${currency}, before markup. Leave it empty to use the catalog price.`}
         inputMode="decimal"
         autoFocus={isPriceFocused}

@@ -91,11 +91,7 @@ const SourcingResult = ({ part, onEnterPrice }) => {
       title="Not in catalog — enter manually"
     >
       <View style={tw`flex-row flex-wrap gap-2 mt-1`}>
-        <Button
-          label="Enter price"
-          variant="secondary"
-          onPress={onEnterPrice}
-        />
+        <Button label="Enter cost" variant="secondary" onPress={onEnterPrice} />
         <Button
           label="Find similar"
           variant="secondary"

@@ -1,0 +1,33 @@
+import { normalizeSearchText } from '@sightglass/domain/jobSearch';
+import AppText from '../../components/AppText.jsx';
+import { useRecords } from '../../hooks/useRecords.js';
+
+/** Names the serials and findings of `job` that match `query`, since its card does not show them. */
+const SearchMatches = ({ job, query }) => {
+  const { records: findings } = useRecords('findings', job.id);
+  const words = query.split(/\s+/).map(normalizeSearchText);
+  const listMatches = (label, texts) =>
+    texts
+      .filter(
+        text =>
+          text && words.every(word => normalizeSearchText(text).includes(word)),
+      )
+      .map(text => `${label} ${text}`);
+  const matches = [
+    ...listMatches(
+      'Serial',
+      job.equipment.map(unit => unit.serial),
+    ),
+    ...listMatches(
+      'Finding:',
+      findings.map(finding => finding.summary),
+    ),
+  ];
+  return matches.length > 0 ? (
+    <AppText variant="caption" color="link" numberOfLines={2}>
+      {matches.join(' · ')}
+    </AppText>
+  ) : null;
+};
+
+export default SearchMatches;
