@@ -132,10 +132,8 @@ export async function* composeReply({
     };
     result = yield* runAttempt(streamAnswer(correction), context);
     if (result.rejection || draft.getModelText() === correction.acceptedText) {
-      const valueRejection = [result.rejection, correction].find(
-        rejection => rejection?.unverifiedValues.length > 0,
-      );
-      const passage = valueRejection?.passage ?? passages[0];
+      const passage =
+        result.rejection?.passage ?? correction.passage ?? passages[0];
       yield appendDelta(
         draft,
         formatQuote(passage, passages.indexOf(passage) + 1),

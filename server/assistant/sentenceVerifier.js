@@ -5,23 +5,23 @@ const LABEL_PATTERN = /^\s*(?:#+ .*|\*\*[^*.!\d]+\*\*|.*:\**)$/;
 /**
  * Decides which sentences of a grounded answer may be released. A sentence without a marker is held while the reply
  * cites nothing, while it is only a label, or until a later sentence cites the passage that states its values.
- * Both methods return `{released: string[]}` or `{rejection: {rejectedText, unverifiedValues, passage}}`.
+ * Both methods return `{released: string[]}` or `{rejection: {rejectedText, unverifiedValues, passage}}`, where
+ * `passage` is the cited passage if the rejected text is about it.
  */
 export function createSentenceVerifier({ passages, valueCheck, draft }) {
   const heldSentences = [];
 
   function findRejection(sentences, citedPassages, isCiting) {
     for (const sentence of sentences) {
-      const { isVerified, unverifiedValues } = valueCheck.checkText(
-        removeMarkers(sentence),
-        citedPassages,
-        { isCiting },
-      );
+      const { isVerified, isOnSubject, unverifiedValues } =
+        valueCheck.checkText(removeMarkers(sentence), citedPassages, {
+          isCiting,
+        });
       if (!isVerified) {
         return {
           rejectedText: sentence.trim(),
           unverifiedValues,
-          passage: citedPassages[0],
+          passage: isOnSubject ? citedPassages[0] : null,
         };
       }
     }

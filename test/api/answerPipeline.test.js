@@ -135,6 +135,8 @@ for (const [name, output] of Object.entries({
   'cites a passage that does not exist': 'Check the filter [9].',
   'cites an unrelated passage': 'Replace the reversing valve [3].',
   "cites one page for another page's value": 'The gap is 1/8 in. [1]',
+  'invents a value for an unrelated passage':
+    'Tighten its bolt to 33 ft-lb [2].',
   'is empty': 'ANSWER',
 })) {
   it(`quotes the best passage for an answer that ${name}`, async () => {

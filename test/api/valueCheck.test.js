@@ -90,6 +90,7 @@ it('names each unverified value as it is written', () => {
     ]),
     {
       isVerified: false,
+      isOnSubject: true,
       unverifiedValues: ['ZX-9', '-5 psi'],
     },
   );

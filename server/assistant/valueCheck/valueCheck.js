@@ -148,8 +148,8 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
      * @param {string} text one sentence or step, without citation markers
      * @param {{text: string, sectionTitle?: string}[]} passages the passages that `text` cites
      * @param {boolean} [options.isCiting] false when `text` cites nothing and `passages` are those that its reply cites
-     * @returns {{isVerified: boolean, unverifiedValues: string[]}} text that has nothing in common with the passages
-     *   that it cites is not verified, although `unverifiedValues` may be empty
+     * @returns {{isVerified: boolean, isOnSubject: boolean, unverifiedValues: string[]}} text that has nothing in
+     *   common with the passages that it cites is neither on subject nor verified
      */
     checkText(text, passages, { isCiting = passages.length > 0 } = {}) {
       const sentence = parseSentence(text);
@@ -172,10 +172,10 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
           );
         })
         .map(claim => sentence.text.slice(claim.startIndex, claim.endIndex));
+      const isOnSubject = !isCiting || sharesSubject(sentence, pages);
       return {
-        isVerified:
-          unverifiedValues.length === 0 &&
-          (!isCiting || sharesSubject(sentence, pages)),
+        isVerified: isOnSubject && unverifiedValues.length === 0,
+        isOnSubject,
         unverifiedValues,
       };
     },
