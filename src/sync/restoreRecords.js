@@ -31,7 +31,7 @@ async function listRestorable(database, sources) {
       source => source.collection === collection,
     )) {
       const filePath = type.isCreatedByUpload
-        ? (await reader.find(collection, record.id)).localPath
+        ? (await reader.find(collection, record.id))?.localPath
         : null;
       const writes = type.getRestoreWrites(record);
       if (writes.length > 0 && (filePath || !type.isCreatedByUpload)) {
@@ -116,12 +116,12 @@ export async function resendMissingRecords(database, batch) {
   const missingRows = await selectRows(
     database,
     `version = 0 and (server_data is not null or is_deleted_on_server) and job_id in
-      (select id from records where collection = 'jobs' and data is not null and not is_deleted_on_server) order by created_at`,
+      (select id from records where collection = 'jobs' and not is_deleted_on_server) order by created_at`,
   );
   const restorable = await listRestorable(
     database,
     missingRows
-      .filter(row => row.record && !row.isDeletedOnServer)
+      .filter(row => !row.isDeletedOnServer)
       .map(row => ({ ...row, record: row.serverRecord })),
   );
   const lostIds = new Set(missingRows.map(row => row.id));

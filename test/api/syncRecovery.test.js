@@ -183,6 +183,20 @@ describe('a restored server backup', () => {
     );
   });
 
+  it('gets a job whose unsent deletion is discarded after the recovery', async () => {
+    const restoreBackup = await takeBackup();
+    const job = await createJob();
+    await createChild('findings', job);
+    await syncOnce();
+    await tablet.deleteRecord('jobs', job.id);
+    const [{ writes }] = await tablet.listUnsentWrites();
+    await restoreBackup();
+    await syncOnce();
+    await tablet.discardWrite(writes[0].sequence);
+    await completeRecovery();
+    assert.equal((await listOnServer('findings', job)).length, 1);
+  });
+
   it('accepts an unsent record that names one which cannot be sent again', async () => {
     const job = await createJob();
     const restoreBackup = await takeBackup();
