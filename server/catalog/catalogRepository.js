@@ -67,7 +67,7 @@ export function createCatalogRepository(database) {
     /**
      * Deletes the parts of `removedSupplierKeys`, then adds or updates the parts in `batches`, in one transaction.
      *
-     * @param {string[]} batches JSON arrays, which only the database parses
+     * @param {Iterable<string>} batches JSON arrays, which only the database parses
      */
     writeParts: ({ removedSupplierKeys, batches, priceDate }) =>
       database.transaction().execute(async transaction => {

@@ -10,7 +10,10 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { receiveUpload } from '../http/uploads.js';
 import { listOffers, searchCatalog } from './catalogSearch.js';
-import { createPriceListParser } from './priceList/priceListParser.js';
+import {
+  createPriceListParser,
+  inflateBatches,
+} from './priceList/priceListParser.js';
 
 function parseJsonField(text, context) {
   try {
@@ -101,7 +104,7 @@ export default async function registerCatalogRoutes(
         });
         await catalog.writeParts({
           removedSupplierKeys: fields.mode === 'replace' ? supplierKeys : [],
-          batches,
+          batches: inflateBatches(batches),
           priceDate: new Date().toISOString(),
         });
         return summary;

@@ -36,7 +36,7 @@ export function createMemoryCatalogRepository() {
           .filter(part => !removedSupplierKeys.includes(part.supplierKey))
           .map(part => [getPrimaryKey(part), part]),
       );
-      for (const part of batches.flatMap(batch => JSON.parse(batch))) {
+      for (const part of [...batches].flatMap(batch => JSON.parse(batch))) {
         const stored = partByKey.get(getPrimaryKey(part));
         const { description, manufacturer, searchText } =
           !part.description && stored?.description ? stored : part;

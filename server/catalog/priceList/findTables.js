@@ -1,6 +1,11 @@
 import { CATALOG_FIELDS, getColumnLetters } from '@sightglass/domain/catalog';
 import { LIMITS } from '@sightglass/domain/limits';
-import { countFilledCells, detectHeader, findBest } from './detectColumns.js';
+import {
+  countFilledCells,
+  detectHeader,
+  findBest,
+  MAX_HEADER_ROW_NUMBER,
+} from './detectColumns.js';
 import {
   createImportError,
   createRowLimitError,
@@ -8,17 +13,35 @@ import {
 } from './importErrors.js';
 
 const FIELDS = Object.keys(CATALOG_FIELDS);
+const SAMPLE_ROW_COUNT = 5;
 
-function buildTable({ name, rows }) {
-  const { firstDataIndex, ...header } = detectHeader(rows);
-  return {
-    ...header,
-    sheetName: name,
-    rows: rows
-      .map((cells, index) => ({ cells, rowNumber: index + 1 }))
-      .slice(firstDataIndex)
-      .filter(({ cells }) => countFilledCells(cells) > 0),
-  };
+/** Returns null for a sheet without data. The table's `forEachRow` visits the filled rows below the header. */
+function buildTable(sheet) {
+  const leadingRows = [];
+  sheet.forEachRow(cells => leadingRows.push(cells), MAX_HEADER_ROW_NUMBER);
+  if (leadingRows.length === 0) {
+    return null;
+  }
+  const { firstDataIndex, ...header } = detectHeader(leadingRows);
+  const forEachRow = onRow =>
+    sheet.forEachRow((cells, rowNumber) => {
+      if (rowNumber > firstDataIndex && countFilledCells(cells) > 0) {
+        onRow(cells, rowNumber);
+      }
+    });
+  const sampleRows = [];
+  let rowCount = 0;
+  forEachRow(cells => {
+    if (++rowCount > LIMITS.catalogRows) {
+      throw createRowLimitError();
+    }
+    if (sampleRows.length < SAMPLE_ROW_COUNT && countFilledCells(cells) > 1) {
+      sampleRows.push(cells);
+    }
+  });
+  return rowCount > 0
+    ? { ...header, sheetName: sheet.name, forEachRow, sampleRows, rowCount }
+    : null;
 }
 
 /** `chosenColumns` overrides detection, and its null leaves a field out. A field with several matches stays null. */
@@ -46,10 +69,7 @@ function assignColumns(table, chosenColumns) {
  * sheet that has the same headers, or a part number and a price column.
  */
 export function findTables(sheets, chosenColumns = {}) {
-  const candidates = sheets
-    .filter(({ rows }) => rows.length > 0)
-    .map(buildTable)
-    .filter(({ rows }) => rows.length > 0);
+  const candidates = sheets.map(buildTable).filter(Boolean);
   if (candidates.length === 0) {
     throw createImportError('The file has no rows to import.');
   }
@@ -64,7 +84,7 @@ export function findTables(sheets, chosenColumns = {}) {
     .map(table =>
       assignColumns(table, hasMainHeaders(table) ? chosenColumns : {}),
     );
-  const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
+  const rowCount = tables.reduce((total, table) => total + table.rowCount, 0);
   if (rowCount > LIMITS.catalogRows) {
     throw createRowLimitError();
   }

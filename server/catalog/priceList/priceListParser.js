@@ -1,3 +1,4 @@
+import { inflateSync } from 'node:zlib';
 import { CodedError } from '@sightglass/domain/errors';
 import { Piscina } from 'piscina';
 import { createCellLimitError } from './importErrors.js';
@@ -5,6 +6,13 @@ import { createCellLimitError } from './importErrors.js';
 const IDLE_TIMEOUT_MS = 30_000;
 const PARSE_TIMEOUT_MS = 240_000;
 const MAX_HEAP_MEGABYTES = 2048;
+
+/** Yields the JSON of each of an import's `batches`, one at a time. */
+export function* inflateBatches(batches) {
+  for (const batch of batches) {
+    yield inflateSync(batch).toString();
+  }
+}
 
 /** Parses price lists in a worker thread, one at a time. The idle thread exits and frees its memory. */
 export function createPriceListParser() {

@@ -1,16 +1,14 @@
 import fs from 'node:fs/promises';
+import { constants, deflateSync } from 'node:zlib';
 import { CodedError } from '@sightglass/domain/errors';
-import { countFilledCells } from './detectColumns.js';
 import { findTables } from './findTables.js';
 import { readText } from './readCells.js';
 import { readParts } from './readParts.js';
 import { readSheets } from './readSheets.js';
 
 const BATCH_SIZE = 5000;
-const SAMPLE_ROW_COUNT = 5;
 const MAX_PREVIEW_COLUMNS = 200;
 const MAX_PREVIEW_CELL_LENGTH = 120;
-const MAX_REPORTED_SKIPPED_ROWS = 10;
 // The administrator names the supplier after the preview, so a missing name is no error in it.
 const PREVIEW_SUPPLIER = 'Unnamed supplier';
 
@@ -23,13 +21,6 @@ function serializeError(error) {
   return { statusCode, code, message };
 }
 
-const summarizeParts = ({ partCount, skippedRows }, ignoredSheets) => ({
-  partCount,
-  skippedCount: skippedRows.length,
-  skippedRows: skippedRows.slice(0, MAX_REPORTED_SKIPPED_ROWS),
-  ignoredSheets,
-});
-
 const formatPreviewCells = cells =>
   cells
     .slice(0, MAX_PREVIEW_COLUMNS)
@@ -39,10 +30,7 @@ function buildPreview({ tables, mainTable, ignoredSheets }, options) {
   const preview = {
     headers: formatPreviewCells(mainTable.headers),
     columns: mainTable.columns,
-    sampleRows: mainTable.rows
-      .filter(({ cells }) => countFilledCells(cells) > 1)
-      .slice(0, SAMPLE_ROW_COUNT)
-      .map(({ cells }) => formatPreviewCells(cells)),
+    sampleRows: mainTable.sampleRows.map(formatPreviewCells),
   };
   try {
     const content = readParts(
@@ -53,18 +41,23 @@ function buildPreview({ tables, mainTable, ignoredSheets }, options) {
       },
       () => {},
     );
-    return { ...preview, summary: summarizeParts(content, ignoredSheets) };
+    return { ...preview, summary: { ...content, ignoredSheets } };
   } catch (error) {
     return { ...preview, importError: serializeError(error) };
   }
 }
 
-/** Batches are JSON strings: each reaches the API's thread as one copy, where objects would be rebuilt one by one. */
+/** Batches are deflated JSON arrays: the plain JSON is several times as large as the file. */
 function buildImport({ tables, ignoredSheets }, options) {
   const supplierKeys = new Set();
   const batches = [];
   const pendingParts = [];
-  const flushBatch = () => batches.push(JSON.stringify(pendingParts.splice(0)));
+  const flushBatch = () =>
+    batches.push(
+      deflateSync(JSON.stringify(pendingParts.splice(0)), {
+        level: constants.Z_BEST_SPEED,
+      }),
+    );
   const content = readParts(tables, options, part => {
     supplierKeys.add(part.supplierKey);
     if (pendingParts.push(part) === BATCH_SIZE) {
@@ -73,7 +66,7 @@ function buildImport({ tables, ignoredSheets }, options) {
   });
   flushBatch();
   return {
-    summary: summarizeParts(content, ignoredSheets),
+    summary: { ...content, ignoredSheets },
     supplierKeys: [...supplierKeys],
     batches,
   };

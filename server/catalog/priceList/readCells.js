@@ -108,14 +108,12 @@ export function readStock(cell, decimalSeparator) {
   return stock && Math.max(stock, 0);
 }
 
-/** Returns the decimal separator that the unambiguous prices in `cells` agree on, if there is one. */
-export function inferDecimalSeparator(cells) {
-  // Prices that differ only in their digits use the same separator.
-  const notations = new Set(
-    cells
-      .filter(cell => typeof cell === 'string')
-      .map(cell => cell.replace(/[2-9]/g, '1')),
-  );
+/** Prices that differ only in their digits have one notation, and use the same separator. */
+export const getPriceNotation = cell =>
+  typeof cell === 'string' ? cell.replace(/[2-9]/g, '1') : '';
+
+/** Returns the decimal separator that the unambiguous price `notations` agree on, if there is one. */
+export function inferDecimalSeparator(notations) {
   const separators = new Set(
     [...notations]
       .map(text => parseAmount(text).decimalSeparator)

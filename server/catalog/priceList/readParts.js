@@ -9,6 +9,7 @@ import { countFilledCells } from './detectColumns.js';
 import { validateColumns } from './findTables.js';
 import { createImportError, quoteCell } from './importErrors.js';
 import {
+  getPriceNotation,
   inferDecimalSeparator,
   readPartNumber,
   readPrice,
@@ -16,6 +17,7 @@ import {
   readText,
 } from './readCells.js';
 
+const MAX_REPORTED_SKIPPED_ROWS = 10;
 const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?(totals?|sum|summe):?$/i;
 
 const MAX_LENGTHS = Object.entries({
@@ -25,30 +27,42 @@ const MAX_LENGTHS = Object.entries({
   description: MAX_PART_NAME_LENGTH,
 });
 
-const formatLocation = ({ sheetName }, { rowNumber }) =>
+const formatLocation = ({ sheetName }, rowNumber) =>
   sheetName
     ? `Row ${rowNumber} of ${quoteCell(sheetName)}`
     : `Row ${rowNumber}`;
 
 /** Excludes section headings, footnotes, totals and the header's repetitions on later pages. */
-function listPartRows({ rows, columns, headers }) {
-  return rows.filter(({ cells }) => {
+function forEachPartRow({ forEachRow, columns, headers }, onRow) {
+  forEachRow((cells, rowNumber) => {
     const mpn = readText(cells[columns.mpn]);
-    return (
+    if (
       (countFilledCells(cells) > 1 ||
         /^\S*\d\S*$/.test(mpn.slice(0, LIMITS.nameLength))) &&
       !(mpn && mpn === headers[columns.mpn]) &&
       !TOTAL_LABEL_PATTERN.test(mpn || readText(cells.find(readText)))
-    );
+    ) {
+      onRow(cells, rowNumber);
+    }
   });
 }
 
+function detectRowFormat(table) {
+  const notations = new Set();
+  let hasTrailingDelimiters = true;
+  forEachPartRow(table, cells => {
+    notations.add(getPriceNotation(cells[table.columns.price]));
+    hasTrailingDelimiters &&= cells.length > table.headers.length;
+  });
+  return {
+    hasTrailingDelimiters,
+    decimalSeparator: inferDecimalSeparator(notations),
+  };
+}
+
 /** An unquoted delimiter shifts the later cells of its row. Empty extra cells are harmless when every row has them. */
-function createShiftValidator({ headers }, rows) {
+function createShiftValidator({ headers }, { hasTrailingDelimiters }) {
   const columnCount = headers.length;
-  const hasTrailingDelimiters = rows.every(
-    ({ cells }) => cells.length > columnCount,
-  );
   return cells => {
     const extraCells = cells.slice(columnCount);
     if (
@@ -120,26 +134,31 @@ function readRow(
  * Calls `onPart` for each part of `tables`. Throws a CodedError that names the first row which is invalid or ambiguous.
  *
  * @param {{supplier?: string, decimalSeparator?: string}} options
- * @returns {{partCount: number, skippedRows: string[]}}
+ * @returns {{partCount: number, skippedCount: number, skippedRows: string[]}}
  */
 export function readParts(tables, options, onPart) {
   const entryByKey = new Map();
   const skippedRows = [];
   const validateCurrency = createCurrencyValidator();
+  let skippedCount = 0;
 
-  function addPart(part, table, row) {
-    const key = `${part.mpnKey}\n${part.supplierKey}`;
+  function skipRow(table, rowNumber, reason) {
+    if (++skippedCount <= MAX_REPORTED_SKIPPED_ROWS) {
+      skippedRows.push(`${formatLocation(table, rowNumber)}: ${reason}`);
+    }
+  }
+
+  function addPart(part, table, rowNumber) {
+    const key = [part.mpnKey, part.supplierKey].join('\n');
     const earlier = entryByKey.get(key);
     if (!earlier) {
-      entryByKey.set(key, { price: part.price, table, row });
+      entryByKey.set(key, { price: part.price, table, rowNumber });
       onPart(part);
     } else if (earlier.price === part.price) {
-      skippedRows.push(
-        `${formatLocation(table, row)}: ${quoteCell(part.mpn)} is listed twice`,
-      );
+      skipRow(table, rowNumber, `${quoteCell(part.mpn)} is listed twice`);
     } else {
       throw createImportError(
-        `${quoteCell(part.mpn)} costs ${part.price}. ${formatLocation(earlier.table, earlier.row)} lists it at ${earlier.price}. Keep one of the two.`,
+        `${quoteCell(part.mpn)} costs ${part.price}. ${formatLocation(earlier.table, earlier.rowNumber)} lists it at ${earlier.price}. Keep one of the two.`,
       );
     }
   }
@@ -147,31 +166,31 @@ export function readParts(tables, options, onPart) {
   for (const table of tables) {
     validateColumns(table);
     const { columns } = table;
-    const rows = listPartRows(table);
-    const validateShift = createShiftValidator(table, rows);
+    const format = detectRowFormat(table);
+    const validateShift = createShiftValidator(table, format);
     const rowOptions = {
       supplier: options.supplier,
-      decimalSeparator:
-        options.decimalSeparator ??
-        inferDecimalSeparator(rows.map(({ cells }) => cells[columns.price])),
+      decimalSeparator: options.decimalSeparator ?? format.decimalSeparator,
     };
-    for (const row of rows) {
-      const location = formatLocation(table, row);
+    forEachPartRow(table, (cells, rowNumber) => {
       try {
-        validateShift(row.cells);
-        validateCurrency(row.cells[columns.price]);
-        const { part, skipReason } = readRow(row.cells, columns, rowOptions);
+        validateShift(cells);
+        validateCurrency(cells[columns.price]);
+        const { part, skipReason } = readRow(cells, columns, rowOptions);
         if (part) {
-          addPart(part, table, row);
+          addPart(part, table, rowNumber);
         } else {
-          skippedRows.push(`${location}: ${skipReason}`);
+          skipRow(table, rowNumber, skipReason);
         }
       } catch (error) {
         throw error instanceof CodedError
-          ? createImportError(`${location}: ${error.message}`, error.code)
+          ? createImportError(
+              `${formatLocation(table, rowNumber)}: ${error.message}`,
+              error.code,
+            )
           : error;
       }
-    }
+    });
   }
   if (entryByKey.size === 0) {
     throw createImportError(
@@ -181,6 +200,7 @@ export function readParts(tables, options, onPart) {
   }
   return {
     partCount: entryByKey.size,
+    skippedCount,
     skippedRows,
   };
 }

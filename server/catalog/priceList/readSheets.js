@@ -1,5 +1,6 @@
 import * as XLSX from '@e965/xlsx';
 import { CodedError } from '@sightglass/domain/errors';
+import { LIMITS } from '@sightglass/domain/limits';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import {
@@ -16,8 +17,13 @@ import {
 const DELIMITERS = ['\t', ';', ',', '|'];
 // A spreadsheet can save all of its 1,048,576 rows, the empty ones included.
 const MAX_PARSED_ROWS = 1_100_000;
+// A quoted cell can span lines.
+const MAX_LINE_COUNT = 4 * MAX_PARSED_ROWS;
+const OVERLONG_LINE = /^.{1000000}/m;
 const MAX_PARSED_CELLS = 25_000_000;
 const MAX_EXPANDED_WORKBOOK_BYTES = 500 * 1024 * 1024;
+// An empty cell is self-closing, so only a row with a value ends like this.
+const FILLED_ROW_END = Buffer.from('</c></row>');
 const ZERO_PADDED_FORMAT = /^0[0\\" -]*0$/;
 // The signatures of .xlsx (ZIP) and of .xls or an encrypted workbook (OLE).
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -36,49 +42,74 @@ const selectDelimiter = text =>
     return fieldCount * 1000 + headers.length;
   });
 
-function validateCellCount(text, delimiter) {
+/** Returns whether the string or Buffer `content` holds `token` more than `maxCount` times. */
+function exceedsCount(content, token, maxCount) {
   let offset = 0;
-  for (let cellCount = 0; cellCount < MAX_PARSED_CELLS; cellCount++) {
-    offset = text.indexOf(delimiter, offset) + 1;
+  for (let count = 0; count <= maxCount; count++) {
+    offset = content.indexOf(token, offset) + 1;
     if (offset === 0) {
-      return;
+      return false;
     }
   }
-  throw createCellLimitError();
+  return true;
+}
+
+function decodeText(bytes) {
+  const text = new TextDecoder().decode(bytes);
+  if (['\n', '\r'].some(token => exceedsCount(text, token, MAX_LINE_COUNT))) {
+    throw createRowLimitError();
+  }
+  if (OVERLONG_LINE.test(text)) {
+    throw createCellLimitError();
+  }
+  return text.replace(/\r\n?/g, '\n');
 }
 
 function readDelimitedText(bytes) {
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes);
   if (!text.trim()) {
     return [];
   }
   const delimiter = selectDelimiter(text);
-  validateCellCount(text, delimiter);
-  const { data, errors, meta } = Papa.parse(text, {
-    delimiter,
-    newline: '\n',
-    preview: MAX_PARSED_ROWS,
-  });
-  if (meta.truncated) {
-    throw createRowLimitError();
+  if (exceedsCount(text, delimiter, MAX_PARSED_CELLS)) {
+    throw createCellLimitError();
   }
-  if (UNDECODABLE_CHARACTER.test(text)) {
-    const index = data.findIndex(cells =>
-      UNDECODABLE_CHARACTER.test(cells.join()),
-    );
-    throw createImportError(
-      `Row ${index + 1}: the text is not in the UTF-8 encoding. Save the file as “CSV UTF-8” or as .xlsx.`,
-    );
+  const isUndecodable = UNDECODABLE_CHARACTER.test(text);
+
+  // Parsed rows take about ten times the memory of their text, so each pass parses the text again.
+  function forEachRow(onRow, maxRowCount) {
+    let rowNumber = 0;
+    Papa.parse(text, {
+      delimiter,
+      newline: '\n',
+      // Fast mode splits the whole text into lines first.
+      fastMode: false,
+      step({ data: cells, errors }, parser) {
+        if (++rowNumber > MAX_PARSED_ROWS) {
+          throw createRowLimitError();
+        }
+        if (isUndecodable && UNDECODABLE_CHARACTER.test(cells.join())) {
+          throw createImportError(
+            `Row ${rowNumber}: the text is not in the UTF-8 encoding. Save the file as “CSV UTF-8” or as .xlsx.`,
+          );
+        }
+        if (errors.length > 0) {
+          throw createImportError(
+            `Row ${rowNumber}: a quotation mark is not closed or not doubled. Correct the row, or save the file as .xlsx.`,
+          );
+        }
+        onRow(cells, rowNumber);
+        if (rowNumber === maxRowCount) {
+          parser.abort();
+        }
+      },
+    });
   }
-  if (errors.length > 0) {
-    throw createImportError(
-      `Row ${errors[0].row + 1}: a quotation mark is not closed or not doubled. Correct the row, or save the file as .xlsx.`,
-    );
-  }
-  return [{ name: null, rows: data }];
+  return [{ name: null, forEachRow }];
 }
 
-function validateExpandedSize(bytes) {
+/** Checks the limits before SheetJS, which builds an object for each cell. */
+function validateWorkbookSize(bytes) {
   let expandedBytes = 0;
   unzipSync(bytes, {
     filter({ originalSize }) {
@@ -88,6 +119,18 @@ function validateExpandedSize(bytes) {
   });
   if (expandedBytes > MAX_EXPANDED_WORKBOOK_BYTES) {
     throw createCellLimitError();
+  }
+  const worksheets = unzipSync(bytes, {
+    filter: ({ name }) => name.includes('worksheets/'),
+  });
+  const hasTooManyRows = ({ buffer }) =>
+    exceedsCount(
+      Buffer.from(buffer),
+      FILLED_ROW_END,
+      LIMITS.catalogRows + MAX_HEADER_ROW_NUMBER,
+    );
+  if (Object.values(worksheets).some(hasTooManyRows)) {
+    throw createRowLimitError();
   }
 }
 
@@ -99,8 +142,8 @@ function readCellValue({ t: type, v: value, z: format } = {}) {
   return type === 'e' ? null : (value ?? null);
 }
 
-/** Returns the rows of a worksheet's sparse `data`. Those with content have the same length. */
-function readWorksheetRows(data = []) {
+/** Returns the `forEachRow` of a worksheet's sparse `data`. Rows with content have the same length. */
+function createWorksheetReader(data = []) {
   const filledRows = data.filter(Boolean);
   const length = filledRows.reduce(
     (max, cells) => Math.max(max, cells.length),
@@ -109,16 +152,26 @@ function readWorksheetRows(data = []) {
   if (length * filledRows.length > MAX_PARSED_CELLS) {
     throw createCellLimitError();
   }
-  return Array.from(data, cells =>
-    cells
-      ? Array.from({ length }, (_, index) => readCellValue(cells[index]))
-      : [],
-  );
+  return (onRow, maxRowCount = data.length) => {
+    for (
+      let rowIndex = 0;
+      rowIndex < Math.min(maxRowCount, data.length);
+      rowIndex++
+    ) {
+      const cells = data[rowIndex];
+      onRow(
+        cells
+          ? Array.from({ length }, (_, index) => readCellValue(cells[index]))
+          : [],
+        rowIndex + 1,
+      );
+    }
+  };
 }
 
 function readWorkbook(bytes) {
   try {
-    validateExpandedSize(bytes);
+    validateWorkbookSize(bytes);
     const workbook = XLSX.read(bytes, {
       dense: true,
       cellDates: true,
@@ -133,7 +186,7 @@ function readWorkbook(bytes) {
     );
     return names.map(name => ({
       name: names.length > 1 ? name : null,
-      rows: readWorksheetRows(workbook.Sheets[name]['!data']),
+      forEachRow: createWorksheetReader(workbook.Sheets[name]['!data']),
     }));
   } catch (error) {
     throw error instanceof CodedError
@@ -144,7 +197,10 @@ function readWorkbook(bytes) {
   }
 }
 
-/** Reads a CSV or .xlsx file as `[{name, rows}]`. `name` is null when the file has one sheet. */
+/**
+ * Reads a CSV or .xlsx file as `[{name, forEachRow}]`. `name` is null when the file has one sheet.
+ * `forEachRow(onRow, maxRowCount?)` calls `onRow(cells, rowNumber)`, and may run several times.
+ */
 export function readSheets(bytes) {
   return WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))
     ? readWorkbook(bytes)
