@@ -21,6 +21,7 @@
       }
       textarea[aria-label='Question'] {
         outline: none;
+        field-sizing: content;
       }
     </style>
   </head>

@@ -11,7 +11,7 @@ const createRenderer =
     isVisible && (
       <View
         role="alert"
-        style={tw`flex-row items-center gap-3 rounded-xl p-3 mx-16 max-w-140 shadow-lg ${fillClass}`}
+        style={tw`flex-row items-center justify-center gap-3 rounded-xl p-3 w-[70%] max-w-140 shadow-lg ${fillClass}`}
       >
         <Icon name={icon} color="white" />
         <AppText variant="strong" color="white" style={tw`shrink`}>

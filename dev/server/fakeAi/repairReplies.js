@@ -1,9 +1,14 @@
 import { draftFinding } from '@sightglass/domain/findingDraft';
+import {
+  extractWarnings,
+  formatWarning,
+} from '../../../server/plans/manualWarnings.js';
 import { findBestMatch, listQuotes, scoreText } from './passageQuotes.js';
 
 const MAX_STEP_COUNT = 10;
 const MIN_TITLE_SCORE = 2;
-const GENERAL_WARNING_QUERY = 'electric shock power voltage before servicing';
+const GENERAL_WARNING_QUERY =
+  'electric shock: isolate and disconnect before servicing';
 
 const NAMEPLATE = {
   manufacturer: 'Acme',
@@ -81,19 +86,14 @@ function composePlan(passages, finding) {
     return UNGROUNDED_PLAN;
   }
   const warning = findBestMatch(
-    passages.filter(({ text }) =>
-      /^(warning|danger|caution|attention)\b/i.test(text),
+    passages.flatMap((item, index) =>
+      buildItems(extractWarnings(item).map(formatWarning), index + 1),
     ),
     ({ text }) => text,
     GENERAL_WARNING_QUERY,
   );
   return {
-    warnings: warning
-      ? buildItems(
-          [warning.text.replace(/\s+/g, ' ').split('. ')[0]],
-          passages.indexOf(warning) + 1,
-        )
-      : [],
+    warnings: warning ? [warning] : [],
     tools: listTools(passage) ?? UNGROUNDED_PLAN.tools,
     steps: buildItems(
       steps.slice(0, MAX_STEP_COUNT),

@@ -55,7 +55,7 @@ const CatalogSearchScreen = ({ route, navigation }) => {
   const emptyState = resource.searchedQuery
     ? {
         title: 'Not in catalog — enter manually',
-        hint: 'Try fewer words, or go back and enter the part and its price.',
+        hint: 'Try fewer words, or go back and enter the part and its cost.',
       }
     : {
         title: 'The catalog is empty',
@@ -79,6 +79,13 @@ const CatalogSearchScreen = ({ route, navigation }) => {
               data={items}
               keyExtractor={({ mpn, supplier }) => `${mpn}\n${supplier}`}
               renderItem={renderOffer}
+              ListHeaderComponent={
+                items.length > 0 ? (
+                  <AppText color="muted">
+                    Tap a part to use it on this job.
+                  </AppText>
+                ) : null
+              }
               ListEmptyComponent={
                 <EmptyState icon="package-variant-remove" {...emptyState} />
               }
