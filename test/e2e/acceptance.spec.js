@@ -2,8 +2,8 @@ import { seedManual } from '../../dev/seed/seedManual.js';
 import { inviteAdmin } from '../support/inviteAdmin.js';
 import { createEquipment, createJob } from '../support/recordFactories.js';
 import { createDiagnosis, createFinding } from '../support/repairFactories.js';
+import { addVirtualAuthenticator } from '../support/virtualAuthenticator.js';
 import {
-  addVirtualAuthenticator,
   APPLICANT,
   approveAccessRequest,
   getDrawerItem,

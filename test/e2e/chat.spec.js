@@ -158,7 +158,7 @@ test('streams, stops and retries a reply without losing the question', async ({
   await tablet.openJob();
   await getButton(page, 'Try again').click();
   await expect(getLatestReply(page).getByRole('listitem')).toHaveText([
-    /^1\..* 8~12 °F/,
+    /^1\..* 8~12\s°F/,
     /^2\./,
   ]);
   await expect(getLatestReply(page)).toContainText(
