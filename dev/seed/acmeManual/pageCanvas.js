@@ -7,7 +7,7 @@ import {
 } from 'pdf-lib';
 
 export const MARGIN = 54;
-export const LINE_HEIGHT = 14;
+const LINE_HEIGHT = 14;
 export const COLORS = {
   text: rgb(0.1, 0.11, 0.13),
   brand: rgb(0.07, 0.22, 0.42),
