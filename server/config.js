@@ -10,7 +10,7 @@ class ConfigurationError extends StartupError {
 }
 
 /** A comma-separated environment variable. */
-export const listSchema = z
+const listSchema = z
   .string()
   .default('')
   .transform(value =>

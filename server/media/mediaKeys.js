@@ -3,15 +3,11 @@ import { nanoid } from 'nanoid';
 
 // A key is a dot-separated path: scope, optional group, name, extension.
 const KEY_PATTERN =
-  /^(shared|user|job)\.(?:([\w-]{1,64})\.)?([\w-]{1,100}\.[a-z0-9]{2,5})$/;
+  /^(shared|job)\.(?:([\w-]{1,64})\.)?([\w-]{1,100}\.[a-z0-9]{2,5})$/;
 
 /** Key of a file that is private to the job's owner and is removed with the job. */
 export const createJobMediaKey = (jobId, extension, name = nanoid()) =>
   `job.${jobId}.${name}.${extension}`;
-
-/** Key of a file that is private to one user. */
-export const createUserMediaKey = (extension, name = nanoid()) =>
-  `user.${name}.${extension}`;
 
 /** Key of a file that every signed-in user may read. */
 export const createSharedMediaKey = (group, extension, name = nanoid()) =>

@@ -21,7 +21,7 @@ import {
 export const toTopicTags = topics => topics.map(id => ({ type: 'Topic', id }));
 
 /** Defines a SQLite query that runs again when a write names one of `getTopics(argument)`. */
-export const defineLocalQuery = (builder, getTopics, readData) =>
+const defineLocalQuery = (builder, getTopics, readData) =>
   builder.query({
     queryFn: async (argument, { extra: workspace }) => ({
       data: await readData(workspace, argument),
