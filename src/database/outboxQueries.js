@@ -10,7 +10,8 @@ export async function countUnsentWrites(database) {
 /** Lists unsent writes for display, grouped by job. Rejected writes come first. */
 export async function listUnsentWrites(database) {
   const rows = await database.query(
-    `select sequence, outbox.collection, outbox.job_id, operation, error_message, is_rejected, job.is_deleted_on_server,
+    `select sequence, outbox.collection, outbox.job_id, operation, error_message, is_rejected,
+        job.is_deleted_on_server and job.data is not null as is_deleted_on_server,
         coalesce(job.data, job.server_data, '{}') as job
       from outbox left join records as job on job.collection = 'jobs' and job.id = outbox.job_id
       order by is_rejected desc, sequence limit ?`,
