@@ -11,7 +11,7 @@ const ISOLATION_PATTERN =
 
 // Added unless one of the manual's warnings in the plan matches ISOLATION_PATTERN.
 const ISOLATION_WARNING = {
-  text: 'Isolate and lock out power, gas and pressure before you open the unit, and confirm that no stored energy remains.',
+  text: 'Isolate and lock out power, gas and pressure before you open the unit, and confirm that no stored energy remains. Restore power only for a step that needs it.',
   manualRef: null,
 };
 
@@ -145,8 +145,8 @@ export function verifyPlan(output, passages, valueCheck) {
 
   return {
     warnings: [
-      ...manualWarnings,
       ...(coversIsolation ? [] : [ISOLATION_WARNING]),
+      ...manualWarnings,
       ...warnings.filter(warning => !warning.manualRef),
     ],
     tools: removeDuplicates(

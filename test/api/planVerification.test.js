@@ -184,7 +184,7 @@ it("adds the cited section's warning, and shows a restated warning whole", () =>
 it('warns to isolate the unit unless the manual does, and fails without steps', () => {
   assert.match(
     verifyOutput({ steps: [{ text: 'Drain the casing.', passage: 1 }] })
-      .warnings[1].text,
+      .warnings[0].text,
     /lock out/,
   );
   assert.match(verifyOutput({}, []).warnings[0].text, /lock out/);

@@ -25,6 +25,22 @@ describe('a deletion', () => {
       assert.deepEqual(await tablet.reader.list('jobs'), []);
     });
 
+    it('ends the offer to restore a job that was also deleted elsewhere', async () => {
+      const job = await createJob();
+      await createChild('messages', job);
+      await syncOnce();
+      await server.delete(`/jobs/${job.id}`);
+      await createChild('messages', job);
+      await syncOnce();
+      const isRestoreOffered = async () =>
+        (await tablet.listUnsentWrites())[0].isDeletedOnServer;
+      assert.equal(await isRestoreOffered(), true);
+      await tablet.deleteRecord('jobs', job.id);
+      assert.equal(await isRestoreOffered(), false);
+      await syncOnce();
+      assert.equal(await countPending(), 0);
+    });
+
     it('is not undone by the late response to a direct request', async () => {
       const { id } = await createChild('messages', await createJob());
       await syncOnce();
