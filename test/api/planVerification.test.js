@@ -255,7 +255,7 @@ it('follows a procedure onto the next page, which keeps its warning', async () =
     passages,
   );
   assert.deepEqual(
-    [warnings[0].text, steps[0].manualRef.page],
+    [warnings[1].text, steps[0].manualRef.page],
     [SEAL_WARNING, 21],
   );
 });
