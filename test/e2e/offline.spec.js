@@ -6,6 +6,7 @@ import {
   getField,
   getVisibleText,
   pressAndConfirm,
+  pressButtons,
   test,
 } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
@@ -147,4 +148,45 @@ test('offers a restart after a rendering error, and keeps unsent work and drafts
   await expect
     .poll(() => backend.technician.get('/jobs'))
     .toMatchObject({ items: [{ customerName: 'Lakeside Diner' }] });
+});
+
+test('a job done offline survives a restart and reaches a second tablet whole', async ({
+  page,
+  context,
+  tablet,
+  secondTablet,
+}) => {
+  await context.grantPermissions(['camera']);
+  await tablet.signIn();
+  await tablet.setNetwork('offline');
+  await createJobInApp(page, 'Lakeside Diner', 'RTU-2');
+  await pressButtons(page, 'Add equipment', 'Photograph nameplate', 'Shutter');
+  await getField(page, 'Manufacturer').fill('Northline');
+  await getField(page, 'Model').fill('BP-5');
+  await pressButtons(page, 'Confirm', 'Done');
+  await selectTab(page, 'Findings');
+  await pressButtons(page, 'Add finding');
+  await getField(page, 'Summary').fill('Leaking shaft seal');
+  await pressButtons(page, 'Save finding', 'Draft estimate', 'Create estimate');
+  await expect(page.getByTestId('estimate-total')).toHaveText('$97.20');
+
+  await tablet.startApp();
+  await expect(page.getByTestId('job-card')).toContainText('Pending');
+  await tablet.setNetwork('online');
+  await expect(page.getByTestId('job-card')).not.toContainText('Pending');
+
+  const secondPage = secondTablet.page;
+  await secondTablet.signIn();
+  await expect(secondPage.getByTestId('job-card')).toContainText(
+    /Lakeside Diner.*Northline BP-5/,
+  );
+  await secondTablet.openJob();
+  for (const [tabName, testId, expectedText] of [
+    ['Photos', 'photo-tile', /Nameplate.*Uploaded/],
+    ['Findings', 'finding-card', /Leaking shaft seal/],
+    ['Estimates', 'estimate-card', /\$97\.20/],
+  ]) {
+    await selectTab(secondPage, tabName);
+    await expect(secondPage.getByTestId(testId)).toHaveText([expectedText]);
+  }
 });
