@@ -4,7 +4,7 @@ import { normalizeNotation } from '../assistant/valueCheck/normalizeNotation.js'
 import { findSupport } from './findSupport.js';
 import { extractWarnings, formatWarning } from './manualWarnings.js';
 import { LIST_MARKER_PATTERN } from './passageLines.js';
-import { reversesInstruction } from './reversesInstruction.js';
+import { reversesInstruction } from '../assistant/valueCheck/reversesInstruction.js';
 
 const ISOLATION_PATTERN =
   /\b(?:lock ?out|disconnect|isolat|unplug|(?:turn|switch|shut)(?:ed)? off)/i;

@@ -70,6 +70,27 @@ describeValueCases('labels, compound weights and verdicts', {
   ],
 });
 
+describeValueCases('prohibitions, limits and directions', {
+  text: 'Do not bypass the\nrollout switch. The maximum inlet pressure is 13 in. w.c. Keep the oil temperature above 40°F. Leave at least 36 in. of clearance. Turn the screw clockwise to increase the flow.',
+  suppliedTexts: ['oil is at 30F'],
+  accepted: [
+    'Never bypass the rollout switch.',
+    'Inlet pressure is at most 13 in. w.c.',
+    'If the oil temperature is below 40°F, wait.',
+    'Your oil temperature of 30°F is below 40°F.',
+    'Leave a minimum clearance of 36 in.',
+  ],
+  rejected: [
+    'Bypass the rollout switch.',
+    'If it trips, bypass the rollout switch.',
+    'The minimum inlet pressure is 13 in. w.c.',
+    'Keep the oil temperature below 40°F.',
+    'Leave at most 36 in. of clearance.',
+    'Turn the screw counter-clockwise to increase the flow.',
+    'Do not turn the screw clockwise.',
+  ],
+});
+
 describeValueCases('differences within a page', {
   text: 'The pump starts at 30 psi and stops at 50 psi. Tank 28 psi. Relief 75 psi.',
   accepted: [

@@ -1,8 +1,17 @@
+import { extractValues } from './extractValues.js';
 import { isSameKind, matchesValue } from './matchValues.js';
+import { reversesInstruction } from './reversesInstruction.js';
 
 const STEM_LENGTH = 4;
 const MIN_SHARED_TERM_FRACTION = 0.25;
 const MIN_ROW_TERM_FRACTION = 2 / 3;
+const MIN_RESTATED_FRACTION = 0.6;
+
+const STATEMENT_BOUNDARY_PATTERN =
+  /(?<=[.!?])\s+(?=[A-Z\d])|\n(?=[A-Z][a-z\d]|[•-])/;
+const CONDITION_PATTERN = /\b(?:if|when|unless)\b[^,;]*/i;
+const COMPARISON_PATTERN =
+  /\b(?:above|below|over|under|high(?:er)?|low(?:er)?|more|less)\b/gi;
 
 // Function words, and the words with which any reply is framed.
 const IGNORED_WORDS = new Set(
@@ -128,4 +137,60 @@ export function isFromOtherRow(sentence, claim, page) {
         rivalTerms.length >= minTermCount &&
         ownTerms.every(term => rivalTerms.includes(term)),
     );
+}
+
+/** Returns the statements of `pages` that share the most terms and values with `sentence`, if it restates any. */
+function listRestatedStatements(sentence, pages) {
+  const statements = pages.flatMap(page =>
+    page.lines
+      .map(line => line.text)
+      .join('\n')
+      .split(STATEMENT_BOUNDARY_PATTERN),
+  );
+  const sharedCounts = statements.map(text => {
+    const values = extractValues(text);
+    const sharedClaims = sentence.claims.filter(claim =>
+      values.some(value => matchesValue(claim, value)),
+    );
+    return (
+      listSharedTerms(sentence.terms, [{ text }]).length + sharedClaims.length
+    );
+  });
+  const requiredCount = Math.max(
+    2,
+    (sentence.terms.size + sentence.claims.length) * MIN_RESTATED_FRACTION,
+    ...sharedCounts,
+  );
+  return statements.filter(
+    (statement, index) => sharedCounts[index] >= requiredCount,
+  );
+}
+
+/**
+ * True when `sentence` reverses the statement that it restates. A condition of its own ("if it is below 5 psi") and a
+ * comparison with the technician's reading describe the fault, so they may oppose the specification.
+ */
+export function contradictsPages(sentence, pages) {
+  const hasReading = sentence.claims.some(
+    claim =>
+      !claim.key &&
+      !pages.some(page =>
+        page.values.some(value => matchesValue(claim, value)),
+      ),
+  );
+  const text = hasReading
+    ? sentence.text.replace(COMPARISON_PATTERN, '')
+    : sentence.text;
+  const statements = listRestatedStatements(sentence, pages);
+  return (
+    statements.length > 0 &&
+    statements.every(statement =>
+      reversesInstruction(
+        CONDITION_PATTERN.test(statement)
+          ? text
+          : text.replace(CONDITION_PATTERN, ''),
+        statement,
+      ),
+    )
+  );
 }

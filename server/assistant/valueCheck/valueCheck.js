@@ -14,6 +14,7 @@ import {
 } from './matchValues.js';
 import { normalizeNotation } from './normalizeNotation.js';
 import {
+  contradictsPages,
   isFromOtherRow,
   isMislabelled,
   isMixedRange,
@@ -149,7 +150,7 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
      * @param {{text: string, sectionTitle?: string}[]} passages the passages that `text` cites
      * @param {boolean} [options.isCiting] false when `text` cites nothing and `passages` are those that its reply cites
      * @returns {{isVerified: boolean, isOnSubject: boolean, unverifiedValues: string[]}} text that has nothing in
-     *   common with the passages that it cites is neither on subject nor verified
+     *   common with the passages that it cites is neither on subject nor verified; text that reverses them is not verified
      */
     checkText(text, passages, { isCiting = passages.length > 0 } = {}) {
       const sentence = parseSentence(text);
@@ -174,7 +175,10 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
         .map(claim => sentence.text.slice(claim.startIndex, claim.endIndex));
       const isOnSubject = !isCiting || sharesSubject(sentence, pages);
       return {
-        isVerified: isOnSubject && unverifiedValues.length === 0,
+        isVerified:
+          isOnSubject &&
+          unverifiedValues.length === 0 &&
+          !contradictsPages(sentence, pages),
         isOnSubject,
         unverifiedValues,
       };

@@ -5,7 +5,7 @@ const OPPOSITE_PATTERNS = [
   ['open(?:s|ed)?', 'close[sd]?|shut'],
   ['on', 'off'],
   [
-    'above|over|more|higher|greater|max(?:imum)?',
+    'above|over|more|higher|greater|(?<=at )most|max(?:imum)?',
     'below|under|less|lower|least|min(?:imum)?',
   ],
   ['increase|raise', 'decrease|reduce|lower'],
