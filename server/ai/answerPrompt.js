@@ -39,7 +39,14 @@ const STYLE_BY_CHANNEL = {
 };
 
 // Small models follow the reply format only when they have seen it. The value check rejects any value copied from here.
+// They also favour the kind of the last example, so that is the most common kind.
 const EXAMPLES = [
+  {
+    passages: ['Clean the intake filter monthly.', 'Replace a cracked belt.'],
+    question: 'what oil does it take',
+    reply:
+      'NOT_COVERED\nLook for an oil label on the unit or ask the manufacturer.',
+  },
   {
     passages: [
       'Drain the tank weekly.',
@@ -48,12 +55,6 @@ const EXAMPLES = [
     question: 'it knocks when running',
     reply:
       'ANSWER\nThe likely cause is a loose flywheel [2]. Tighten its bolt to 33 ft-lb [2].',
-  },
-  {
-    passages: ['Clean the intake filter monthly.', 'Replace a cracked belt.'],
-    question: 'what oil does it take',
-    reply:
-      'NOT_COVERED\nLook for an oil label on the unit or ask the manufacturer.',
   },
 ];
 

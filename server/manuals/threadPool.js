@@ -16,7 +16,12 @@ export function createThreadPool({
   timeoutMs,
   isBackground = false,
 }) {
-  const maxThreads = Math.min(maxThreadCount, os.availableParallelism());
+  const coreCount = os.availableParallelism();
+  // Background work leaves one core to the API, on a host that has more than two.
+  const maxThreads = Math.min(
+    maxThreadCount,
+    isBackground && coreCount > 2 ? coreCount - 1 : coreCount,
+  );
   const pool = new Piscina({
     filename: moduleUrl,
     minThreads: 0,
