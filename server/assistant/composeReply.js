@@ -7,7 +7,7 @@ import { createSentenceVerifier } from './sentenceVerifier.js';
 export const NOT_COVERED_TEXT = "This unit's manual doesn't cover that.";
 const DEFAULT_CLARIFICATION =
   'What is the unit doing, and does it show a fault code?';
-const QUOTE_INTRODUCTION = "Here is the manual's own wording:";
+const QUOTE_INTRODUCTION = 'This is the closest passage in the manual:';
 
 const MARKDOWN_PATTERN = /[\\`*_[\]<>~|&]|^[#+=-]|(?<=^\d+)[.)](?= )/gm;
 

@@ -29,7 +29,7 @@ const PASSAGES = [
   rerankScore: -index,
 }));
 
-const FIRST_QUOTE = `Here is the manual's own wording:\n\n> ${PASSAGES[0].text} [1]`;
+const FIRST_QUOTE = `This is the closest passage in the manual:\n\n> ${PASSAGES[0].text} [1]`;
 
 const mock = await startMockModelServer();
 const backend = await startTestBackend({ isInMemory: true });
@@ -125,7 +125,7 @@ it('quotes the cited passage as plain text after a second altered value', async 
   ]);
   assert.equal(
     reply.text,
-    "Check the filter [1].\n\nHere is the manual's own wording:\n\n> Set the manifold pressure to 3.5 in. w.c.\n> 1\\. Use a \\*digital\\* manometer. [2]",
+    'Check the filter [1].\n\nThis is the closest passage in the manual:\n\n> Set the manifold pressure to 3.5 in. w.c.\n> 1\\. Use a \\*digital\\* manometer. [2]',
   );
   assert.deepEqual([reply.pages, mock.requests.length], [[11, 12], 2]);
 });

@@ -193,7 +193,7 @@ it('never releases an altered value, wherever the stream is split', async () => 
         }
         const [first, quote, ...others] = deltas;
         assert.equal(first, 'Open the service valve [1].');
-        assert.match(quote, /^\n\nHere is the manual's own wording/);
+        assert.match(quote, /^\n\nThis is the closest passage in the manual/);
         assert.deepEqual(others, []);
       },
     ),

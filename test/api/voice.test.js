@@ -129,7 +129,7 @@ describeEachStorage('voice', backend => {
     const grounded = await startVoice();
     grounded.sendQuestion();
     const { sentences } = await grounded.finishTurn();
-    assert.match(sentences[0], /manual's own wording/);
+    assert.match(sentences[0], /closest passage in the manual/);
     assert.doesNotMatch(sentences.join(' '), /917/);
 
     const ungrounded = await startVoice(UNIT_WITHOUT_MANUAL);
