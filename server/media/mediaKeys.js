@@ -1,9 +1,9 @@
 import { createNotFoundError } from '@sightglass/domain/errors';
 import { nanoid } from 'nanoid';
 
-// A key is a dot-separated path: scope, optional group, name, extension.
+// A key is a dot-separated path: scope, group, name, extension.
 const KEY_PATTERN =
-  /^(shared|job)\.(?:([\w-]{1,64})\.)?([\w-]{1,100}\.[a-z0-9]{2,5})$/;
+  /^(shared|job)\.([\w-]{1,64})\.([\w-]{1,100}\.[a-z0-9]{2,5})$/;
 
 /** Key of a file that is private to the job's owner and is removed with the job. */
 export const createJobMediaKey = (jobId, extension, name = nanoid()) =>
@@ -15,7 +15,7 @@ export const createSharedMediaKey = (group, extension, name = nanoid()) =>
 
 /** Returns the path segments of `key`. A private key resolves inside `ownerId`'s directory, so it reaches no other user's file. */
 export function getKeySegments(key, ownerId) {
-  const [, scope, group = '', fileName] = KEY_PATTERN.exec(key) ?? [];
+  const [, scope, group, fileName] = KEY_PATTERN.exec(key) ?? [];
   if (!scope) {
     throw createNotFoundError('File');
   }
