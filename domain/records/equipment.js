@@ -25,6 +25,10 @@ const fields = {
   ...nameplateSchema.shape,
   nameplatePhotoId: idSchema.nullish(),
   manualId: idSchema.nullish(),
+  canRematch: z
+    .boolean()
+    .optional()
+    .describe('Match a manual, instead of refusing an unknown manualId'),
 };
 
 export const formatEquipmentName = unit =>
@@ -36,14 +40,14 @@ export const equipmentType = defineRecordType({
   label: 'Equipment',
   createFields: fields,
   patchFields: fields,
-  buildRecord: input => ({
+  buildRecord: ({ canRematch, ...input }) => ({
     ...Object.fromEntries(NAMEPLATE_FIELDS.map(field => [field, null])),
     nameplatePhotoId: null,
     manualId: null,
     ...input,
     isManualChosen: Boolean(input.manualId),
   }),
-  applyPatch(unit, patch) {
+  applyPatch(unit, { canRematch, ...patch }) {
     const patched = { ...unit, ...patch };
     if (patch.manualId !== undefined) {
       return { ...patched, isManualChosen: patch.manualId !== null };
@@ -56,6 +60,10 @@ export const equipmentType = defineRecordType({
       : patched;
   },
   getRestoreWrites: unit => [
-    { ...unit, manualId: unit.isManualChosen ? unit.manualId : null },
+    {
+      ...unit,
+      manualId: unit.isManualChosen ? unit.manualId : null,
+      canRematch: true,
+    },
   ],
 });

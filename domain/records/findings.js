@@ -6,6 +6,7 @@ import {
   idSchema,
 } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
+import { restoredCitationsSchema } from './restoredCitations.js';
 
 const MAX_SUMMARY_LENGTH = 500;
 
@@ -23,29 +24,44 @@ const fields = {
 const limitConfidence = finding =>
   finding.grounded === false ? { ...finding, confidence: 'low' } : finding;
 
-/** Returns `finding` with the evidence of the Message that it was saved from, which may be null. */
+const attachCitations = (finding, citations) =>
+  limitConfidence({ ...finding, citations, grounded: citations.length > 0 });
+
+/** Returns `finding` with the evidence of the Message that it was saved from, which may be null. Earlier evidence stays. */
 export const attachReply = (finding, reply) =>
-  reply
-    ? limitConfidence({
-        ...finding,
-        equipmentId: finding.equipmentId ?? reply.equipmentId,
-        citations: reply.citations,
-        grounded: reply.citations.length > 0,
-      })
+  reply && typeof finding.grounded !== 'boolean'
+    ? attachCitations(
+        { ...finding, equipmentId: finding.equipmentId ?? reply.equipmentId },
+        reply.citations,
+      )
     : finding;
 
 /** `grounded` is null for a finding that was not saved from a reply. While it is false, `confidence` stays low. */
 export const findingType = defineRecordType({
   collection: 'findings',
   label: 'Finding',
-  createFields: { ...fields, messageId: idSchema.nullish() },
+  createFields: {
+    ...fields,
+    messageId: idSchema.nullish(),
+    restoredCitations: restoredCitationsSchema,
+  },
   patchFields: fields,
-  buildRecord: input => ({
-    equipmentId: null,
-    messageId: null,
-    ...input,
-    citations: [],
-    grounded: null,
-  }),
+  buildRecord({ restoredCitations, ...input }) {
+    const finding = {
+      equipmentId: null,
+      messageId: null,
+      ...input,
+      citations: [],
+      grounded: null,
+    };
+    return restoredCitations
+      ? attachCitations(finding, restoredCitations.filter(Boolean))
+      : finding;
+  },
   applyPatch: (finding, patch) => limitConfidence({ ...finding, ...patch }),
+  getRestoreWrites: finding => [
+    finding.grounded === null
+      ? finding
+      : { ...finding, restoredCitations: finding.citations },
+  ],
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeCitationMarkers } from '../assistant/citationMarkers.js';
 import { createConflictError, createInvalidInputError } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import {
@@ -7,6 +8,32 @@ import {
   idSchema,
 } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
+import { restoredCitationsSchema } from './restoredCitations.js';
+
+const textSchema = createTextSchema(LIMITS.textLength);
+
+const restoredReplySchema = z.object({
+  kind: z.enum(['answer', 'not_covered', 'clarification']),
+  replyToId: idSchema.nullable().default(null),
+  photoDescription: z
+    .object({ observation: textSchema, readings: textSchema })
+    .nullable()
+    .default(null),
+});
+
+/** A reply is grounded as a whole, so one contradicted citation removes them all, with their markers. */
+function buildRestoredReply(message, fields, citations = []) {
+  const grounded = citations.length > 0 && citations.every(Boolean);
+  return {
+    ...message,
+    ...fields,
+    role: 'assistant',
+    grounded,
+    ...(grounded
+      ? { citations }
+      : { text: removeCitationMarkers(message.text) }),
+  };
+}
 
 export const messageType = defineRecordType({
   collection: 'messages',
@@ -14,7 +41,7 @@ export const messageType = defineRecordType({
   createFields: {
     equipmentId: idSchema.nullish(),
     channel: z.enum(['text', 'voice', 'live', 'photo']),
-    text: createTextSchema(LIMITS.textLength),
+    text: textSchema,
     photoIds: z
       .array(idSchema)
       .max(
@@ -22,21 +49,26 @@ export const messageType = defineRecordType({
         `Attach at most ${LIMITS.photosPerMessage} photos`,
       )
       .optional(),
+    restoredReply: restoredReplySchema.optional(),
+    restoredCitations: restoredCitationsSchema,
   },
   patchFields: {
     text: createRequiredTextSchema(LIMITS.textLength, 'Type a question'),
   },
-  buildRecord(input) {
+  buildRecord({ restoredReply, restoredCitations, ...input }) {
     if (!input.text && !input.photoIds?.length) {
       throw createInvalidInputError('Type a question or attach a photo.');
     }
-    return {
+    const message = {
       equipmentId: null,
       photoIds: [],
       ...input,
       role: 'tech',
       citations: [],
     };
+    return restoredReply
+      ? buildRestoredReply(message, restoredReply, restoredCitations)
+      : message;
   },
   applyPatch(message, patch) {
     if (message.role === 'assistant') {
@@ -47,6 +79,15 @@ export const messageType = defineRecordType({
     }
     return { ...message, ...patch };
   },
-  getRestoreWrites: message => (message.role === 'tech' ? [message] : []),
+  getRestoreWrites: message => [
+    message.role === 'tech'
+      ? message
+      : {
+          ...message,
+          restoredReply: message,
+          restoredCitations: message.citations,
+        },
+  ],
+  getRecoveryPatches: message => (message.role === 'tech' ? [message] : []),
   getJobEvent: (message, previous) => (previous ? null : 'messageAdded'),
 });

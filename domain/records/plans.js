@@ -3,6 +3,7 @@ import { createConflictError, createInvalidInputError } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idSchema } from '../schemas.js';
 import { defineRecordType } from './defineRecordType.js';
+import { restoredCitationsSchema } from './restoredCitations.js';
 
 const MAX_LIST_LENGTH = 100;
 
@@ -30,8 +31,21 @@ export const buildPlanContent = ({ title, warnings, tools, steps }) => ({
 export const countDoneSteps = plan =>
   plan.steps.filter(step => step.done).length;
 
-const buildUnreferencedItems = texts =>
-  texts.map(text => ({ text, manualRef: null }));
+function buildRestoredContent(content, citations = []) {
+  const buildItems = (texts, offset) =>
+    texts.map((text, index) => ({
+      text,
+      manualRef: citations[offset + index] ?? null,
+    }));
+  return {
+    ...content,
+    ...buildPlanContent({
+      ...content,
+      warnings: buildItems(content.warnings, 0),
+      steps: buildItems(content.steps, content.warnings.length),
+    }),
+  };
+}
 
 function applyPatch(
   plan,
@@ -65,8 +79,8 @@ const getProgressPatches = ({ acknowledgedSafety, steps }) =>
 
 /**
  * The server generates a plan from its finding. A regenerated plan could have other steps than those that were ticked,
- * so a tablet restores a lost plan by sending its text as `restoredContent`. Only the server sets manual references, so
- * a restored plan has none.
+ * so a tablet restores a lost plan by sending its text as `restoredContent`. `restoredCitations` holds the reference of
+ * each warning, then of each step. `isRestored` marks a plan that was restored without them.
  */
 export const planType = defineRecordType({
   collection: 'plans',
@@ -79,7 +93,10 @@ export const planType = defineRecordType({
       warnings: textListSchema.min(1),
       tools: textListSchema,
       steps: textListSchema.min(1),
+      manualId: idSchema.nullish(),
+      probableCause: createTextSchema(LIMITS.textLength).optional(),
     }),
+    restoredCitations: restoredCitationsSchema,
   },
   patchFields: {
     acknowledgedSafety: z.boolean(),
@@ -87,17 +104,13 @@ export const planType = defineRecordType({
       .array(z.object({ order: z.int().min(1), done: z.boolean() }))
       .max(MAX_LIST_LENGTH),
   },
-  buildRecord: ({ restoredContent, ...input }) => ({
+  buildRecord: ({ restoredContent, restoredCitations, ...input }) => ({
     findingId: null,
     equipmentId: null,
     ...input,
     ...(restoredContent &&
-      buildPlanContent({
-        ...restoredContent,
-        warnings: buildUnreferencedItems(restoredContent.warnings),
-        steps: buildUnreferencedItems(restoredContent.steps),
-      })),
-    isRestored: Boolean(restoredContent),
+      buildRestoredContent(restoredContent, restoredCitations)),
+    isRestored: Boolean(restoredContent) && !restoredCitations,
     acknowledgedSafety: false,
   }),
   applyPatch,
@@ -105,6 +118,9 @@ export const planType = defineRecordType({
     {
       ...plan,
       restoredContent: { ...plan, steps: plan.steps.map(step => step.text) },
+      restoredCitations: plan.isRestored
+        ? undefined
+        : [...plan.warningRefs, ...plan.steps.map(step => step.manualRef)],
     },
     ...getProgressPatches(plan),
   ],

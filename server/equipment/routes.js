@@ -17,5 +17,20 @@ export default async function registerEquipmentRoutes(
     completePatch: ({ previous, patch, prepared }) =>
       assignManual(applyPatch(previous, patch), prepared),
   });
-  registerChildRoutes(app, records, service);
+
+  /** A restored backup can lack the manual that a technician chose. */
+  async function clearUnknownManual(body) {
+    const { canRematch, manualId } = body;
+    return canRematch && manualId && !(await manuals.findManual(manualId))
+      ? { ...body, manualId: null }
+      : body;
+  }
+
+  registerChildRoutes(app, records, {
+    ...service,
+    create: async (user, input) =>
+      service.create(user, await clearUnknownManual(input)),
+    patch: async (user, id, patch, idempotencyKey) =>
+      service.patch(user, id, await clearUnknownManual(patch), idempotencyKey),
+  });
 }

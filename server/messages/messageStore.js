@@ -30,12 +30,21 @@ const getReplyId = question =>
     .digest('base64url')
     .slice(0, 21);
 
+/** A reply that was restored into a new job has an id that the tablet chose. */
+async function findRestoredReply(reader, question) {
+  const laterMessages = await reader.list(messageType.collection, {
+    jobId: question.jobId,
+    cursor: question,
+  });
+  return laterMessages.find(message => message.replyToId === question.id);
+}
+
 async function readReply(reader, question) {
   const reply = await reader.find(messageType.collection, getReplyId(question));
   if (reply === null) {
     throw createDeletedError('The reply');
   }
-  return reply;
+  return reply ?? findRestoredReply(reader, question);
 }
 
 export function createMessageStore(records) {

@@ -1,5 +1,6 @@
 import { findingType } from '@sightglass/domain/records/findings';
 import { planType } from '@sightglass/domain/records/plans';
+import { addCitationCheck } from '../records/citationCheck.js';
 import {
   registerChildListRoute,
   registerItemRoutes,
@@ -16,8 +17,11 @@ const createBodySchema = planType.createSchema
   );
 
 export default async function registerPlanRoutes(app, services) {
-  const { records } = services.repositories;
-  const service = createRecordService(records, planType);
+  const { manuals, records } = services.repositories;
+  const service = addCitationCheck(
+    createRecordService(records, planType),
+    manuals,
+  );
 
   /** Adds the generated content to `body`, unless it restores a plan or replays a request. */
   async function completeInput({ user, body }) {

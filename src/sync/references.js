@@ -1,7 +1,8 @@
 import { setEntryBody } from '../database/outboxEntries.js';
 
-const REFERENCE_FIELD = /^id$|(job|equipment|message|finding)Id$/i;
+const REFERENCE_FIELD = /^id$|(job|equipment|message|replyTo|finding)Id$/i;
 const PHOTO_REFERENCE_FIELD = /photoIds?$/i;
+const NESTED_BODY_FIELDS = ['base', 'restoredReply'];
 
 /**
  * Returns `body` with its id and its references mapped through `replaceId`, which returns null for a record that the
@@ -10,7 +11,7 @@ const PHOTO_REFERENCE_FIELD = /photoIds?$/i;
 export function replaceIds(body, replaceId) {
   const replacePhotoId = id => replaceId(id) ?? id;
   function replaceValue(field, value) {
-    if (field === 'base') {
+    if (NESTED_BODY_FIELDS.includes(field)) {
       return replaceIds(value, replaceId);
     }
     if (PHOTO_REFERENCE_FIELD.test(field)) {

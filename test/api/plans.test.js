@@ -166,10 +166,7 @@ describeEachStorage('repair plans', backend => {
     });
     await technician.post('/plans', body);
     const restored = await technician.patch(`/plans/${body.id}`, patch);
-    assert.deepEqual(
-      restored.steps,
-      plan.steps.map(step => ({ ...step, manualRef: null })),
-    );
+    assert.deepEqual(restored.steps, plan.steps);
   });
 
   it("refuses a missing finding, a deleted plan and another user's records", async () => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { afterEach, describe, it, mock } from 'node:test';
+import { describe, it } from 'node:test';
 import { buildEditPatch } from '@sightglass/domain/estimates/patches';
-import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
 import { buildLine } from '../support/estimateFactories.js';
 import {
@@ -11,48 +10,15 @@ import {
 import { setUpSyncFixture } from '../support/syncFixture.js';
 
 describe('a restored server backup', () => {
-  let backend, link, server, tablet;
-  const { createJob, createChild, syncOnce, listOnServer } = setUpSyncFixture(
-    fixture => ({ backend, link, server, tablet } = fixture),
-  );
-  afterEach(() => mock.restoreAll());
-
-  /** Synchronizes and copies the technician's rows. Resolves a function that restores them under a new epoch. */
-  async function takeBackup() {
-    await syncOnce();
-    const { records } = backend.services.repositories;
-    const { getChangeState } = records;
-    const ownerId = server.user.id;
-    const changes = await records.listChanges(ownerId, 0, 1000);
-    return async () => {
-      await records.transact(ownerId, async ({ executor }) => {
-        for (const table of [
-          'records',
-          'idempotency_keys',
-          'change_counters',
-        ]) {
-          await sql`delete from ${sql.table(table)} where owner_id = ${ownerId}`.execute(
-            executor,
-          );
-        }
-      });
-      await records.transact(ownerId, async transaction => {
-        for (const { collection, jobId, record } of changes) {
-          await transaction.put(collection, jobId, record);
-        }
-      });
-      mock.method(records, 'getChangeState', async id => ({
-        ...(await getChangeState(id)),
-        epoch: 'restored',
-      }));
-    };
-  }
-
-  async function completeRecovery() {
-    await syncOnce();
-    assert.ok(await syncOnce());
-    assert.deepEqual(await tablet.listUnsentWrites(), []);
-  }
+  let link, server, tablet;
+  const {
+    createJob,
+    createChild,
+    syncOnce,
+    listOnServer,
+    takeBackup,
+    completeRecovery,
+  } = setUpSyncFixture(fixture => ({ link, server, tablet } = fixture));
 
   it('gets the records that it lacks, ahead of unsent edits', async () => {
     await createJob('In the backup');

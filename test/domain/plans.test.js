@@ -39,10 +39,11 @@ it('keeps every tick, in whichever order the patches arrive', () => {
   );
 });
 
-it('restores the text and progress of a plan, without client-supplied references', () => {
-  const [body, patch] = planType.getRestoreWrites(
+it('restores the text and progress of a plan from a body without restoredCitations', () => {
+  const [{ restoredCitations, ...body }, patch] = planType.getRestoreWrites(
     planType.applyPatch(plan, { steps: [{ order: 2, done: true }] }),
   );
+  assert.equal(restoredCitations.length, 1 + ORDERS.length);
   const restored = planType.applyPatch(
     planType.buildRecord(planType.createSchema.parse(body)),
     planType.patchSchema.parse(patch),

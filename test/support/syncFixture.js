@@ -1,4 +1,6 @@
-import { after, afterEach, before, beforeEach } from 'node:test';
+import assert from 'node:assert/strict';
+import { after, afterEach, before, beforeEach, mock } from 'node:test';
+import { sql } from 'kysely';
 import { buildEstimateInput } from './estimateFactories.js';
 import { startFaultyLink } from './faultyLink.js';
 import { createSyncClient, createTechnician } from './syncClient.js';
@@ -33,10 +35,54 @@ export function setUpSyncFixture(onReady) {
     tablet = await createSyncClient(link.url, server);
     onReady({ backend, link, server, tablet });
   });
-  afterEach(() => tablet.close());
+  afterEach(() => {
+    mock.restoreAll();
+    return tablet.close();
+  });
+
+  const syncOnce = () => tablet.syncEngine.syncOnce();
+
+  /** Synchronizes and copies the technician's rows. Resolves a function that restores them under a new epoch. */
+  async function takeBackup() {
+    await syncOnce();
+    const { records } = backend.services.repositories;
+    const { getChangeState } = records;
+    const ownerId = server.user.id;
+    const changes = await records.listChanges(ownerId, 0, 1000);
+    return async () => {
+      await records.transact(ownerId, async ({ executor }) => {
+        for (const table of [
+          'records',
+          'idempotency_keys',
+          'change_counters',
+        ]) {
+          await sql`delete from ${sql.table(table)} where owner_id = ${ownerId}`.execute(
+            executor,
+          );
+        }
+      });
+      await records.transact(ownerId, async transaction => {
+        for (const { collection, jobId, record } of changes) {
+          await transaction.put(collection, jobId, record);
+        }
+      });
+      mock.method(records, 'getChangeState', async id => ({
+        ...(await getChangeState(id)),
+        epoch: 'restored',
+      }));
+    };
+  }
+
+  async function completeRecovery() {
+    await syncOnce();
+    assert.ok(await syncOnce());
+    assert.deepEqual(await tablet.listUnsentWrites(), []);
+  }
 
   return {
-    syncOnce: () => tablet.syncEngine.syncOnce(),
+    syncOnce,
+    takeBackup,
+    completeRecovery,
     countPending: async () => (await tablet.countUnsentWrites()).pendingCount,
     listOnServer: async (collection, job) =>
       (await server.get(`/${collection}?jobId=${job.id}`)).items,
