@@ -13,7 +13,7 @@ import { idSchema, timestampSchema } from '../schemas.js';
  * @param {(record, patch) => object} [definition.applyPatch] returns the patched record or throws a CodedError
  * @param {(record, previous) => string | null} [definition.getJobEvent] job status event that a write causes
  * @param {(record) => object[]} [definition.getRestoreWrites] the create body, then the patches, that rebuild a record
- *   which the server no longer has; empty when a client cannot rebuild it
+ *   which the server no longer has
  * @param {(record, base) => object[]} [definition.getRecoveryPatches] the patches that turn `base`, the older copy in a
  *   restored backup, into `record`
  * @param {(record) => boolean} [definition.isDeletable] false for a state that takes precedence over a deletion

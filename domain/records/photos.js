@@ -21,12 +21,19 @@ export function getUploadState({ isPending, syncError }) {
   return syncError ? 'failed' : 'pending';
 }
 
-/** The server adds `remoteKey`, `thumbnailKey`, `width` and `height` when it has stored the image. */
+/**
+ * The server adds `remoteKey`, `thumbnailKey`, `width` and `height` when it has stored the image. An upload with
+ * `isRestored` undoes the deletion of a photo that a customer has received.
+ */
 export const photoType = defineRecordType({
   collection: 'photos',
   label: 'Photo',
   isCreatedByUpload: true,
-  createFields: { ...fields, takenAt: timestampSchema.optional() },
+  createFields: {
+    ...fields,
+    takenAt: timestampSchema.optional(),
+    isRestored: z.boolean().optional(),
+  },
   patchFields: fields,
   buildRecord: input => ({
     equipmentId: null,
@@ -37,4 +44,5 @@ export const photoType = defineRecordType({
     remoteKey: null,
     uploadState: 'pending',
   }),
+  isDeletable: photo => !photo.isRestored,
 });

@@ -12,7 +12,15 @@ import { requireWritableRecord, saveRecord } from '../records/recordWrites.js';
 import { listConflictCopies } from './resolvePatch.js';
 
 const fieldsSchema = z
-  .object({ sentAt: timestampSchema, signedAt: timestampSchema })
+  .object({
+    sentAt: timestampSchema,
+    signedAt: timestampSchema,
+    missingPhotoCount: z.coerce
+      .number()
+      .int()
+      .min(0)
+      .max(ESTIMATE_LIMITS.photoCount),
+  })
   .partial();
 
 /** Returns the version that the PDF shows: `estimate` or one of its conflict copies. Undefined when there is none. */
@@ -34,7 +42,10 @@ async function findPrintedVersion(transaction, estimate, { sentAt, signedAt }) {
   return estimate;
 }
 
-/** Sets `pdfKey` and returns whether it did. The first PDF stays; only the first signed one replaces it. */
+/**
+ * Sets `pdfKey` and returns whether it did. A stored PDF is replaced only by the first signed one, or by a print of the
+ * same version that lacks fewer photos.
+ */
 async function attachPdf(transaction, id, pdfKey, fields) {
   const version = await findPrintedVersion(
     transaction,
@@ -42,13 +53,19 @@ async function attachPdf(transaction, id, pdfKey, fields) {
     fields,
   );
   const isPdfSigned = Boolean(fields.signedAt);
-  if (!version || (isPdfSigned ? version.isPdfSigned : version.pdfKey)) {
+  const pdfMissingPhotoCount = fields.missingPhotoCount ?? 0;
+  const isFirst =
+    version && !(isPdfSigned ? version.isPdfSigned : version.pdfKey);
+  const hasMorePhotos =
+    version?.isPdfSigned === isPdfSigned &&
+    pdfMissingPhotoCount < version.pdfMissingPhotoCount;
+  if (!isFirst && !hasMorePhotos) {
     return false;
   }
   await saveRecord(
     transaction,
     estimateType,
-    { ...version, pdfKey, isPdfSigned },
+    { ...version, pdfKey, isPdfSigned, pdfMissingPhotoCount },
     version,
   );
   return true;
@@ -60,7 +77,7 @@ export function registerPdfRoute(
 ) {
   const schema = {
     summary:
-      'Estimate: store the PDF that the customer received (multipart: file, sentAt?, signedAt?)',
+      'Estimate: store the PDF that the customer received (multipart: file, sentAt?, signedAt?, missingPhotoCount?)',
     params: idParamsSchema,
   };
   app.post('/estimates/:id/pdf', { schema }, async request => {

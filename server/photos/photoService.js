@@ -14,11 +14,15 @@ import { convertImage } from './convertImage.js';
 
 const MODEL_IMAGE_SIZE = 1536;
 
-// The keys follow from the ids, so a retry overwrites the files of an interrupted upload.
-const getMediaKeys = ({ id, jobId }) => ({
-  remoteKey: createJobMediaKey(jobId, 'jpg', `photo-${id}`),
-  thumbnailKey: createJobMediaKey(jobId, 'jpg', `thumbnail-${id}`),
-});
+// The keys follow from the ids, so a retry overwrites the files of an interrupted upload. A restored photo has other keys,
+// so that the cleanup after its deletion cannot remove its files.
+function getMediaKeys({ id, jobId, isRestored }) {
+  const prefix = isRestored ? 'restored-' : '';
+  return {
+    remoteKey: createJobMediaKey(jobId, 'jpg', `${prefix}photo-${id}`),
+    thumbnailKey: createJobMediaKey(jobId, 'jpg', `${prefix}thumbnail-${id}`),
+  };
+}
 
 export function createPhotoService({ repositories: { records }, mediaStore }) {
   const removeImages = (user, photo) =>
@@ -53,6 +57,7 @@ export function createPhotoService({ repositories: { records }, mediaStore }) {
     async create(user, input, filePath) {
       try {
         return await createRecordService(records, photoType, {
+          canUndoDeletion: () => input.isRestored,
           prepareCreate: () => storeImages(user, input, filePath),
           completeCreate: ({ record, prepared }) => ({
             ...record,

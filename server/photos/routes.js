@@ -20,6 +20,7 @@ const createNumberFieldSchema = numberSchema =>
 const fieldsSchema = createSchema.extend({
   lat: createNumberFieldSchema(createSchema.shape.lat),
   lng: createNumberFieldSchema(createSchema.shape.lng),
+  isRestored: z.stringbool().optional(),
 });
 
 export default async function registerPhotoRoutes(
@@ -29,7 +30,7 @@ export default async function registerPhotoRoutes(
   const schema = {
     summary: 'Photo: upload',
     description:
-      'Multipart `id`, `jobId`, `kind` and `file` (JPEG, PNG or WebP); optionally `equipmentId`, `takenAt`, `lat` and `lng`. A replay returns the stored photo.',
+      'Multipart `id`, `jobId`, `kind` and `file` (JPEG, PNG or WebP); optionally `equipmentId`, `takenAt`, `lat` and `lng`. A replay returns the stored photo. With `isRestored`, the id may be that of a deleted photo.',
   };
   app.post('/photos', { schema }, async (request, reply) => {
     const { filePath, fields } = await receiveUpload(request, {

@@ -15,6 +15,7 @@ import {
  * `prepare*` hooks run before the transaction, so they may call a model or another repository; their result reaches
  * the matching `complete*` hook as `prepared`. `complete*` hooks run inside it and may use only `transaction`.
  *
+ * @param {(input) => boolean} [hooks.canUndoDeletion] whether a create may have a deleted record's id
  * @param {({user, input, reader}) => Promise<any>} [hooks.prepareCreate] not called for a replayed create
  * @param {({user, record, input, prepared, transaction}) => Promise<object>} [hooks.completeCreate] returns the record
  * @param {({user, previous, patch, reader}) => Promise<any>} [hooks.preparePatch]
@@ -24,6 +25,7 @@ import {
  */
 export function createRecordService(repository, type, hooks = {}) {
   const {
+    canUndoDeletion,
     prepareCreate,
     completeCreate = ({ record }) => record,
     preparePatch,
@@ -32,9 +34,9 @@ export function createRecordService(repository, type, hooks = {}) {
     afterDelete,
   } = hooks;
 
-  async function findReplayedRecord(reader, id) {
-    const record = await reader.find(type.collection, id);
-    if (record === null) {
+  async function findReplayedRecord(reader, input) {
+    const record = await reader.find(type.collection, input.id);
+    if (record === null && !canUndoDeletion?.(input)) {
       throw createDeletedError(type.label);
     }
     return record;
@@ -47,12 +49,12 @@ export function createRecordService(repository, type, hooks = {}) {
     async create(user, input) {
       let prepared;
       const reader = repository.forOwner(user.id);
-      if (prepareCreate && !(await findReplayedRecord(reader, input.id))) {
+      if (prepareCreate && !(await findReplayedRecord(reader, input))) {
         await requireWritableRecord(reader, jobType, input.jobId);
         prepared = await prepareCreate({ user, input, reader });
       }
       return repository.transact(user.id, async transaction => {
-        const replayed = await findReplayedRecord(transaction, input.id);
+        const replayed = await findReplayedRecord(transaction, input);
         if (replayed) {
           return { record: replayed, isCreated: false };
         }

@@ -84,6 +84,7 @@ export async function selectEntries(
     body: JSON.parse(row.body),
     filePath: row.file_path ?? null,
     jobEvent: row.job_event ?? null,
+    errorCode: row.error_code ?? null,
     errorMessage: row.error_message ?? null,
     isRejected: Boolean(row.is_rejected),
   }));

@@ -1,10 +1,10 @@
 import { SYNC_CURSOR_HEADER } from '@sightglass/domain/protocol';
 import pLimit from 'p-limit';
-import { selectEntries, setEntryError } from '../database/outboxEntries.js';
+import { selectEntries } from '../database/outboxEntries.js';
 import { createOfflineError } from '../services/apiError.js';
 import { coalesceCalls } from '../utils/coalesceCalls.js';
 import { readPullState } from './pullChanges.js';
-import { acknowledgeEntry } from './serverChanges.js';
+import { acknowledgeEntry, storeEntryError } from './serverChanges.js';
 
 const JOB_QUEUE_CONCURRENCY = 4;
 const FILE_QUEUE_CONCURRENCY = 2;
@@ -126,7 +126,9 @@ export function createOutboxReplay({
           error.isTimeout ||
           !(error.isOffline || error.status === 401)
         ) {
-          await database.write(batch => setEntryError(batch, entry, error));
+          await database.write(batch =>
+            storeEntryError(database, batch, entry, error),
+          );
         }
         if (!error.isRejection) {
           throw error;

@@ -16,6 +16,9 @@ const FIELDS_BY_SIZE = {
 
 const buildPhotoPath = (id, size) => `${PHOTO_DIRECTORY}/${id}.${size}.jpg`;
 
+export const getLargestImagePath = photo =>
+  photo.localPath ?? photo.thumbnailPath;
+
 /** Moves a camera capture into the user's files, then creates its record and queues its upload. */
 export async function storePhoto(
   { files, syncEngine },
@@ -44,6 +47,18 @@ export async function storePhoto(
   }
 }
 
+/** Undoes the deletion of `photo`, with the JPEG in `base64` as its image. */
+export async function restorePhoto({ files, syncEngine }, { photo, base64 }) {
+  // The photo's previous paths may be waiting for removal.
+  const localPath = buildPhotoPath(nanoid(), 'full');
+  await files.writeBase64(localPath, base64);
+  await syncEngine.writes.createRecord(
+    'photos',
+    { ...photo, isRestored: true },
+    { localPath },
+  );
+}
+
 export async function retryPhotoUpload({ database, syncEngine }, { id }) {
   const [entry] = await selectRecordEntries(database, {
     collection: 'photos',
@@ -61,6 +76,10 @@ export async function retryPhotoUpload({ database, syncEngine }, { id }) {
  */
 export async function ensurePhotoFile({ files, syncEngine }, photo, size) {
   const { pathField, keyField } = FIELDS_BY_SIZE[size];
+  if (!photo[pathField] && !photo[keyField]) {
+    // Until it is uploaded, a restored photo has only one of its two sizes.
+    return getLargestImagePath(photo);
+  }
   const path = photo[pathField] ?? buildPhotoPath(photo.id, size);
   if (photo[keyField]) {
     await files.download(`/media/${photo[keyField]}`, path);

@@ -7,7 +7,11 @@ import {
 } from '../database/outboxEntries.js';
 import { deleteRow, putRow, putTombstone } from '../database/recordRows.js';
 
-function applyEntry(type, record, { collection, operation, body, jobEvent }) {
+function applyEntry(
+  type,
+  record,
+  { collection, operation, body, jobEvent, errorCode },
+) {
   if (collection !== type.collection) {
     return (
       record && { ...record, status: getNextJobStatus(record.status, jobEvent) }
@@ -19,7 +23,7 @@ function applyEntry(type, record, { collection, operation, body, jobEvent }) {
     case 'patch':
       return record && type.applyPatch(record, body);
     case 'delete':
-      return null;
+      return errorCode === 'read_only' ? record : null;
     default:
       return record;
   }

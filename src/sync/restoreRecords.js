@@ -1,3 +1,4 @@
+import { findSentEstimate } from '@sightglass/domain/estimates/photos';
 import { RECORD_TYPES } from '@sightglass/domain/records/recordTypes';
 import isEqual from 'fast-deep-equal';
 import { nanoid } from 'nanoid';
@@ -15,6 +16,7 @@ import {
   putTombstone,
   selectRows,
 } from '../database/recordRows.js';
+import { getLargestImagePath } from './photoFiles.js';
 import { putProjectedRow } from './projection.js';
 import { removeReferences, replaceIds } from './references.js';
 
@@ -22,8 +24,9 @@ import { removeReferences, replaceIds } from './references.js';
  * Returns the `sources` that this tablet can create on the server, referenced records first.
  *
  * @param {{collection: string, record: object}[]} sources
+ * @param {(photo) => string | undefined} getImagePath selects the file to upload
  */
-async function listRestorable(database, sources) {
+async function listRestorable(database, sources, getImagePath) {
   const reader = createRecordReader(database);
   const restorable = [];
   for (const [collection, type] of Object.entries(RECORD_TYPES)) {
@@ -31,10 +34,10 @@ async function listRestorable(database, sources) {
       source => source.collection === collection,
     )) {
       const filePath = type.isCreatedByUpload
-        ? (await reader.find(collection, record.id))?.localPath
+        ? getImagePath((await reader.find(collection, record.id)) ?? {})
         : null;
-      const writes = type.getRestoreWrites(record);
-      if (writes.length > 0 && (filePath || !type.isCreatedByUpload)) {
+      if (filePath || !type.isCreatedByUpload) {
+        const writes = type.getRestoreWrites(record);
         restorable.push({ type, sourceId: record.id, filePath, writes });
       }
     }
@@ -42,7 +45,7 @@ async function listRestorable(database, sources) {
   return restorable;
 }
 
-function buildRestoreEntries({ type, filePath, writes }, replaceId) {
+function buildRestoreEntries({ type, filePath, writes }, replaceId = id => id) {
   const [input, ...patches] = writes.map(write => replaceIds(write, replaceId));
   const body = type.createSchema.parse(input);
   const row = createEmptyRow(type.collection, body.id, type.getJobId(body));
@@ -65,6 +68,7 @@ export const restoreAsNewJob = (database, jobId) =>
         'job_id = ? and data is not null order by created_at',
         [jobId],
       ),
+      getLargestImagePath,
     );
     const uploads = await selectEntries(
       database,
@@ -89,6 +93,25 @@ export const restoreAsNewJob = (database, jobId) =>
     putTombstone(batch, await findRow(database, 'jobs', jobId));
     return targetIds.get(jobId);
   });
+
+/** Builds the upload that undoes another tablet's deletion of `row`, if it is a photo on an estimate that was sent. */
+export async function buildSentPhotoEntries(database, row) {
+  const reader = createRecordReader(database);
+  const { collection, id, jobId, record } = row;
+  if (
+    collection !== 'photos' ||
+    !record ||
+    !findSentEstimate(id, await reader.list('estimates', { jobId }))
+  ) {
+    return [];
+  }
+  const restorable = await listRestorable(
+    database,
+    [{ collection, record: { ...record, isRestored: true } }],
+    getLargestImagePath,
+  );
+  return restorable.flatMap(item => buildRestoreEntries(item).entries);
+}
 
 /** Builds the entries that repeat the acknowledged edits of `row` which `backupRecord`, from a restored backup, lacks. */
 export function buildRecoveryEntries(row, backupRecord) {
@@ -123,6 +146,8 @@ export async function resendMissingRecords(database, batch) {
     missingRows
       .filter(row => !row.isDeletedOnServer)
       .map(row => ({ ...row, record: row.serverRecord })),
+    // A thumbnail would take the place of the original that another tablet can send.
+    photo => photo.localPath,
   );
   const lostIds = new Set(missingRows.map(row => row.id));
   restorable.forEach(item => lostIds.delete(item.sourceId));

@@ -20,7 +20,10 @@ import {
   reprojectRow,
   selectAffectingEntries,
 } from './projection.js';
-import { buildRecoveryEntries } from './restoreRecords.js';
+import {
+  buildRecoveryEntries,
+  buildSentPhotoEntries,
+} from './restoreRecords.js';
 
 const JOB_DELETED_ERROR = {
   message: 'This job was deleted on another tablet.',
@@ -103,8 +106,16 @@ export async function applyServerChanges(database, batch, changes) {
       const unsentEntries = pendingJobIds.has(jobId)
         ? await selectAffectingEntries(database, row)
         : [];
+      const photoEntries = record
+        ? []
+        : await buildSentPhotoEntries(database, storedRow);
       prependEntries(batch, recoveryEntries);
-      putProjectedRow(batch, row, [...recoveryEntries, ...unsentEntries]);
+      photoEntries.forEach(entry => insertEntry(batch, entry));
+      putProjectedRow(batch, row, [
+        ...recoveryEntries,
+        ...unsentEntries,
+        ...photoEntries,
+      ]);
     }
   }
 }
@@ -149,7 +160,7 @@ export async function acknowledgeEntry(
   entry,
   { record, job },
 ) {
-  // An earlier entry is a rejected edit of a deleted draft, which sending that estimate supersedes.
+  // An earlier entry is a rejected write of a deleted draft or photo, which restoring that record supersedes.
   const settledEntries = await selectEntries(
     database,
     'collection = ? and record_id = ? and sequence <= ? and +queue = ?',
@@ -191,5 +202,17 @@ export async function acknowledgeEntry(
       mergeServerRecord(jobRow, job),
       settledEntries,
     );
+  }
+}
+
+/** Stores the `error` of an attempt to send `entry`. A record whose deletion the server refuses is shown again. */
+export async function storeEntryError(database, batch, entry, error) {
+  setEntryError(batch, entry, error);
+  const row =
+    entry.operation === 'delete' &&
+    error.code === 'read_only' &&
+    (await findRow(database, entry.collection, entry.recordId));
+  if (row) {
+    await reprojectRow(database, batch, row, [entry]);
   }
 }

@@ -163,6 +163,16 @@ describeEachStorage('photos', backend => {
     assert.equal(await countJobFiles(job), 0);
   });
 
+  it('restores a deleted photo with isRestored, and removes its files at the next deletion', async () => {
+    const job = await createJob(backend.technician);
+    const { id } = await createPhoto(backend.technician, job);
+    await backend.technician.delete(`/photos/${id}`);
+    assert.equal((await postPhoto(job, { id, isRestored: true })).status, 201);
+    assert.equal(await countJobFiles(job), 2);
+    await backend.technician.delete(`/photos/${id}`);
+    assert.equal(await countJobFiles(job), 0);
+  });
+
   it('leaves no file when the job is deleted during an upload', async context => {
     const job = await createJob(backend.technician);
     await createPhoto(backend.technician, job);

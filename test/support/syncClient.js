@@ -3,10 +3,7 @@ import { buildStatusPatch } from '@sightglass/domain/estimates/patches';
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { nanoid } from 'nanoid';
 import sharp from 'sharp';
-import {
-  buildUploadForm,
-  createApiClient as createTestClient,
-} from '../../dev/apiClient.js';
+import { createApiClient as createTestClient } from '../../dev/apiClient.js';
 import { createWasmConnection } from '../../dev/wasmConnection.js';
 import { createSession } from '../../server/auth/sessions.js';
 import { buildUser } from '../../server/auth/users.js';
@@ -20,28 +17,9 @@ import { createApiClient } from '../../src/services/apiClient.js';
 import { createUserFiles } from '../../src/services/userFiles.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
 import { buildPdf } from './estimateFactories.js';
+import { createMemoryFileSystem } from './memoryFileSystem.js';
 
 const sqlite3 = await initializeSqlite();
-
-const createMemoryFileSystem = contentByPath => ({
-  exists: async path => contentByPath.has(path),
-  writeBase64: async (path, base64) =>
-    contentByPath.set(path, Buffer.from(base64, 'base64')),
-  remove: async path => contentByPath.delete(path),
-  async upload({ url, path, fileName, fields, headers, signal }) {
-    const response = await fetch(url, {
-      method: 'POST',
-      headers,
-      signal,
-      body: buildUploadForm(fields, contentByPath.get(path), fileName),
-    });
-    return {
-      status: response.status,
-      headers: Object.fromEntries(response.headers),
-      text: await response.text(),
-    };
-  },
-});
 
 /** Returns an API client of a new technician. */
 export async function createTechnician({ services, url }) {

@@ -8,17 +8,32 @@ import { nanoid } from 'nanoid';
 import pLimit from 'p-limit';
 import { NEEDS_CONNECTION_MESSAGE } from '../../services/apiError.js';
 import { selectIsOnline } from '../../store/connectionSlice.js';
-import { ensurePhotoFile } from '../../sync/photoFiles.js';
+import {
+  loadThumbnails,
+  partitionPhotoIds,
+  reconcilePhotos,
+} from './estimatePhotos.js';
 import { buildPrintJob } from './pdf/buildPrintJob.js';
 
 // The native exporter has one web view, and loses or refuses a second request.
 const printExclusively = pLimit(1);
 
 // A path names the sending or signature that its PDF shows, since either can come from another tablet.
-const getPathSuffix = ({ sentAt, signedAt }) =>
-  signedAt
-    ? `-signed-${Date.parse(signedAt)}.pdf`
-    : `-sent-${Date.parse(sentAt)}.pdf`;
+function getPathSuffix({ sentAt, signedAt, missingPhotoCount }) {
+  const version = signedAt
+    ? `-signed-${Date.parse(signedAt)}`
+    : `-sent-${Date.parse(sentAt)}`;
+  return `${version}${missingPhotoCount ? `-missing-${missingPhotoCount}` : ''}.pdf`;
+}
+
+/** Returns whether the server has the PDF of this version, with at least the photos that this tablet would print. */
+function hasServerPdf(estimate) {
+  const { pdfKey, signedAt, isPdfSigned, pdfMissingPhotoCount = 0 } = estimate;
+  return (
+    (signedAt ? isPdfSigned : Boolean(pdfKey)) &&
+    pdfMissingPhotoCount <= estimate.missingPhotoCount
+  );
+}
 
 const createPdfPath = estimate =>
   `estimates/${nanoid()}${getPathSuffix(estimate)}`;
@@ -34,56 +49,55 @@ export function createEstimateDelivery({ workspace, adapters, sender }) {
   const { reader, files, syncEngine, store } = workspace;
   const { patchRecord, setAttachments, uploadRecordFile } = syncEngine.writes;
 
-  async function loadPhotoUri(photoId) {
-    const photo = await reader.find('photos', photoId);
-    if (!photo) {
-      return null;
-    }
-    const path = await ensurePhotoFile(workspace, photo, 'thumbnail').catch(
+  /** Resolves the thumbnails that it has printed. */
+  async function printPdf(estimate, path) {
+    const thumbnails = await loadThumbnails(workspace, estimate).catch(
       explainOfflineError('a photo of this estimate is not on this tablet.'),
     );
-    return `data:image/jpeg;base64,${await files.readBase64(path)}`;
-  }
-
-  async function printPdf(estimate, path) {
-    const photoUris = await Promise.all(estimate.photoIds.map(loadPhotoUri));
-    const printJob = buildPrintJob(estimate, photoUris.filter(Boolean));
+    const printJob = buildPrintJob(
+      estimate,
+      thumbnails.map(({ base64 }) => `data:image/jpeg;base64,${base64}`),
+    );
     await files.importFile(
       await printExclusively(() => adapters.pdfExporter.exportPdf(printJob)),
       path,
     );
+    return thumbnails;
   }
 
-  const hasServerPdf = ({ pdfKey, signedAt, isPdfSigned }) =>
-    signedAt ? isPdfSigned : Boolean(pdfKey);
-
-  /** Returns `estimate` with the `pdfPath` of its current PDF: the local one, else the server's, else a new print. */
-  async function attachPdf(estimate) {
-    if (estimate.pdfPath?.endsWith(getPathSuffix(estimate))) {
-      return estimate;
+  /** Returns `source` with the `pdfPath` of its current PDF: the local one, else the server's, else a new print. */
+  async function attachPdf(source) {
+    const { missingPhotoIds } = await partitionPhotoIds(workspace, source);
+    const estimate = { ...source, missingPhotoCount: missingPhotoIds.length };
+    const cached = [{ ...source, missingPhotoCount: 0 }, estimate].find(
+      version => source.pdfPath?.endsWith(getPathSuffix(version)),
+    );
+    if (cached) {
+      return cached;
     }
     const pdfPath = createPdfPath(estimate);
+    let printedThumbnails;
     if (hasServerPdf(estimate) && selectIsOnline(store.getState())) {
       await files
         .download(`/media/${estimate.pdfKey}`, pdfPath, { idleTimeoutMs: 3000 })
         .catch(() => printPdf(estimate, pdfPath));
     } else {
-      await printPdf(estimate, pdfPath);
+      printedThumbnails = await printPdf(estimate, pdfPath);
     }
     await setAttachments('estimates', estimate.id, { pdfPath });
-    return { ...estimate, pdfPath };
+    return { ...estimate, pdfPath, printedThumbnails };
   }
 
-  const uploadPdf = ({ id, pdfPath, sentAt, signedAt }) =>
+  const uploadPdf = ({ id, pdfPath, sentAt, signedAt, missingPhotoCount }) =>
     uploadRecordFile('estimates', id, {
       action: 'pdf',
       field: 'pdfPath',
       path: pdfPath,
-      fields: { sentAt, signedAt },
+      fields: { sentAt, signedAt, missingPhotoCount },
     });
 
   return {
-    /** Reads the estimate as the customer is to see it. A draft gets the `details` that sending it now would fix. */
+    /** Reads the estimate as the customer is to see it. A draft gets the `details` and photos that sending it now would fix. */
     async prepareEstimate(id) {
       let estimate = await reader.find('estimates', id);
       if (estimate.status !== 'draft') {
@@ -99,6 +113,7 @@ export function createEstimateDelivery({ workspace, adapters, sender }) {
       return {
         ...estimate,
         ...(await captureDetails(reader, estimate, sender)),
+        ...(await partitionPhotoIds(workspace, estimate)),
         pdfPath: null,
       };
     },
@@ -120,6 +135,9 @@ export function createEstimateDelivery({ workspace, adapters, sender }) {
 
     /** Stores a prepared estimate with `outcome`: a status and any signature. Resolves the estimate with `outcome`. */
     async saveOutcome(prepared, outcome) {
+      if (prepared.status === 'draft') {
+        await reconcilePhotos(workspace, prepared);
+      }
       const estimate = { ...prepared, ...outcome, isPending: true };
       await patchRecord('estimates', estimate.id, buildStatusPatch(estimate));
       return estimate;
