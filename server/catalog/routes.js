@@ -11,8 +11,8 @@ import { z } from 'zod';
 import { receiveUpload } from '../http/uploads.js';
 import { listOffers, searchCatalog } from './catalogSearch.js';
 import {
-  createPriceListParser,
   inflateBatches,
+  parsePriceListFile,
 } from './priceList/priceListParser.js';
 
 function parseJsonField(text, context) {
@@ -55,8 +55,6 @@ export default async function registerCatalogRoutes(
   app,
   { repositories: { catalog } },
 ) {
-  const parser = createPriceListParser();
-  app.addHook('onClose', parser.close);
   // Waiting imports would otherwise each hold their rows in memory and a database connection.
   const runExclusively = pLimit(1);
 
@@ -85,7 +83,7 @@ export default async function registerCatalogRoutes(
     }),
     async request => {
       const { filePath, fields } = await receivePriceList(request);
-      return parser.parseFile({ filePath, options: fields, isPreview: true });
+      return parsePriceListFile({ filePath, options: fields, isPreview: true });
     },
   );
 
@@ -98,7 +96,7 @@ export default async function registerCatalogRoutes(
     async request => {
       const { filePath, fields } = await receivePriceList(request);
       return runExclusively(async () => {
-        const { summary, supplierKeys, batches } = await parser.parseFile({
+        const { summary, supplierKeys, batches } = await parsePriceListFile({
           filePath,
           options: fields,
         });

@@ -2,7 +2,7 @@ import { createInvalidInputError } from '@sightglass/domain/errors';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { createSharedMediaKey } from '../media/mediaKeys.js';
-import { createThreadPool } from './threadPool.js';
+import { createThreadPool } from '../threadPool.js';
 
 /** Pixels on the long side of a page, by size name. */
 export const PAGE_IMAGE_SIZES = { thumbnail: 480, standard: 2200, large: 4096 };

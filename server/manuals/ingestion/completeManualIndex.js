@@ -4,7 +4,7 @@ import { INDEX_FORMAT } from '@sightglass/domain/manuals/manualIndex';
 // The main thread must load sharp before a worker thread does, or its libraries unload when that thread exits.
 import 'sharp';
 import { splitIntoBatches } from '@sightglass/domain/splitIntoBatches';
-import { createThreadPool } from '../threadPool.js';
+import { createThreadPool } from '../../threadPool.js';
 import { publishIndex } from './publishIndex.js';
 
 // A long scan becomes searchable in parts, and takes turns with other manuals.

@@ -1,4 +1,4 @@
-import { createThreadPool } from '../threadPool.js';
+import { createThreadPool } from '../../threadPool.js';
 
 export const INGESTION_THREAD_COUNT = 4;
 

@@ -15,6 +15,7 @@ export function createThreadPool({
   maxThreadCount,
   timeoutMs,
   isBackground = false,
+  ...poolOptions
 }) {
   const coreCount = os.availableParallelism();
   // Background work leaves one core to the API, on a host that has more than two.
@@ -28,6 +29,7 @@ export function createThreadPool({
     maxThreads,
     idleTimeout: IDLE_TIMEOUT_MS,
     niceIncrement: isBackground ? BACKGROUND_NICE_INCREMENT : 0,
+    ...poolOptions,
   });
   // Operations wait here, so that the timeout does not count time in the queue.
   const limitConcurrency = pLimit(maxThreads);
