@@ -59,6 +59,12 @@ export function isWordedAsDifference(sentence, claim) {
   );
 }
 
+/** "±5 psi", "within 5 psi", "may vary by 5 psi" */
+export const isWordedAsTolerance = ({ text }) =>
+  /±|\b(?:within|by|off|either|toleran\w+|accura\w+|var[iy]\w*|deviat\w+|differ\w*|(?:more|less) than)\b/i.test(
+    text,
+  );
+
 /** "E5 means", "E5: open sensor" */
 export const isDefined = (sentence, claim) =>
   /^(?: (?:code|fault|error|alarm))?(?: ?[:=(-]| (?:\w+ly )?(?:is|means|indicates|signals|points|stands|refers|shows)\b)/i.test(

@@ -15,11 +15,16 @@ const LETTER_CODE_PATTERN =
 
 const CODE_LABEL_PATTERN =
   /\b(?:code|error|fault|alarm|warning|status|part|p\/n)s?(?: no\.?| number)? #?$/i;
+const SERIES_LABEL_PATTERN =
+  /\b(?:(?<terminal>terminal|pin|wire|contact)|(?<parameter>parameter|menu|function)|(?<switch>switch|dip|jumper))(?:e?s)?(?: no\.?| number)? #?$/i;
+const SERIES_SEPARATOR_PATTERN =
+  /^(?: |, ?| ?[-/&] ?|,? (?:and|or|to|through) )#?$/;
+const PART_NUMBER_PATTERN = /^\d{6,}(?<!00)$/;
 const RANGE_SEPARATOR_PATTERN = /^ ?(?:-|~|\.\.\.|-?to-?|through|thru) ?\+?$/i;
 const LIST_SEPARATOR_PATTERN = /^(?: ?(?:\/|±|\+|x) ?|,? (?:and|or) \+?)$/i;
 const LIST_MARKER_PATTERN = /(?<=(?:^|\n) ?)\d{1,2}[.)] /y;
 const NOUN_PATTERN =
-  / (?!(?:and|or|to|on|in|at|for|with|is|when|if|but|then|of|before|after)\b)[a-z]/iy;
+  / (?!(?:and|or|to|on|in|at|for|with|is|when|if|but|then|of|before|after|means|indicates)\b)[a-z]/iy;
 const MAX_UNCHECKED_NUMBER_WORD = 10;
 const CONTEXT_LENGTH = 24;
 
@@ -61,6 +66,16 @@ function hasMinusSign(text, index, magnitude, previous) {
   );
 }
 
+/** Returns what a number without a unit is the name of: 'terminal' for "pin 3", 'part' for "480117". */
+function getSeries(textBefore, numberText) {
+  if (PART_NUMBER_PATTERN.test(numberText)) {
+    return 'part';
+  }
+  const { groups = {} } =
+    SERIES_LABEL_PATTERN.exec(textBefore.replace(/ ?\n/g, ' ')) ?? {};
+  return Object.keys(groups).find(series => groups[series]);
+}
+
 function readNumber(text, index, previous) {
   const numberText = matchAt(NUMBER_PATTERN, text, index);
   if (!numberText) {
@@ -84,6 +99,7 @@ function readNumber(text, index, previous) {
   const endIndex = unit?.endIndex ?? numberEndIndex;
   const isSigned = hasMinusSign(text, index, number.magnitude, previous);
   const isNegative = isSigned || text.startsWith(' below zero', endIndex);
+  const textBefore = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
   return {
     ...number,
     magnitude: isNegative ? -number.magnitude : number.magnitude,
@@ -93,11 +109,9 @@ function readNumber(text, index, previous) {
       !unit &&
       !number.isFraction &&
       Boolean(matchAt(NOUN_PATTERN, text, endIndex)),
-    isCode:
-      !unit &&
-      CODE_LABEL_PATTERN.test(
-        text.slice(Math.max(0, index - CONTEXT_LENGTH), index),
-      ),
+    isCode: !unit && CODE_LABEL_PATTERN.test(textBefore),
+    isTolerance: /± ?$/.test(textBefore),
+    series: unit ? undefined : getSeries(textBefore, numberText),
     isListMarker: Boolean(matchAt(LIST_MARKER_PATTERN, text, index)),
     startIndex: isSigned ? index - 1 : index,
     endIndex,
@@ -135,6 +149,20 @@ function linkNumbers(text, values) {
   }
 }
 
+/** Gives each number of "terminals 1, 2 and 5" the series of the first. A number that inherited a unit has none. */
+function extendSeries(values) {
+  values.forEach((value, index) => {
+    if (value.key || value.units.length > 0) {
+      value.series = undefined;
+    } else if (
+      SERIES_SEPARATOR_PATTERN.test(value.precedingText) &&
+      values[index - 1]?.series !== 'part'
+    ) {
+      value.series ??= values[index - 1]?.series;
+    }
+  });
+}
+
 /**
  * Returns the values in normalized `text`, in order, each with `startIndex`, `endIndex` and `units`. An identifier (fault
  * code, part number, terminal) has a `key`; a number has a `magnitude`.
@@ -156,6 +184,7 @@ export function extractValues(text) {
     }
   }
   linkNumbers(text, values);
+  extendSeries(values);
   return values;
 }
 

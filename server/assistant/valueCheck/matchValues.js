@@ -41,6 +41,9 @@ function matchesQuantity(claim, value, units) {
   );
 }
 
+const isCodeNumber = value =>
+  value.isCode || (value.isEntryKey && value.units.length === 0);
+
 /** True when the source `value` states `claim`, in any spelling or in another unit. */
 export function matchesValue(claim, value) {
   if (claim.key || value.key) {
@@ -51,6 +54,12 @@ export function matchesValue(claim, value) {
   if (claim.units.length > 0) {
     return listUnitSpellings(value).some(units =>
       matchesQuantity(claim, value, units),
+    );
+  }
+  if (claim.isCode && isCodeNumber(value)) {
+    // Code 14 names the family of 14.1 and 14.2.
+    return [value.magnitude, Math.trunc(value.magnitude)].includes(
+      claim.magnitude,
     );
   }
   const isMeasurement =
@@ -65,18 +74,22 @@ export function matchesValue(claim, value) {
 
 const getKeyShape = key => key.replace(/\d+/g, '0');
 
-/** True when `value` could stand where `claim` does: a quantity of its dimension, or a code of its series. */
+/** True when `value` could stand where `claim` does: a quantity of its dimension, or a code of its series or table. */
 export function isSameKind(claim, value) {
   if (claim.key || value.key) {
     return (
       Boolean(claim.key && value.key) &&
-      getKeyShape(claim.key) === getKeyShape(value.key)
+      (getKeyShape(claim.key) === getKeyShape(value.key) ||
+        (claim.isEntryKey && value.isEntryKey))
     );
   }
-  return claim.isCode
-    ? value.isCode
+  if (claim.series || value.series) {
+    return claim.series === value.series;
+  }
+  return claim.units.length === 0
+    ? isCodeNumber(claim) && isCodeNumber(value)
     : listUnitSpellings(value).some(
-        ([unit]) => unit.dimension === claim.units[0]?.dimension,
+        ([unit]) => unit.dimension === claim.units[0].dimension,
       );
 }
 

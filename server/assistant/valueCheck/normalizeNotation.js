@@ -10,7 +10,7 @@ const REPLACEMENTS = [
   // Quotation marks around a displayed code are not inch or foot marks.
   [/(?<=^|[\s(])(["'])([\w.-]+)\1/g, '$2'],
   [/[⋅∙]|(?<=\p{L})•(?=\p{L})/gu, '·'],
-  [/\+ ?\/ ?[-−–]|\bplus or minus\b/gi, '±'],
+  [/\+ ?\/ ?[-−–]|\b(?:plus or minus|give or take)\b/gi, '±'],
   [/− ?|\b(?:minus|negative) /gi, '-'],
   [/[‐-–]/g, '-'],
   [/ ?— ?/g, ' - '],

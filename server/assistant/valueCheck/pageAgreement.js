@@ -4,7 +4,6 @@ import { reversesInstruction } from './reversesInstruction.js';
 
 const STEM_LENGTH = 4;
 const MIN_SHARED_TERM_FRACTION = 0.25;
-const MIN_ROW_TERM_FRACTION = 2 / 3;
 const MIN_RESTATED_FRACTION = 0.6;
 
 const STATEMENT_BOUNDARY_PATTERN =
@@ -50,20 +49,20 @@ export function sharesSubject(sentence, pages) {
   );
 }
 
-/** True when `claim` and its range partner are ends of two different ranges of the page. */
-export function isMixedRange(claim, pageValues) {
-  if (!claim.rangePartner) {
-    return false;
-  }
-  const [matches, partnerMatches] = [claim, claim.rangePartner].map(end =>
-    pageValues.filter(value => matchesValue(end, value)),
+/**
+ * True when `claim` is a terminal, parameter or switch number, `values` name others of that series, and they have this
+ * number only as something else, such as a step, a quantity or a figure.
+ */
+export const isOutsideSeries = (claim, values) =>
+  Boolean(claim.series) &&
+  values.some(value => value.series === claim.series) &&
+  !values.some(
+    value =>
+      matchesValue(claim, value) &&
+      (value.series === claim.series ||
+        value.isEntryKey ||
+        /(?:\bno\. ?|[#(])$/i.test(value.precedingText)),
   );
-  return (
-    partnerMatches.length > 0 &&
-    [...matches, ...partnerMatches].every(value => value.rangePartner) &&
-    !matches.some(value => partnerMatches.includes(value.rangePartner))
-  );
-}
 
 const getLabel = value =>
   [
@@ -86,57 +85,6 @@ export function isMislabelled(claim, page) {
     Boolean(label) &&
     page.values.filter(value => matchesValue(claim, value)).every(hasOtherLabel)
   );
-}
-
-/** Returns the lines around each of `ownLines`, up to the nearest of `rivalLines` on either side. */
-function listSurroundingLines(lines, ownLines, rivalLines) {
-  const groups = [[]];
-  for (const line of lines) {
-    if (rivalLines.includes(line)) {
-      groups.push([]);
-    } else {
-      groups.at(-1).push(line);
-    }
-  }
-  return groups
-    .filter(group => group.some(line => ownLines.includes(line)))
-    .flat();
-}
-
-/**
- * True when `claim` is on `page` but in the wrong row: a line with another value of its kind has most of the sentence's
- * terms, among them all that the text around `claim` has, and more.
- */
-export function isFromOtherRow(sentence, claim, page) {
-  const ownLines = page.values
-    .filter(value => matchesValue(claim, value))
-    .map(value => value.line);
-  const rivalLines = page.lines.filter(line => {
-    const rivals = line.values.filter(value => isSameKind(claim, value));
-    return (
-      rivals.length > 0 &&
-      !ownLines.includes(line) &&
-      !rivals.some(value =>
-        sentence.claims.some(other => matchesValue(other, value)),
-      )
-    );
-  });
-  const ownTerms = listSharedTerms(
-    sentence.terms,
-    listSurroundingLines(page.lines, ownLines, rivalLines),
-  );
-  const minTermCount = Math.max(
-    2,
-    ownTerms.length + 1,
-    sentence.terms.size * MIN_ROW_TERM_FRACTION,
-  );
-  return rivalLines
-    .map(line => listSharedTerms(sentence.terms, [line]))
-    .some(
-      rivalTerms =>
-        rivalTerms.length >= minTermCount &&
-        ownTerms.every(term => rivalTerms.includes(term)),
-    );
 }
 
 /** Returns the statements of `pages` that share the most terms and values with `sentence`, if it restates any. */

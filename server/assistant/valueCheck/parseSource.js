@@ -1,12 +1,19 @@
 import { extractValues, getIdentifierKey } from './extractValues.js';
 import { normalizeNotation } from './normalizeNotation.js';
+import { splitPhrases } from './splitPhrases.js';
+import { assignColumns } from './tableColumns.js';
 import { matchUnit } from './units.js';
+import { listPairs } from './valuePairs.js';
 
 const UNIT_START_PATTERN = /(?<![\p{L}\d°])[\p{L}°%]/gu;
 
 // Spellings that are also ordinary words or letters. They name a column's unit only inside brackets.
 const AMBIGUOUS_UNIT_PATTERN =
   /^(?:[a-z]|in|min|second|turns?|times|met(?:er|re)|foot|day|week|month|year)$/i;
+
+const ENTRY_PREFIX_PATTERN = /^ ?(?:(?:error|fault|alarm|status|code) ){0,2}$/i;
+const ENTRY_TITLE_PATTERN = /^[ :=[("-]{0,4}[A-Z\n]/;
+const WRAPPED_LINE_PATTERN = /(?:,|\b(?:and|or|of|to|for|with|the|code)) ?$/;
 
 const LETTER_CODE_PATTERN = /\b[A-Za-z][A-Z]{1,2}\b/g;
 const SPACED_CODE_PATTERN = /\b[B-Z] \d{1,3}\b(?![.,]\d)/g;
@@ -100,7 +107,25 @@ function listAlternativeValues(text, line) {
   return [...codes, ...numbers];
 }
 
-/** Parses text that can verify a reply into `lines` and `values`. Each value names its `line`. */
+/** Sets `isEntryKey` on each code or flash count that starts an entry of a fault table or parameter list. */
+function markEntryKeys(text, lines) {
+  lines.forEach(({ startIndex, values: [value] }, index) => {
+    if (
+      value &&
+      !value.isListMarker &&
+      ENTRY_PREFIX_PATTERN.test(text.slice(startIndex, value.startIndex)) &&
+      !WRAPPED_LINE_PATTERN.test(lines[index - 1]?.text ?? '')
+    ) {
+      value.isEntryKey =
+        value.units.length > 0
+          ? value.units[0].dimension === 'repetitionCount'
+          : !value.isWord &&
+            ENTRY_TITLE_PATTERN.test(text.slice(value.endIndex));
+    }
+  });
+}
+
+/** Parses text that can verify a reply into `lines`, `phrases`, `pairs` and `values`. Each value names its `line`. */
 export function parseSource(sourceText) {
   // A line that starts in lower case continues the one before it, which may end between a number and its unit.
   const text = normalizeNotation(sourceText).replace(
@@ -117,8 +142,12 @@ export function parseSource(sourceText) {
     return line;
   });
   assignHeaderUnits(text, lines);
+  assignColumns(lines);
+  markEntryKeys(text, lines);
   return {
     lines,
+    pairs: listPairs(text, values),
+    phrases: splitPhrases(text, values),
     values: lines.flatMap(line =>
       [...line.values, ...listAlternativeValues(text, line)].map(value =>
         Object.assign(value, { line }),

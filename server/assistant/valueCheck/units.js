@@ -77,7 +77,7 @@ const SPELLINGS = [
   ['va', defineUnit('apparentPower')],
   ['kva', defineUnit('apparentPower', 1e3)],
   [
-    'inch(?:es)?|"|in(?! (?:the|an?|this|that|each|any|all|your|its|series|parallel|order|case|total|table|fig|section|(?:cool|heat)ing)\\b)',
+    'inch(?:es)?|(?<! )"|"(?![a-z])|in(?! (?:the|an?|this|that|each|any|all|your|its|series|parallel|order|case|total|table|fig|section|(?:cool|heat)ing)\\b)',
     defineUnit('length', 25.4),
     INCH_OF_WATER,
     INCH_OF_MERCURY,

@@ -4,8 +4,10 @@ import {
   isPrescribed,
   isReportedAsObservation,
   isWordedAsDifference,
+  isWordedAsTolerance,
 } from './claimWording.js';
 import { extractValues, isClaim } from './extractValues.js';
+import { isMisattributed } from './isMisattributed.js';
 import {
   isDifferenceOf,
   isOutsideRanges,
@@ -15,13 +17,15 @@ import {
 import { normalizeNotation } from './normalizeNotation.js';
 import {
   contradictsPages,
-  isFromOtherRow,
   isMislabelled,
-  isMixedRange,
+  isOutsideSeries,
   listTerms,
   sharesSubject,
 } from './pageAgreement.js';
 import { parseSource } from './parseSource.js';
+import { splitPhrases } from './splitPhrases.js';
+import { isInOtherColumn } from './tableColumns.js';
+import { isMispaired, listPairs } from './valuePairs.js';
 
 const MAX_DIFFERENCE_READINGS = 12;
 const DIFFERENCE_NOUN_PATTERN = /\b(?:difference|differential|apart|spread)\b/i;
@@ -32,17 +36,30 @@ const includesMatch = (values, claim) =>
 function parseSentence(sentenceText) {
   const text = normalizeNotation(sentenceText).trim();
   const claims = extractValues(text).filter(isClaim);
-  const textBetweenClaims = [...claims, {}].map((claim, index) =>
-    text.slice(claims[index - 1]?.endIndex, claim.startIndex),
-  );
-  return { text, claims, terms: listTerms(textBetweenClaims.join(' ')) };
+  const phrases = splitPhrases(text, claims);
+  const terms = new Set(phrases.flatMap(phrase => [...phrase.terms]));
+  return { text, claims, phrases, terms, pairs: listPairs(text, claims) };
 }
 
-const isStatedByPage = (sentence, claim, page) =>
-  includesMatch(page.values, claim) &&
-  !isMixedRange(claim, page.values) &&
-  !isMislabelled(claim, page) &&
-  !isFromOtherRow(sentence, claim, page);
+/** True when `pages` have the value of `claim`, and give it the role that `sentence` does. */
+function isStatedByPages(sentence, claim, pages) {
+  const phrase = sentence.phrases.find(({ values }) => values.includes(claim));
+  const isSource = value =>
+    matchesValue(claim, value) &&
+    !isInOtherColumn(phrase.text, value) &&
+    (!value.isTolerance || isWordedAsTolerance(sentence));
+  return (
+    pages.some(
+      page => page.values.some(isSource) && !isMislabelled(claim, page),
+    ) &&
+    !isOutsideSeries(
+      claim,
+      pages.flatMap(page => page.values),
+    ) &&
+    !isMispaired(sentence, claim, pages) &&
+    !isMisattributed(sentence, claim, pages)
+  );
+}
 
 /** A supplied value may be repeated, but not as what the manual specifies or defines. */
 function isSupplied(
@@ -128,10 +145,11 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
 
   function getPage(passage) {
     if (!pageByPassage.has(passage)) {
-      pageByPassage.set(
-        passage,
-        parseSource(`${passage.sectionTitle ?? ''}\n\n${passage.text}`),
-      );
+      const title = passage.sectionTitle ?? '';
+      pageByPassage.set(passage, {
+        ...parseSource(`${title}\n\n${passage.text}`),
+        titleTerms: listTerms(title),
+      });
     }
     return pageByPassage.get(passage);
   }
@@ -157,9 +175,7 @@ export function createValueCheck({ nameplate = '', suppliedTexts = [] } = {}) {
       const pages = passages.map(getPage);
       const pageValues = pages.flatMap(page => page.values);
       const unverifiedValues = sentence.claims
-        .filter(
-          claim => !pages.some(page => isStatedByPage(sentence, claim, page)),
-        )
+        .filter(claim => !isStatedByPages(sentence, claim, pages))
         .filter(claim => {
           const sources = {
             pageValues,
