@@ -67,6 +67,22 @@ describeValueCases('rows that a second value selects', {
   ],
 });
 
+describeValueCases('rows under a shared heading', {
+  text: 'Tighten the steel anchor bolts evenly.\nM12 55 N·m\nM16 140 N·m',
+  accepted: ['Tighten the M16 steel anchor bolts evenly to 140 N·m.'],
+  rejected: ['Tighten the M16 steel anchor bolts evenly to 55 N·m.'],
+});
+
+describeValueCases('sentences that wrap before a value', {
+  text: 'Wire the float to terminals 6 and\n7 of the base. Fit a 20 mm drain hose at or below\n900 mm. Soak the basket 2--4 minutes, rinse 9 minutes.',
+  accepted: [
+    'Wire the float to terminals 6 and 7.',
+    'Fit the drain hose at 900 mm.',
+    'Soak the basket 2 to 4 minutes.',
+  ],
+  rejected: ['Soak the basket 2 to 9 minutes.'],
+});
+
 describeValueCases('columns with opposite names', {
   text: 'Setting Minimum Maximum\nWater pressure 2 bar 6 bar\nHardness (ppm) 35 120\nBurner High fire Low fire\nNozzle 14 mbar\n(1400 Pa)\n8 mbar\n(800 Pa)',
   accepted: [

@@ -20,7 +20,8 @@ const SERIES_LABEL_PATTERN =
 const SERIES_SEPARATOR_PATTERN =
   /^(?: |, ?| ?[-/&] ?|,? (?:and|or|to|through) )#?$/;
 const PART_NUMBER_PATTERN = /^\d{6,}(?<!00)$/;
-const RANGE_SEPARATOR_PATTERN = /^ ?(?:-|~|\.\.\.|-?to-?|through|thru) ?\+?$/i;
+const RANGE_SEPARATOR_PATTERN =
+  /^ ?(?:--?|~|\.\.\.|-?to-?|through|thru) ?\+?$/i;
 const LIST_SEPARATOR_PATTERN = /^(?: ?(?:\/|±|\+|x) ?|,? (?:and|or) \+?)$/i;
 const LIST_MARKER_PATTERN = /(?<=(?:^|\n) ?)\d{1,2}[.)] /y;
 const NOUN_PATTERN =

@@ -64,6 +64,33 @@ export const isOutsideSeries = (claim, values) =>
         /(?:\bno\. ?|[#(])$/i.test(value.precedingText)),
   );
 
+/**
+ * True when `phrase` joins `claim` with one value of another kind, as in "M8 bolts take 13 N·m", and the rows of `pages`
+ * join each of the two only with rivals of the other.
+ */
+export function isFromOtherRow(phrase, claim, pages) {
+  const rows = pages.flatMap(page => page.phrases.map(({ values }) => values));
+  const isReplacedInRowsOf = (expected, selector) => {
+    const cells = rows
+      .filter(row => row.some(value => matchesValue(selector, value)))
+      .flat();
+    return (
+      !cells.some(value => matchesValue(expected, value)) &&
+      cells.some(
+        value => isSameKind(expected, value) && !matchesValue(selector, value),
+      )
+    );
+  };
+  const [other, ...rest] = phrase.values.filter(value => value !== claim);
+  return (
+    Boolean(other) &&
+    rest.length === 0 &&
+    !isSameKind(claim, other) &&
+    isReplacedInRowsOf(other, claim) &&
+    isReplacedInRowsOf(claim, other)
+  );
+}
+
 const getLabel = value =>
   [
     ...listTerms(

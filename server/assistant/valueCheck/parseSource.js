@@ -11,9 +11,12 @@ const UNIT_START_PATTERN = /(?<![\p{L}\d°])[\p{L}°%]/gu;
 const AMBIGUOUS_UNIT_PATTERN =
   /^(?:[a-z]|in|min|second|turns?|times|met(?:er|re)|foot|day|week|month|year)$/i;
 
+// A sentence continues in a line that starts in lower case or with a unit, and after a line that ends in a connector.
+const LINE_WRAP_PATTERN =
+  / ?\n ?(?=[a-z]{2}|(?:°[FC]|μ[AF]|V[AD]C|PSIG?|RPM|CFM)\b(?! ?[\d(-]))|(?<=,| (?:and|or|of|to|for|with|the|than|above|below|code)) ?\n ?(?=\w)(?!\d{1,2}[.)] )/g;
+
 const ENTRY_PREFIX_PATTERN = /^ ?(?:(?:error|fault|alarm|status|code) ){0,2}$/i;
 const ENTRY_TITLE_PATTERN = /^[ :=[("-]{0,4}[A-Z\n]/;
-const WRAPPED_LINE_PATTERN = /(?:,|\b(?:and|or|of|to|for|with|the|code)) ?$/;
 
 const LETTER_CODE_PATTERN = /\b[A-Za-z][A-Z]{1,2}\b/g;
 const SPACED_CODE_PATTERN = /\b[B-Z] \d{1,3}\b(?![.,]\d)/g;
@@ -109,12 +112,11 @@ function listAlternativeValues(text, line) {
 
 /** Sets `isEntryKey` on each code or flash count that starts an entry of a fault table or parameter list. */
 function markEntryKeys(text, lines) {
-  lines.forEach(({ startIndex, values: [value] }, index) => {
+  lines.forEach(({ startIndex, values: [value] }) => {
     if (
       value &&
       !value.isListMarker &&
-      ENTRY_PREFIX_PATTERN.test(text.slice(startIndex, value.startIndex)) &&
-      !WRAPPED_LINE_PATTERN.test(lines[index - 1]?.text ?? '')
+      ENTRY_PREFIX_PATTERN.test(text.slice(startIndex, value.startIndex))
     ) {
       value.isEntryKey =
         value.units.length > 0
@@ -127,11 +129,7 @@ function markEntryKeys(text, lines) {
 
 /** Parses text that can verify a reply into `lines`, `phrases`, `pairs` and `values`. Each value names its `line`. */
 export function parseSource(sourceText) {
-  // A line that starts in lower case continues the one before it, which may end between a number and its unit.
-  const text = normalizeNotation(sourceText).replace(
-    / ?\n ?(?=[a-z]{2}|(?:°[FC]|μ[AF]|V[AD]C|PSIG?|RPM|CFM)\b(?! ?[\d(-]))/g,
-    ' ',
-  );
+  const text = normalizeNotation(sourceText).replace(LINE_WRAP_PATTERN, ' ');
   const values = extractValues(text);
   let valueIndex = 0;
   const lines = [...text.matchAll(/[^\n]+/g)].map(match => {

@@ -2,7 +2,7 @@ import { listTerms } from './pageAgreement.js';
 
 // A line that starts with a bracket, such as "(2.4 bar)", continues the row before it.
 const BOUNDARY_PATTERN =
-  /(?<statementEnd>[.!?]\s+(?![a-z(])|; |\n(?!\())|,? (?:and|or|but|so|then|while|because|before) |, |$/g;
+  /(?<statementEnd>[.!?]\s+(?![a-z(])|; |\n(?!\())|,? (?:and|or(?= \d)|but|so|then|while|because|before) |, |$/g;
 
 const getTextBetweenValues = (text, { startIndex, values }, endIndex) =>
   [...values, { startIndex: endIndex }]
@@ -11,7 +11,7 @@ const getTextBetweenValues = (text, { startIndex, values }, endIndex) =>
     )
     .join(' ');
 
-/** False for a `boundary` inside a value, a range, or a list such as "terminals 4 and 5" or "208 or 230 V". */
+/** False for a `boundary` inside a value, a range, or a list such as "terminals 4 and 5" or "208 and 230 V". */
 function isSplittable({ 0: separator, index, groups }, left, right) {
   if (!left || !separator) {
     return true;

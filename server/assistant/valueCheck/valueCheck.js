@@ -17,6 +17,7 @@ import {
 import { normalizeNotation } from './normalizeNotation.js';
 import {
   contradictsPages,
+  isFromOtherRow,
   isMislabelled,
   isOutsideSeries,
   listTerms,
@@ -56,6 +57,7 @@ function isStatedByPages(sentence, claim, pages) {
       claim,
       pages.flatMap(page => page.values),
     ) &&
+    !isFromOtherRow(phrase, claim, pages) &&
     !isMispaired(sentence, claim, pages) &&
     !isMisattributed(sentence, claim, pages)
   );
