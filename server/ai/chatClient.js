@@ -3,6 +3,7 @@ import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { z } from 'zod';
 import { parseModelJson } from './modelClient.js';
 import { removeReasoning } from './reasoningFilter.js';
+import { VISION_CHECK, VisionCheckError } from './visionCheck.js';
 
 const CHAT_PATH = '/chat/completions';
 const MAX_EVENT_LENGTH = 1024 * 1024;
@@ -81,6 +82,8 @@ async function* readCompletionStream(body, timeout, status) {
 }
 
 export function createChatClient(modelClient) {
+  let isVisionVerified = false;
+
   async function requestCompletion(
     { messages, maxTokens, responseFormat },
     signal,
@@ -101,8 +104,33 @@ export function createChatClient(modelClient) {
     return content.trim().replace(CODE_FENCE_PATTERN, '');
   }
 
+  /** Rejects unless the vision model reads the test image. */
+  async function verifyVision(signal) {
+    const { prompt, image, maxTokens, expectedDigits } = VISION_CHECK;
+    const output = await requestCompletion(
+      { messages: [buildUserMessage(prompt, [image])], maxTokens },
+      signal,
+    );
+    isVisionVerified = output.replace(/\D/g, '').includes(expectedDigits);
+    if (!isVisionVerified) {
+      throw new VisionCheckError();
+    }
+  }
+
+  async function requireImageSupport(messages, signal) {
+    if (selectRole(messages) === 'vision' && !isVisionVerified) {
+      await verifyVision(signal);
+    }
+  }
+
   return {
-    requestCompletion,
+    verifyVision: signal => modelClient.runWithDeadline(signal, verifyVision),
+
+    /** The cheapest request that makes the server load the model and read `messages`. */
+    requestOneToken: (messages, signal) =>
+      modelClient.runWithDeadline(signal, deadlineSignal =>
+        requestCompletion({ messages, maxTokens: 1 }, deadlineSignal),
+      ),
 
     /**
      * Yields `{text}` per chunk, then `{isTruncated: true}` if the reply reached `maxTokens`. The timeout restarts
@@ -112,6 +140,7 @@ export function createChatClient(modelClient) {
       const timeout = modelClient.startTimeout(signal);
       const status = {};
       try {
+        await requireImageSupport(messages, timeout.signal);
         const response = await modelClient.post(
           selectRole(messages),
           CHAT_PATH,
@@ -157,21 +186,21 @@ export function createChatClient(modelClient) {
         type: 'json_schema',
         json_schema: { name, schema: jsonSchema },
       };
-      const systemMessage = {
-        role: 'system',
-        content: `${instructions}\n\nReply with one JSON object that matches this JSON Schema:\n${JSON.stringify(jsonSchema)}`,
-      };
+      const buildMessages = text => [
+        {
+          role: 'system',
+          content: `${instructions}\n\nReply with one JSON object that matches this JSON Schema:\n${JSON.stringify(jsonSchema)}`,
+        },
+        buildUserMessage(text, images),
+      ];
 
       return modelClient.runWithDeadline(signal, async deadlineSignal => {
         const requestOutput = text =>
           requestCompletion(
-            {
-              messages: [systemMessage, buildUserMessage(text, images)],
-              maxTokens,
-              responseFormat,
-            },
+            { messages: buildMessages(text), maxTokens, responseFormat },
             deadlineSignal,
           );
+        await requireImageSupport(buildMessages(prompt), deadlineSignal);
         const output = await requestOutput(prompt);
         try {
           return parseModelJson(output, schema);

@@ -1,3 +1,4 @@
+import { VisionCheckError } from '../ai/visionCheck.js';
 import { registerChatRoute } from './chatRoute.js';
 
 // Shorter than the app's request timeout, so that one stalled model does not hide the status of the others.
@@ -7,6 +8,9 @@ const PROBE_TIMEOUT_MS = 15_000;
 function describeFailure({ cause }, signal) {
   if (signal.aborted) {
     return 'The model server did not answer in time.';
+  }
+  if (cause instanceof VisionCheckError) {
+    return 'This model could not read a test picture. Set up one that accepts images.';
   }
   if (cause?.status) {
     return `The model server refused the request (HTTP ${cause.status}).`;

@@ -183,6 +183,57 @@ describe('structured output', () => {
   });
 });
 
+describe('vision check', () => {
+  const image = Buffer.from('jpeg');
+
+  it('sends no image to a model that cannot read the test image', async context => {
+    const textOnlyMock = await startMockModelServer({
+      visionCheckOutput: 'The number is 42.',
+    });
+    context.after(textOnlyMock.close);
+    textOnlyMock.setResponses(respondWithStream('ANSWER\nCheck the filter.'));
+    const textOnlyProvider = textOnlyMock.createProvider();
+    for (const sendRequest of [
+      () => textOnlyProvider.probeModel({ role: 'vision' }),
+      () => textOnlyProvider.describePhotos({ images: [image], question: '' }),
+      () => textOnlyProvider.readNameplate({ image }),
+      () => textOnlyProvider.readPartLabel({ image }),
+      () =>
+        readAnswer({ ...ANSWER_REQUEST, images: [image] }, textOnlyProvider),
+    ]) {
+      await assert.rejects(
+        sendRequest,
+        error =>
+          error.code === UNAVAILABLE.code &&
+          error.cause.name === 'VisionCheckError',
+      );
+    }
+    assert.deepEqual(textOnlyMock.requests, []);
+    assert.equal(
+      (await readAnswer(ANSWER_REQUEST, textOnlyProvider)).text,
+      'Check the filter.',
+    );
+  });
+
+  it('accepts the digits in a sentence, and runs once', async context => {
+    const visionMock = await startMockModelServer({
+      visionCheckOutput: 'It shows 7,395.',
+    });
+    context.after(visionMock.close);
+    visionMock.setResponses(
+      respondWithCompletion({ observation: 'A fan.', readings: '' }),
+    );
+    const visionProvider = visionMock.createProvider();
+    const fetchSpy = context.mock.method(globalThis, 'fetch');
+    await visionProvider.describePhotos({ images: [image], question: '' });
+    await visionProvider.describePhotos({ images: [image], question: '' });
+    assert.deepEqual(
+      [fetchSpy.mock.callCount(), visionMock.requests.length],
+      [3, 2],
+    );
+  });
+});
+
 describe('embeddings and reranking', () => {
   const respondWithLengths = (response, { body }) =>
     respondWithJson({

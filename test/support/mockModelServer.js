@@ -3,6 +3,7 @@ import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { readAiConfig } from '../../server/ai/aiConfig.js';
 import { createHttpAiProvider } from '../../server/ai/httpAiProvider.js';
+import { VISION_CHECK } from '../../server/ai/visionCheck.js';
 
 const ROLES = ['CHAT', 'EMBEDDING', 'RERANK', 'TRANSCRIPTION', 'SPEECH'];
 
@@ -59,9 +60,11 @@ export const respondWithStream = text =>
 
 /**
  * Starts an OpenAI-compatible server on loopback. Each request is recorded in `requests` and answered by the next handler
- * given to `setResponses`; the last handler repeats.
+ * given to `setResponses`; the last handler repeats. The vision check is not recorded, and gets `visionCheckOutput`.
  */
-export async function startMockModelServer() {
+export async function startMockModelServer({
+  visionCheckOutput = VISION_CHECK.expectedDigits,
+} = {}) {
   const requests = [];
   let handlers = [];
   const server = http.createServer(async (incoming, response) => {
@@ -70,6 +73,10 @@ export async function startMockModelServer() {
     const body = headers['content-type'].includes('json')
       ? await content.json()
       : Object.fromEntries(await content.formData());
+    if (body.messages?.[0].content.at(-1).text === VISION_CHECK.prompt) {
+      respondWithCompletion(visionCheckOutput)(response);
+      return;
+    }
     const request = { path, headers, body, closed: once(response, 'close') };
     requests.push(request);
     (handlers.length > 1 ? handlers.shift() : handlers[0])(response, request);

@@ -1,14 +1,8 @@
-import sharp from 'sharp';
 import wavefile from 'wavefile';
 import { buildUserMessage } from '../chatClient.js';
 
 const PROBE_TEXT = 'Ready';
 const SAMPLE_RATE = 16_000;
-
-const createBlankImage = () =>
-  sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
 
 function createSilentWav() {
   const wav = new wavefile.WaveFile();
@@ -16,21 +10,11 @@ function createSilentWav() {
   return wav.toBuffer();
 }
 
-export function createStatusOperations(
-  { modelClient, chatClient },
-  operations,
-) {
-  const requestOneToken = (images, signal) =>
-    modelClient.runWithDeadline(signal, deadlineSignal =>
-      chatClient.requestCompletion(
-        { messages: [buildUserMessage(PROBE_TEXT, images)], maxTokens: 1 },
-        deadlineSignal,
-      ),
-    );
-
+export function createStatusOperations({ chatClient }, operations) {
   const probes = {
-    chat: signal => requestOneToken([], signal),
-    vision: async signal => requestOneToken([await createBlankImage()], signal),
+    chat: signal =>
+      chatClient.requestOneToken([buildUserMessage(PROBE_TEXT)], signal),
+    vision: chatClient.verifyVision,
     embedding: signal =>
       operations.embedTexts({ texts: [PROBE_TEXT], kind: 'query', signal }),
     rerank: signal =>
