@@ -3,6 +3,7 @@ import { createMessageStore } from '../messages/messageStore.js';
 import { buildCitation } from './citations.js';
 import { composeReply } from './composeReply.js';
 import { buildAnswerRequest } from './contextBudget.js';
+import { createPassageShortlist } from './passageShortlist.js';
 import {
   formatPhotoDescription,
   loadQuestionContext,
@@ -11,10 +12,12 @@ import { createValueCheck } from './valueCheck/valueCheck.js';
 
 const PHOTO_ONLY_QUESTION =
   'What does this show, and what should I check next?';
+const SPOKEN_CHANNELS = ['voice', 'live'];
 
 /** The answer pipeline of text, photo, voice and live turns. Generating a reply stores nothing. */
 export function createAssistantService(services) {
   const { aiProvider, repositories, retrieval } = services;
+  const passageShortlist = createPassageShortlist();
 
   /** Skips a photo that was deleted after it was attached, so that its question can still be answered. */
   async function loadPhotos(user, photoIds = []) {
@@ -109,11 +112,18 @@ export function createAssistantService(services) {
         photoDescription?.readings ?? '',
       ],
     });
-    async function* streamAnswer(correction) {
+    async function* streamAnswer(attempt) {
+      const startTime = performance.now();
       for await (const chunk of aiProvider.streamAnswer({
         ...request,
-        correction,
+        ...attempt,
       })) {
+        if (chunk.kind) {
+          passageShortlist.recordPrefill(
+            attempt.passages,
+            performance.now() - startTime,
+          );
+        }
         onProgress?.();
         yield chunk;
       }
@@ -121,6 +131,9 @@ export function createAssistantService(services) {
     const reply = yield* composeReply({
       streamAnswer,
       passages: request.passages,
+      shortlist: SPOKEN_CHANNELS.includes(question.channel)
+        ? passageShortlist.selectPassages(request.passages)
+        : request.passages,
       valueCheck,
       hasManual,
     });
@@ -130,5 +143,33 @@ export function createAssistantService(services) {
     };
   }
 
-  return { generateReply, ...createMessageStore(repositories.records) };
+  /** Has the chat server read what precedes the passages in the prompt of the next question with `messageFields`. */
+  async function warmPromptCache({ user, messageFields, signal }) {
+    const { unit, conversationLines, unitHistoryLines } =
+      await loadQuestionContext(
+        repositories.records.forOwner(user.id),
+        messageFields,
+      );
+    await aiProvider.prefillAnswerPrompt(
+      buildAnswerRequest(
+        {
+          conversationLines,
+          unitHistoryLines,
+          channel: messageFields.channel,
+          question: '',
+          nameplate: formatNameplate(unit),
+          images: [],
+          passages: unit?.manualId ? [{ text: '' }] : [],
+          signal,
+        },
+        aiProvider.contextTokens,
+      ),
+    );
+  }
+
+  return {
+    generateReply,
+    warmPromptCache,
+    ...createMessageStore(repositories.records),
+  };
 }

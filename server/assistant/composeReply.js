@@ -67,10 +67,10 @@ async function readThroughQuestion(sentences) {
 /**
  * Runs the model once and releases what may be shown.
  *
- * @returns {{kind: string, rejection?: object}}
+ * @returns {{kind?: string, rejection?: object, needsAllPassages?: boolean}}
  */
-async function* runAttempt(chunks, context) {
-  const { passages, valueCheck, draft, hasManual } = context;
+async function* runModel(chunks, context) {
+  const { passages, isShortlist, valueCheck, draft, hasManual } = context;
   const output = readModelOutput(chunks);
   try {
     const { value: kind } = await output.next();
@@ -94,6 +94,9 @@ async function* runAttempt(chunks, context) {
       );
       return { kind };
     }
+    if (isShortlist) {
+      return { needsAllPassages: true };
+    }
     yield* releaseGeneralAdvice(sentences, context);
     return { kind: hasManual ? 'not_covered' : 'answer' };
   } finally {
@@ -113,24 +116,44 @@ function formatQuote(passage, passageNumber) {
  * Yields one `delta` event per released sentence and returns the reply. A grounded answer that fails the value check or
  * cites nothing is regenerated once from the failing sentence; after a second failure the manual is quoted instead.
  *
- * @param {(correction?: object) => AsyncIterable} streamAnswer calls the model
+ * @param {({passages, correction}) => AsyncIterable} streamAnswer calls the model
+ * @param {object[]} [shortlist] the leading `passages`; the model gets the others only if it finds no answer in these
  */
 export async function* composeReply({
   streamAnswer,
   passages,
+  shortlist = passages,
   valueCheck,
   hasManual,
 }) {
   const draft = createReplyDraft(passages);
-  const context = { passages, valueCheck, draft, hasManual };
+  let promptPassages = shortlist;
 
-  let result = yield* runAttempt(streamAnswer(), context);
+  async function* runAttempt(correction) {
+    const attempt = yield* runModel(
+      streamAnswer({ passages: promptPassages, correction }),
+      {
+        passages: promptPassages,
+        isShortlist: promptPassages.length < passages.length,
+        valueCheck,
+        draft,
+        hasManual,
+      },
+    );
+    if (!attempt.needsAllPassages) {
+      return attempt;
+    }
+    promptPassages = passages;
+    return yield* runAttempt(correction);
+  }
+
+  let result = yield* runAttempt();
   if (result.rejection) {
     const correction = {
       ...result.rejection,
       acceptedText: draft.getModelText(),
     };
-    result = yield* runAttempt(streamAnswer(correction), context);
+    result = yield* runAttempt(correction);
     if (result.rejection || draft.getModelText() === correction.acceptedText) {
       const passage =
         result.rejection?.passage ?? correction.passage ?? passages[0];

@@ -53,7 +53,9 @@ export function createRetrievalService(services) {
           score,
         }));
     const selectPassages = candidates =>
-      candidates.slice(0, limit).map(({ passage }) => passage);
+      candidates
+        .slice(0, limit)
+        .map(({ passage, score }) => ({ ...passage, score }));
     // Models do not tell one code from another, so a code that has a row in the manual is ranked without them.
     if (!modelQuery || ranking.scores.codeRows.size > 0) {
       return selectPassages(buildCandidates(ranking));
@@ -76,7 +78,7 @@ export function createRetrievalService(services) {
   }
 
   return {
-    /** Returns the best passage of each of the best pages, best first. */
+    /** Returns the best passage of each of the best pages, best first. Differences in `score` are log-odds. */
     retrievePassages: ({ manualId, ...options }) =>
       listFromIndex(manualId, async (index, manual) =>
         addManualFields(manual, await searchWithModels(index, manual, options)),

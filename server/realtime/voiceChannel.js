@@ -6,7 +6,8 @@ import { parsePlanCommand, PLAN_COMMANDS } from './speech/planCommands.js';
 
 /** A spoken conversation. With `planId`, it also reads that repair plan's steps and follows the plan commands. */
 export async function openVoiceChannel(baseSession, { planId, stepOrder }) {
-  const { connection, canListen, canSpeak, vocabulary } = baseSession;
+  const { services, connection, user, messageFields } = baseSession;
+  const { canListen, canSpeak, vocabulary } = baseSession;
   if (!canListen || !canSpeak) {
     throw createConflictError(
       'voice_unavailable',
@@ -21,11 +22,23 @@ export async function openVoiceChannel(baseSession, { planId, stepOrder }) {
     vocabulary: planReader ? [...PLAN_COMMANDS, ...vocabulary] : vocabulary,
     getQuestionContext: () => ({ topic: planReader?.getStepText() }),
   };
-  const conversation = createConversation(session, (turn, transcript) => {
+
+  /** Runs while the technician listens and speaks. A failure only makes the next reply slower. */
+  function startCacheWarming() {
+    const { signal } = connection;
+    services.assistant
+      .warmPromptCache({ user, messageFields, signal })
+      .catch(error => !signal.aborted && connection.reportError(error));
+  }
+
+  const conversation = createConversation(session, async (turn, transcript) => {
     const command = planReader && parsePlanCommand(transcript);
-    return command
-      ? planReader.runCommand(turn, command)
-      : answerTranscript(session, turn, transcript);
+    if (command) {
+      await planReader.runCommand(turn, command);
+    } else {
+      await answerTranscript(session, turn, transcript);
+      turn.deliver(startCacheWarming);
+    }
   });
 
   return {
@@ -37,6 +50,7 @@ export async function openVoiceChannel(baseSession, { planId, stepOrder }) {
           planReader.runCommand(turn, 'repeat'),
         );
       }
+      startCacheWarming();
     },
   };
 }

@@ -26,6 +26,7 @@ const PASSAGES = [
   text,
   excerpt: text,
   rectangles: [],
+  score: 10 - index,
   rerankScore: -index,
 }));
 
@@ -40,7 +41,14 @@ after(() => Promise.all([mock.close(), backend.close()]));
 /** Runs the pipeline on fixed passages. Each of `outputs` is the model's text, or a handler, for one request. */
 async function generateReply(
   outputs,
-  { unit, text = 'no heat', frames, passages = PASSAGES, config } = {},
+  {
+    unit,
+    text = 'no heat',
+    channel = 'text',
+    frames,
+    passages = PASSAGES,
+    config,
+  } = {},
 ) {
   mock.setResponses(
     ...outputs.map(output =>
@@ -57,7 +65,7 @@ async function generateReply(
   });
   const { id: equipmentId, jobId } =
     unit ?? (await createEquipment(technician, await createJob(technician)));
-  const question = { jobId, equipmentId, channel: 'text', text };
+  const question = { jobId, equipmentId, channel, text };
   const events = [];
   for await (const event of assistant.generateReply({
     user: technician.user,
@@ -172,6 +180,42 @@ it('says that the manual does not cover a question, without citations or invente
     ],
   );
 });
+
+const listPromptPassageCounts = () =>
+  mock.requests.map(
+    ({ body }) => body.messages.at(-1).content.match(/^\[\d\] /gm).length,
+  );
+
+for (const [name, outputs, expectedCounts, expectedPages] of [
+  ['reads only the likely passages', ['Check the filter [1].'], [2], [11]],
+  [
+    'reads the other passages when the likely ones hold no answer',
+    ['NOT_COVERED\nAsk the maker.', 'The gap is 1/8 in. [3]'],
+    [2, 3],
+    [13],
+  ],
+  ['is not covered only when no passage answers', ['NOT_COVERED'], [2, 3], []],
+  [
+    'reads the other passages when its regeneration finds no answer',
+    ['The gap is 1/4 in. [1]', 'NOT_COVERED', 'The gap is 1/8 in. [3]'],
+    [2, 2, 3],
+    [13],
+  ],
+  [
+    'cannot cite a passage that the model has not read',
+    ['The gap is 1/8 in. [3]'],
+    [2, 2],
+    [11],
+  ],
+]) {
+  it(`a spoken reply ${name}`, async () => {
+    const { pages } = await generateReply(outputs, { channel: 'voice' });
+    assert.deepEqual(
+      [listPromptPassageCounts(), pages],
+      [expectedCounts, expectedPages],
+    );
+  });
+}
 
 it('withholds passages that the reranker scores below the minimum', async () => {
   const reply = await generateReply(['ANSWER\nCheck the filter [1].'], {

@@ -7,6 +7,7 @@ import {
 import { seedManual } from '../../dev/seed/seedManual.js';
 import { FAKE_TRANSCRIPT } from '../../dev/server/fakeAi/voiceReplies.js';
 import { waitUntil } from '../../dev/waitUntil.js';
+import { buildAnswerMessages } from '../../server/ai/answerPrompt.js';
 import {
   addFanNoise,
   createSilence,
@@ -30,6 +31,13 @@ function failModelCall() {
 
 const getRequest = (method, index = 0) =>
   method.mock.calls[index]?.arguments[0];
+
+/** Returns the prompt of `request` up to its last passage list, or else up to its question. */
+const getPromptPrefix = request =>
+  buildAnswerMessages(request)
+    .map(message => message.content)
+    .join('\n')
+    .replace(/^([^]*)\n\n<manual>[^]*$|\n\n<question>[^]*$/, '$1');
 
 describeEachStorage('voice', backend => {
   before(() => seedManual(backend.admin));
@@ -99,6 +107,49 @@ describeEachStorage('voice', backend => {
     assert.ok(signal.aborted);
     const chat = await voice.listChat();
     assert.deepEqual([chat.length, chat[0].text], [2, transcript]);
+  });
+
+  for (const [name, unitFields] of [
+    ['with', undefined],
+    ['without', UNIT_WITHOUT_MANUAL],
+  ]) {
+    it(`sends the start of each prompt before its question, ${name} a manual`, async context => {
+      const prefill = mockModel(context, 'prefillAnswerPrompt');
+      const answer = mockModel(context, 'streamAnswer');
+      const voice = await startVoice(unitFields);
+      for (const turnIndex of [0, 1]) {
+        const prefillRequest = await waitUntil(() =>
+          getRequest(prefill, turnIndex),
+        );
+        voice.sendQuestion();
+        await voice.finishTurn();
+        assert.equal(
+          getPromptPrefix(prefillRequest),
+          getPromptPrefix(answer.mock.calls.at(-1).arguments[0]),
+        );
+      }
+      assert.match(
+        getPromptPrefix(getRequest(prefill, 1)),
+        /<nameplate>[^]*Assistant: /,
+      );
+    });
+  }
+
+  it('answers although the prompt prefill fails or stalls, and cancels it on close', async context => {
+    const prefill = mockModel(
+      context,
+      'prefillAnswerPrompt',
+      stallUntilAborted,
+    );
+    prefill.mock.mockImplementationOnce(failModelCall);
+    const voice = await startVoice();
+    for (let turnIndex = 0; turnIndex < 2; turnIndex++) {
+      voice.sendQuestion();
+      const { error, records } = await voice.finishTurn();
+      assert.deepEqual([error, records[1].grounded], [undefined, true]);
+    }
+    voice.socket.close();
+    await waitUntil(() => getRequest(prefill, 1).signal.aborted);
   });
 
   it('does not hear the audio that arrives while it has the turn', async () => {

@@ -27,12 +27,11 @@ it('answers with the value of the right passage and cites it', async () => {
   }));
   const deltas = [];
   for await (const delta of composeReply({
-    streamAnswer: correction =>
+    streamAnswer: attempt =>
       provider.streamAnswer({
         question: QUESTION,
         channel: 'text',
-        passages,
-        correction,
+        ...attempt,
       }),
     passages,
     valueCheck: createValueCheck(),

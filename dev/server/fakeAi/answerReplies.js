@@ -118,5 +118,6 @@ export const createAnswerReplies = () => ({
     }
   },
 
+  prefillAnswerPrompt: async () => {},
   describePhotos: async () => PHOTO_DESCRIPTION,
 });

@@ -67,6 +67,10 @@ export const createAnswerOperations = ({ chatClient }) => ({
     }
   },
 
+  /** Sends the prompt of `streamAnswer` for one token, so that the server loads the model and caches the prompt. */
+  prefillAnswerPrompt: ({ signal, ...request }) =>
+    chatClient.requestOneToken(buildAnswerMessages(request), signal),
+
   /** @returns {Promise<{observation: string, readings: string}>} */
   describePhotos: ({ images, question, signal }) =>
     chatClient.requestStructuredOutput({
