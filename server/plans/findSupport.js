@@ -9,6 +9,10 @@ import {
 const SENTENCE_COUNTS = [1, 2, 3];
 const MIN_SHARED_TERM_FRACTION = 0.5;
 
+// Without the model's own reference, only a near copy of some length identifies its source.
+const MIN_COPIED_FRACTION = 0.8;
+const MIN_COPIED_TOKEN_COUNT = 4;
+
 // A further sentence must add more than one term, since a single term is often a coincidence.
 const SENTENCE_PENALTY = 1.25;
 
@@ -34,11 +38,13 @@ function listSentences(passage) {
 /**
  * Finds the consecutive sentences of `passage` that `text` restates.
  *
- * @returns {{quote: string, passage: object} | null} their wording and lines; null when the passage has no such sentences
+ * @returns {{quote: string, passage: object, isCopy: boolean} | null} their wording and lines, and whether they have nearly
+ *   all the terms and every number of `text`; null when the passage has no such sentences
  */
 export function findSupport(text, passage) {
   const terms = [...listTerms(text)];
-  const tokens = [...terms, ...new Set(listNumbers(text))];
+  const numbers = [...new Set(listNumbers(text))];
+  const tokens = [...terms, ...numbers];
   const sentences = listSentences(passage);
   const listShared = (candidates, span) =>
     candidates.filter(token =>
@@ -56,9 +62,9 @@ export function findSupport(text, passage) {
   const ownTerms = terms.filter(
     term => sharedTerms.includes(term) || !titleTerms.has(term),
   );
+  const sharedTokenCount = listShared(tokens, bestSpan).length;
   const isSupported =
-    listShared(tokens, bestSpan).length >=
-      Math.min(2, Math.max(1, tokens.length)) &&
+    sharedTokenCount >= Math.min(2, Math.max(1, tokens.length)) &&
     sharedTerms.length >= ownTerms.length * MIN_SHARED_TERM_FRACTION;
   return isSupported
     ? {
@@ -68,6 +74,12 @@ export function findSupport(text, passage) {
           bestSpan[0].firstLineIndex,
           bestSpan.at(-1).lastLineIndex + 1,
         ),
+        isCopy:
+          sharedTokenCount >=
+            Math.max(
+              MIN_COPIED_TOKEN_COUNT,
+              tokens.length * MIN_COPIED_FRACTION,
+            ) && listShared(numbers, bestSpan).length === numbers.length,
       }
     : null;
 }

@@ -87,6 +87,22 @@ function verifyWarning(item, valueCheck) {
     : [verifyItem(item, valueCheck)];
 }
 
+/**
+ * Gives an item without a reference the passage that it copies, since small models leave every reference null.
+ * Text that several pages share gets none: it could bring in the warnings of another procedure.
+ */
+function addCopiedPassage(item, passages) {
+  if (item.passage) {
+    return item;
+  }
+  const sources = passages.filter(
+    passage => findSupport(item.text, passage)?.isCopy,
+  );
+  return sources.every(source => source.page === sources[0].page)
+    ? { ...item, passage: sources[0] }
+    : item;
+}
+
 function verifyTool(tool, passages, valueCheck) {
   const text = removeMarkers(tool);
   const { unverifiedValues } = valueCheck.checkText(text, passages, {
@@ -111,7 +127,8 @@ export function verifyPlan(output, passages, valueCheck) {
           .replace(LIST_MARKER_PATTERN, ''),
         passage: passages[passage - 1],
       }))
-      .filter(item => /\p{L}/u.test(item.text));
+      .filter(item => /\p{L}/u.test(item.text))
+      .map(item => addCopiedPassage(item, passages));
 
   const stepItems = resolveItems(output.steps);
   if (stepItems.length === 0) {

@@ -109,6 +109,32 @@ for (const [text, passage] of [
   });
 }
 
+it('finds the passage of a copied step that has no reference', () => {
+  const text = 'Tighten the flange bolts in a cross pattern to 35 Nm.';
+  const output = { steps: [{ text, passage: null }] };
+  const { steps, warnings } = verifyOutput(output);
+  assert.deepEqual([steps[0].text, steps[0].manualRef.page], [text, 20]);
+  assert.match(warnings.at(-1).text, /Hot liquid can scald/);
+
+  const otherProcedure = buildPassage(31, 'Replacing the casing', [text]);
+  assert.equal(
+    verifyOutput(output, [...PASSAGES, otherProcedure]).steps[0].manualRef,
+    null,
+  );
+});
+
+for (const text of [
+  'Tighten the flange bolts in a cross pattern to 53 Nm.',
+  'Tighten the motor bolts to 35 Nm.',
+]) {
+  it(`finds no passage for "${text}"`, () => {
+    assert.deepEqual(verifyStep(text, null), {
+      text: text.replace(/\d+ Nm/, '[look up this value]'),
+      manualRef: null,
+    });
+  });
+}
+
 it('removes unverified values from unsupported steps, warnings and tools', () => {
   const { warnings, tools, steps } = verifyOutput({
     warnings: [{ text: 'Keep clear above 12 bar.', passage: 1 }],
