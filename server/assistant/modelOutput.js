@@ -5,8 +5,9 @@ const BLOCK_START_PATTERN = /^(?:\d+[.)] |[-*#])/;
 const LINE_WRAP_PATTERN = /(?<=\S) ?\n(?=[a-z]{2})/g;
 const LEADING_MARKERS_PATTERN = /^(\s*)((?:\[\d{1,2}\])+):?\s*(\S[^]*)$/;
 
-// A small model may continue after its reply with a second one of another kind.
-const DECLARATION_PATTERN = /^[\s*]*(?:ANSWER|NOT_COVERED|CLARIFICATION)\b/;
+// A small model may continue after its reply with a second one of another kind, or with the tags of its prompt.
+const OVERRUN_PATTERN =
+  /^[\s*]*(?:ANSWER|NOT_COVERED|CLARIFICATION)\b|^\s*<\/?[a-z_]+>/;
 
 /** Moves a leading marker to the end, and separates a first sentence from text that is already released. */
 function normalizeSentence(rawSentence) {
@@ -33,18 +34,14 @@ export async function* readModelOutput(chunks) {
       remainder + (chunk.text ?? '').replaceAll('\r', ''),
     );
     for (const sentence of result.sentences) {
-      if (DECLARATION_PATTERN.test(sentence)) {
+      if (OVERRUN_PATTERN.test(sentence)) {
         return;
       }
       yield normalizeSentence(sentence);
     }
     remainder = result.remainder;
   }
-  if (
-    remainder.trim() &&
-    !isTruncated &&
-    !DECLARATION_PATTERN.test(remainder)
-  ) {
+  if (remainder.trim() && !isTruncated && !OVERRUN_PATTERN.test(remainder)) {
     yield normalizeSentence(remainder.trimEnd());
   }
 }

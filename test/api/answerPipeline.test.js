@@ -232,6 +232,13 @@ it('reads a marker that precedes its sentence, and stops at a second declaration
   assert.equal(reply.text, 'The gap is 1/8 inch. [1]\nCheck the filter. [2]');
 });
 
+it('stops where the model goes on to imitate its prompt', async () => {
+  for (const overrun of ['</manual>', '<question>\nIs the filter dirty?']) {
+    const reply = await generateReply([`Check the filter [1].\n${overrun}`]);
+    assert.equal(reply.text, 'Check the filter [1].');
+  }
+});
+
 it('treats a clarification without a question as not covered', async () => {
   const reply = await generateReply(['CLARIFICATION\nAsk the maker.']);
   assert.equal(reply.kind, 'not_covered');
