@@ -55,6 +55,7 @@ test('guides from frames, answers aloud, pauses and saves a snapshot', async ({
   await getButton(page, 'Pause').click();
   await expectPhase(page, 'Paused');
   await expectOpenDevices(page, []);
+  await inspectScreen(page, 'live-paused');
   const pausedFrameCount = frames.length;
   await getButton(page, 'Resume').click();
   await expectOpenDevices(page, ['audio', 'video']);
@@ -84,6 +85,7 @@ test('shows only captions with voice off, and ends at the time limit', async ({
   await expectText(page, 'Live sessions end after 10 minutes.');
   await expectOpenDevices(page, []);
   await inspectScreen(page, 'live-ended');
+  expect(await page.evaluate(() => globalThis.playedDurationsMs)).toEqual([]);
 
   await getButton(page, 'Stop').click();
   await expect(page.getByTestId('reply')).toHaveCount(1);

@@ -24,6 +24,16 @@ function recordMediaTracks() {
   };
 }
 
+function recordPlayedAudio() {
+  const { prototype } = AudioBufferSourceNode;
+  const { start } = prototype;
+  globalThis.playedDurationsMs = [];
+  prototype.start = function startAndRecord() {
+    globalThis.playedDurationsMs.push(Math.round(this.buffer.duration * 1000));
+    start.call(this);
+  };
+}
+
 /** The microphone repeats a spoken question beside a fan, and the camera shows a control panel. */
 export const test = baseTest.extend({
   launchOptions: [
@@ -58,6 +68,7 @@ export const test = baseTest.extend({
   jobId: [
     async ({ backend, page }, provide) => {
       await page.addInitScript(recordMediaTracks);
+      await page.addInitScript(recordPlayedAudio);
       await seedManual(backend.admin);
       await provide(await createUnitJob(backend.technician));
     },
@@ -82,6 +93,22 @@ export const expectOpenDevices = (page, kinds) =>
       ),
     )
     .toEqual(kinds);
+
+// The fake speech lasts a multiple of 100 ms, so no sentence has one of these durations.
+const CUE_NAMES_BY_DURATION_MS = {
+  160: 'thinking',
+  320: 'reconnected',
+  480: 'disconnected',
+};
+
+export const expectAudioCue = (page, name) =>
+  expect
+    .poll(async () =>
+      (await page.evaluate(() => globalThis.playedDurationsMs)).map(
+        durationMs => CUE_NAMES_BY_DURATION_MS[durationMs],
+      ),
+    )
+    .toContain(name);
 
 export const setAppVisibility = (page, visibilityState) =>
   page.evaluate(value => {

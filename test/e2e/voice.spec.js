@@ -1,11 +1,15 @@
 import { FAKE_TRANSCRIPT } from '../../dev/server/fakeAi/voiceReplies.js';
 import { encodeWav } from '../../server/realtime/audio/wav.js';
 import { joinSignals, SPOKEN_QUESTION } from '../support/audioSignals.js';
-import { createWrittenPlan } from '../support/voiceScenarios.js';
+import {
+  createWrittenPlan,
+  stallUntilAborted,
+} from '../support/voiceScenarios.js';
 import { expect, getButton, getField, getVisibleText } from './fixtures.js';
 import { inspectScreen } from './inspectScreen.js';
 import { openJobTab } from './jobSteps.js';
 import {
+  expectAudioCue,
   expectOpenDevices,
   expectPhase,
   setAppVisibility,
@@ -70,6 +74,29 @@ test('converses without a touch, through an interruption and a dropped link', as
   expect((await backend.technician.get(`/jobs/${jobId}`)).status).toBe(
     'diagnosing',
   );
+});
+
+test('sounds a cue while it thinks, and when the link drops and returns', async ({
+  page,
+  tablet,
+  backend,
+}) => {
+  const { aiProvider } = backend.services;
+  aiProvider.transcribeAudio = stallUntilAborted;
+  await tablet.signIn();
+  await tablet.openJob();
+  await getButton(page, 'Voice mode').click();
+  await expectPhase(page, 'Thinking');
+  await expectAudioCue(page, 'thinking');
+  await inspectScreen(page, 'voice-thinking');
+
+  await tablet.setNetwork('offline');
+  await expectPhase(page, 'Needs connection');
+  await expectAudioCue(page, 'disconnected');
+  await inspectScreen(page, 'voice-reconnecting');
+  await tablet.setNetwork('online');
+  await expectPhase(page, 'Thinking');
+  await expectAudioCue(page, 'reconnected');
 });
 
 test('reads an acknowledged repair plan and ticks a step on "done"', async ({

@@ -10,6 +10,7 @@ import {
 } from '@sightglass/domain/realtime/protocol';
 import { nanoid } from 'nanoid';
 import { createRetryLoop } from '../../sync/retryLoop.js';
+import { createPhaseAnnouncer } from './audioCues.js';
 import { openRealtimeSocket } from './realtimeSocket.js';
 import { createSpeechQueue } from './speechQueue.js';
 
@@ -58,6 +59,7 @@ export function createRealtimeSession({
   const connectionLoop = createRetryLoop(runConnection, {
     maxRetryDelayMs: MAX_RECONNECT_DELAY_MS,
   });
+  const announcePhase = createPhaseAnnouncer(audioPlayer);
   let state = INITIAL_SESSION_STATE;
   let socket = null;
   let turn = null;
@@ -67,6 +69,9 @@ export function createRealtimeSession({
   const isPhase = (...phases) => phases.includes(state.phase);
 
   function updateState(changes) {
+    if (changes.phase && !startFields.isMuted) {
+      announcePhase(state.phase, changes.phase);
+    }
     state = { ...state, ...changes };
     onState(state);
   }
