@@ -12,7 +12,6 @@ import { createValueCheck } from './valueCheck/valueCheck.js';
 
 const PHOTO_ONLY_QUESTION =
   'What does this show, and what should I check next?';
-const SPOKEN_CHANNELS = ['voice', 'live'];
 
 /** The answer pipeline of text, photo, voice and live turns. Generating a reply stores nothing. */
 export function createAssistantService(services) {
@@ -42,13 +41,14 @@ export function createAssistantService(services) {
 
   /**
    * Yields, in order:
-   * - `{type: 'passages', items}`: the pages that the model reads, as Citations
+   * - `{type: 'passages', items}`: the pages that the model may read, as Citations
    * - `{type: 'delta', text, citations, grounded}` per checked sentence
    * - `{type: 'reply', reply}`: the argument for `storeReply`
    *
    * @param {{jobId, equipmentId, channel, text, photoIds}} question a stored Message, or these fields of a future one
    * @param {Buffer[]} [frames] JPEG camera frames, which are read like attached photos
    * @param {string} [topic] the repair step being worked on; it guides retrieval and the model, but verifies no value
+   * @param {boolean} [isRealtime] starts with a shortlist of the passages when the chat server is slow
    * @param {() => void} [onProgress] called for each chunk of model output, released or not
    */
   async function* generateReply({
@@ -56,6 +56,7 @@ export function createAssistantService(services) {
     question,
     frames = [],
     topic,
+    isRealtime = false,
     onProgress,
     signal,
   }) {
@@ -131,7 +132,7 @@ export function createAssistantService(services) {
     const reply = yield* composeReply({
       streamAnswer,
       passages: request.passages,
-      shortlist: SPOKEN_CHANNELS.includes(question.channel)
+      shortlist: isRealtime
         ? passageShortlist.selectPassages(request.passages)
         : request.passages,
       valueCheck,

@@ -10,13 +10,10 @@ const SAMPLE_COUNT = 8;
 
 // A page this far below the best one is 4.5 times less likely to hold the answer.
 const MAX_SCORE_GAP = 1.5;
-const MAX_LIKELY_COUNT = 3;
 
 /** Returns the leading `passages` that retrieval scores nearly as high as the best one. */
 export const listLikelyPassages = passages =>
-  passages
-    .slice(0, MAX_LIKELY_COUNT)
-    .filter(({ score }) => passages[0].score - score <= MAX_SCORE_GAP);
+  passages.filter(({ score }) => passages[0].score - score <= MAX_SCORE_GAP);
 
 /** Limits the passages of a spoken reply by how fast the chat server has read recent prompts. */
 export function createPassageShortlist() {

@@ -1,10 +1,27 @@
 import { listCitedNumbers, removeMarkers } from './citations.js';
+import { findRestatedSpan } from './findRestatedSpan.js';
+import { splitSentences } from './splitSentences.js';
 
 const LABEL_PATTERN = /^\s*(?:#+ .*|\*\*[^*.!\d]+\*\*|.*:\**)$/;
 
+// A model that has cited nothing by then is not going to, and may run on to its token limit.
+const MAX_UNCITED_SENTENCE_COUNT = 4;
+
+function copiesPassage(sentence, { text, sectionTitle }) {
+  const { sentences, remainder } = splitSentences(text);
+  return findRestatedSpan(
+    sentence.replace(/^\s*\d+[.)] /, ''),
+    [...sentences, remainder].map(passageSentence => ({
+      text: passageSentence,
+    })),
+    sectionTitle,
+  )?.isCopy;
+}
+
 /**
  * Decides which sentences of a grounded answer may be released. A sentence without a marker is held while the reply
- * cites nothing, while it is only a label, or until a later sentence cites the passage that states its values.
+ * cites nothing, while it is only a label, or until a later sentence cites the passage that states its values. One that
+ * copies a passage gets that passage's marker instead.
  * Both methods return `{released: string[]}` or `{rejection: {rejectedText, unverifiedValues, passage}}`, where
  * `passage` is the cited passage if the rejected text is about it.
  */
@@ -32,6 +49,43 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
     rejection: { rejectedText: text.trim(), unverifiedValues: [] },
   });
 
+  const findCitingRejection = (sentence, citedPassages) =>
+    findRejection(
+      heldSentences,
+      [...citedPassages, ...draft.citedPassages],
+      false,
+    ) ?? findRejection([sentence], citedPassages, true);
+
+  const releaseThrough = sentence => ({
+    released: [...heldSentences.splice(0), sentence],
+  });
+
+  function addUnmarkedSentence(sentence) {
+    if (!LABEL_PATTERN.test(sentence)) {
+      if (
+        !draft.isEmpty() &&
+        !findRejection([...heldSentences, sentence], draft.citedPassages, false)
+      ) {
+        return releaseThrough(sentence);
+      }
+      const copiedIndex = passages.findIndex(
+        passage =>
+          copiesPassage(sentence, passage) &&
+          !findCitingRejection(sentence, [passage]),
+      );
+      if (copiedIndex >= 0) {
+        return releaseThrough(`${sentence} [${copiedIndex + 1}]`);
+      }
+    }
+    heldSentences.push(sentence);
+    const uncitedCount = heldSentences.filter(
+      held => !LABEL_PATTERN.test(held),
+    ).length;
+    return draft.isEmpty() && uncitedCount >= MAX_UNCITED_SENTENCE_COUNT
+      ? rejectAsUncited(heldSentences[0])
+      : { released: [] };
+  }
+
   return {
     addSentence(sentence) {
       const citedPassages = listCitedNumbers(sentence).map(
@@ -41,12 +95,7 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
         return rejectAsUncited(sentence);
       }
       if (citedPassages.length === 0) {
-        heldSentences.push(sentence);
-        const isHeld =
-          draft.isEmpty() ||
-          LABEL_PATTERN.test(sentence) ||
-          findRejection(heldSentences, draft.citedPassages, false);
-        return { released: isHeld ? [] : heldSentences.splice(0) };
+        return addUnmarkedSentence(sentence);
       }
       if (
         draft.isEmpty() &&
@@ -54,15 +103,8 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
       ) {
         return { released: [] };
       }
-      const rejection =
-        findRejection(
-          heldSentences,
-          [...citedPassages, ...draft.citedPassages],
-          false,
-        ) ?? findRejection([sentence], citedPassages, true);
-      return rejection
-        ? { rejection }
-        : { released: [...heldSentences.splice(0), sentence] };
+      const rejection = findCitingRejection(sentence, citedPassages);
+      return rejection ? { rejection } : releaseThrough(sentence);
     },
 
     /** Call at the end of the model's output. A label that nothing followed is dropped. */

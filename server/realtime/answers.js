@@ -41,6 +41,7 @@ async function streamReply(session, turn, question) {
       ...session.getQuestionContext(),
       question,
       user,
+      isRealtime: true,
       signal,
     })) {
       signal.throwIfAborted();

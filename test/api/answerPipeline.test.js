@@ -44,7 +44,7 @@ async function generateReply(
   {
     unit,
     text = 'no heat',
-    channel = 'text',
+    isRealtime,
     frames,
     passages = PASSAGES,
     config,
@@ -65,12 +65,13 @@ async function generateReply(
   });
   const { id: equipmentId, jobId } =
     unit ?? (await createEquipment(technician, await createJob(technician)));
-  const question = { jobId, equipmentId, channel, text };
+  const question = { jobId, equipmentId, channel: 'text', text };
   const events = [];
   for await (const event of assistant.generateReply({
     user: technician.user,
     question,
     frames,
+    isRealtime,
   })) {
     events.push(event);
   }
@@ -115,6 +116,28 @@ it('accepts a value whose passage a later sentence cites', async () => {
   assert.equal(mock.requests.length, 1);
 });
 
+it('cites the passage that a sentence without a marker copies', async () => {
+  const reply = await generateReply([
+    'ANSWER\nDo this:\n1. Set the manifold pressure to 3.5 in. w.c.',
+  ]);
+  assert.deepEqual(
+    [reply.text, reply.pages, mock.requests.length],
+    ['Do this:\n1. Set the manifold pressure to 3.5 in. w.c. [1]', [12], 1],
+  );
+});
+
+it('regenerates without waiting for the end of an answer that cites nothing', async () => {
+  const reply = await generateReply([
+    respondWithEvents(
+      [buildContentChunk(`ANSWER\n${'Call the office. '.repeat(5)}`)],
+      { isStalling: true },
+    ),
+    'Check the filter [1].',
+  ]);
+  assert.equal(reply.text, 'Check the filter [1].');
+  await mock.requests[0].closed;
+});
+
 it('regenerates once from the sentence with an altered value', async () => {
   const reply = await generateReply([
     'ANSWER\nCheck the filter [1]. Set the manifold to 5.3 in. w.c. [2]. Done.',
@@ -140,6 +163,10 @@ it('quotes the cited passage as plain text after a second altered value', async 
 
 for (const [name, output] of Object.entries({
   'cites nothing': 'ANSWER\nCheck the filter.',
+  'copies a passage without a marker, but alters its value':
+    'Set the manifold pressure to 5.3 in. w.c. and use a digital manometer.',
+  'copies a passage without a marker, but reverses it':
+    'A dirty filter closes the limit switch at 180°F.',
   'cites a passage that does not exist': 'Check the filter [9].',
   'cites an unrelated passage': 'Replace the reversing valve [3].',
   "cites one page for another page's value": 'The gap is 1/8 in. [1]',
@@ -209,7 +236,7 @@ for (const [name, outputs, expectedCounts, expectedPages] of [
   ],
 ]) {
   it(`a spoken reply ${name}`, async () => {
-    const { pages } = await generateReply(outputs, { channel: 'voice' });
+    const { pages } = await generateReply(outputs, { isRealtime: true });
     assert.deepEqual(
       [listPromptPassageCounts(), pages],
       [expectedCounts, expectedPages],

@@ -10,7 +10,7 @@ for (const [scores, expectedCount] of [
   [[], 0],
   [[12, 8, 7], 1],
   [[12, 11, 7], 2],
-  [[5, 5, 5, 5, 5], 3],
+  [[5, 5, 5, 5, 5], 5],
 ]) {
   it(`keeps ${expectedCount} likely passages of the scores [${scores}]`, () => {
     const passages = buildPassages(scores);

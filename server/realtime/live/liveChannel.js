@@ -73,6 +73,7 @@ export function openLiveChannel(baseSession) {
         user,
         question: { ...messageFields, text: '' },
         frames,
+        isRealtime: true,
         signal: turn.signal,
       })) {
         if (reply) {
