@@ -34,6 +34,10 @@ const SPOKEN_TEXT_BY_MARKDOWN = {
   'It shows "31".': 'It shows 31.',
   '> 1\\. Test the low\n> pressure switch at\n> 50 psi.\n> \\> 5 A is high [1]':
     'Test the low pressure switch at 50 P S I.|more than 5 amps is high',
+  '> Tighten the accu-\n> mulator to 25 ft-\n> lb or 35 in-\n> lbs.':
+    'Tighten the accumulator to 25 foot pounds or 35 inch pounds.',
+  '> Charge R-\n> 410A to 118-\n> 135 psi.':
+    'Charge R 4 10 A, to 118 to 135 P S I.',
 };
 
 test('text is rewritten for the ear', () => {

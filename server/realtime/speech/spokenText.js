@@ -19,7 +19,8 @@ const applyReplacements = (text, replacements) =>
   );
 
 const MARKDOWN_REPLACEMENTS = [
-  // A quotation keeps the line breaks of the PDF, which also fall inside sentences.
+  // A quotation keeps the line breaks of the PDF, which also fall inside words, ranges, codes and sentences.
+  [/(?<=\p{Ll})-\n> (?=\p{Ll})|(?<=[\p{L}\d][-–])\n> (?=\d+(?![\d\\]))/gu, ''],
   [
     /\n> (?=\p{Ll})|(?<=[\p{Ll},])\n> (?=\d+(?![\d\\]))|(?<=\d)\n> (?=[A-Z°µμΩ%]{1,4}(?![\p{L}\d]))/gu,
     ' ',
