@@ -98,6 +98,38 @@ describeValueCases('columns with opposite names', {
   ],
 });
 
+describeValueCases('parts with opposite names', {
+  text: 'E1 1 flash High-pressure switch open Clean the condenser coil and check the fan. The\nswitch opens at 610 psig.\nThe indoor fan motor draws 2.4 A.\nLiquid line 3/8 in.\nThe inlet and outlet valves take 30 N·m.\nSupply air sensor\nReturn air sensor\nBoth sensors measure 10 kΩ.',
+  accepted: [
+    'The high-pressure switch opens at 610 psig.',
+    'Low airflow makes the switch open at 610 psig.',
+    'Unlike the low-pressure switch the high-pressure switch opens at 610 psig.',
+    'Expect the indoor fan to draw 2.4 A.',
+    'The inlet valve takes 30 N·m.',
+    'The supply air sensor measures 10 kΩ.',
+  ],
+  rejected: [
+    'The likely cause is a low refrigerant charge that opens the low-pressure switch at 610 psig.',
+    'A leak that trips the low pressure switch is shown as E1.',
+    'With clean blades, expect the outdoor fan to pull roughly 2.4 A.',
+    'Braze in a new vapor line of 3/8 in. copper.',
+  ],
+});
+
+describeValueCases('a quantity in the unit of another', {
+  text: 'Temperature rise 35 to 65 °F\nSensor 10 kΩ at 77 °F\nDraft 0.5 in.\nOverload 150%\nCoil 24 V',
+  accepted: [
+    'The resistance at 77 °F is 10 kΩ.',
+    'The sensor resistance should be 10k.',
+    'The draft pressure is 0.5 in.',
+    'The overload current is 150%.',
+  ],
+  rejected: [
+    'The suction pressure should be 35 to 65 °F.',
+    'Expect a coil current of about 24 V.',
+  ],
+});
+
 describeValueCases('ranges, tolerances and conversions', {
   text: 'Purge for 4 to 7 minutes. The timer ends at 25 minutes.\nStage A 80 psi (5.5 bar) ±4 psi\nStage B 145 psi (10 bar) ±9 psi',
   accepted: [

@@ -1,18 +1,12 @@
+import { OPPOSITE_NAMES } from './oppositeNames.js';
+
 const MAX_ROW_DISTANCE = 3;
 const SENTENCE_END_PATTERN = /[a-z]{4}[.!?](?: |$)/;
 const WRAPPED_CELL_PATTERN = /^ ?\(?-?[\d.,]+[^\d\n]{0,12}$/;
 
-const COLUMN_PAIRS = [
-  ['(?<!\\d )min|minimum|at least', 'max(?:imum)?|at most'],
-  ['high', 'low'],
-  ['cool(?:ing)?', 'heat(?:ing)?(?! pump| exchanger)'],
-  ['opens?', 'closes?'],
-  ['cuts?[ -]?in', 'cuts?[ -]?out'],
-  ['natural', 'propane|lpg?'],
-  ['inlet|suction', 'outlet|discharge'],
-  ['indoor', 'outdoor'],
-  ['new', 'used'],
-].map(pair => pair.map(words => new RegExp(`\\b(?:${words})\\b`, 'gi')));
+const COLUMN_PAIRS = OPPOSITE_NAMES.map(pair =>
+  pair.map(words => new RegExp(`\\b(?:${words})\\b`, 'gi')),
+);
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 

@@ -26,6 +26,7 @@ import {
 import { parseSource } from './parseSource.js';
 import { splitPhrases } from './splitPhrases.js';
 import { isInOtherColumn } from './tableColumns.js';
+import { hasOppositeName, hasWrongDimension } from './valueNames.js';
 import { isMispaired, listPairs } from './valuePairs.js';
 
 const MAX_DIFFERENCE_READINGS = 12;
@@ -58,6 +59,8 @@ function isStatedByPages(sentence, claim, pages) {
       pages.flatMap(page => page.values),
     ) &&
     !isFromOtherRow(phrase, claim, pages) &&
+    !hasWrongDimension(sentence, claim) &&
+    !hasOppositeName(phrase, claim, pages) &&
     !isMispaired(sentence, claim, pages) &&
     !isMisattributed(sentence, claim, pages)
   );
