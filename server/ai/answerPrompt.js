@@ -38,23 +38,26 @@ const STYLE_BY_CHANNEL = {
   live: 'The technician is pointing a camera at the unit. Write at most two short, plain sentences on what to do next.',
 };
 
-// Small models follow the reply format only when they have seen it. The value check rejects any value copied from here.
-// They also favour the kind of the last example, so that is the most common kind.
-const EXAMPLES = [
+// Small models follow the reply format only when they have seen it, and favour the kind of the last example. They also
+// copy examples into real replies, so every citable sentence has a value that the value check rejects.
+export const EXAMPLES = [
   {
-    passages: ['Clean the intake filter monthly.', 'Replace a cracked belt.'],
+    passages: [
+      'Clean the intake filter every 170 hours.',
+      'Replace the belt after 2300 hours.',
+    ],
     question: 'what oil does it take',
     reply:
       'NOT_COVERED\nLook for an oil label on the unit or ask the manufacturer.',
   },
   {
     passages: [
-      'Drain the tank weekly.',
-      'Knocking is caused by a loose flywheel. Tighten its bolt to 33 ft-lb.',
+      'Drain the tank every 11 days.',
+      'Knocking is caused by flywheel play over 0.7 mm. Tighten its bolt to 33 ft-lb.',
     ],
     question: 'it knocks when running',
     reply:
-      'ANSWER\nThe likely cause is a loose flywheel [2]. Tighten its bolt to 33 ft-lb [2].',
+      'ANSWER\nThe likely cause is flywheel play over 0.7 mm [2]. Tighten its bolt to 33 ft-lb [2].',
   },
 ];
 
