@@ -21,6 +21,8 @@ const PLACEHOLDER_RANGE_PATTERN =
 
 const MAX_QUOTE_LENGTH = 500;
 const MAX_SECTION_WARNINGS = 5;
+// A shorter cycle can be the procedure itself, such as evacuating, purging and evacuating again.
+const MIN_LOOP_STEP_COUNT = 4;
 
 const escapePattern = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -45,6 +47,18 @@ const removeDuplicates = (items, getText) =>
         other => getText(other).toLowerCase() === getText(item).toLowerCase(),
       ),
   );
+
+/** Returns the first pass of a plan that the model generated twice or more. Any other repetition is kept. */
+function removeGenerationLoop(items) {
+  const texts = items.map(item => item.text.toLowerCase());
+  const period = texts.findIndex(
+    (_, candidate) =>
+      candidate >= MIN_LOOP_STEP_COUNT &&
+      candidate <= texts.length / 2 &&
+      texts.every((text, index) => text === texts[index % candidate]),
+  );
+  return period === -1 ? items : items.slice(0, period);
+}
 
 const quoteWarning = warning => ({
   text: formatWarning(warning),
@@ -130,7 +144,7 @@ export function verifyPlan(output, passages, valueCheck) {
       .filter(item => /\p{L}/u.test(item.text))
       .map(item => addCopiedPassage(item, passages));
 
-  const stepItems = resolveItems(output.steps);
+  const stepItems = removeGenerationLoop(resolveItems(output.steps));
   if (stepItems.length === 0) {
     throw createAssistantUnavailableError(
       new Error('Model returned a plan without steps'),

@@ -65,6 +65,38 @@ const verifyOutput = (output, passages = PASSAGES) =>
 const verifyStep = (text, passage) =>
   verifyOutput({ steps: [{ text, passage }] }).steps[0];
 
+const verifyStepTexts = texts =>
+  verifyOutput({
+    steps: texts.map(text => ({ text, passage: null })),
+  }).steps.map(step => step.text);
+
+const SEAL_STEPS = [
+  'Switch off the pump.',
+  'Remove the seal.',
+  'Fit the new seal.',
+  'Start the pump.',
+];
+
+it('keeps one pass of a plan that the model repeats', () => {
+  for (const repeatedSteps of [SEAL_STEPS, [...SEAL_STEPS, SEAL_STEPS[0]]]) {
+    assert.deepEqual(
+      verifyStepTexts([...SEAL_STEPS, ...repeatedSteps]),
+      SEAL_STEPS,
+    );
+  }
+});
+
+it('keeps the steps that a procedure repeats', () => {
+  const cycle = ['Evacuate the lines.', 'Fill with nitrogen.', 'Wait.'];
+  for (const steps of [
+    [...SEAL_STEPS, SEAL_STEPS[0]],
+    [...SEAL_STEPS, ...SEAL_STEPS, 'Check both seals for leaks.'],
+    [...cycle, ...cycle, cycle[0]],
+  ]) {
+    assert.deepEqual(verifyStepTexts(steps), steps);
+  }
+});
+
 it('highlights only the lines that a reworded step rests on', () => {
   const { text, manualRef } = verifyStep(
     '4. Tighten flange bolts to 35 Nm, crosswise [1].',
