@@ -8,7 +8,8 @@ export function searchManual(index, { query, previousQueries, limit }) {
     index,
     resolveFollowUp(query, previousQueries),
   );
-  return pages
-    .slice(0, limit)
-    .map(({ page }) => buildPassage(index, page, scores));
+  return pages.slice(0, limit).map(({ page, score }) => ({
+    ...buildPassage(index, page, scores),
+    score,
+  }));
 }
