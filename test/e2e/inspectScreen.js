@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
@@ -62,6 +63,7 @@ async function saveContactSheet(page, outputPath, schemes) {
 export async function inspectScreen(page, name) {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
   if (outputDirectory) {
+    await fs.mkdir(outputDirectory, { recursive: true });
     const viewport = page.viewportSize();
     await saveContactSheet(
       page,
