@@ -73,6 +73,7 @@ export async function openSocket(baseUrl, channel, { timeoutMs } = {}) {
       records: listField('record', 'record'),
       sentences: listField('speech', 'text'),
       wavs: listField('wav', 'wav'),
+      firstAudioTime: listField('wav', 'receiveTime')[0],
       stepOrder: listField('step', 'order')[0],
     };
   }
