@@ -116,6 +116,31 @@ describeValueCases('parts with opposite names', {
   ],
 });
 
+describeValueCases('the direction of a limit', {
+  text: 'Replace the capacitor if it bulges or reads more than 6% below\nits rating.\nMeasure R to C: at least 20 V.\nThe oil temperature must not exceed 95 °C.\nIf the insulation resistance is above 2 MΩ, the motor is good.\nRestricted valve: superheat is above 25 °F.',
+  accepted: [
+    'If it is more than 6% below its rating, replace it.',
+    'Fit a new one when the meter shows over 6% under the label.',
+    'The capacitor should be less than 6% below its rating.',
+    'With the meter on it, if it is less than 6% off the label, it is fine.',
+    'If R to C is below 20 V, look at the transformer.',
+    'R to C should be no less than 20 V.',
+    'Keep the oil below 95 °C.',
+    'If the oil is above 95 °C, stop the machine.',
+    'If the insulation resistance is below 2 MΩ, dry out and rewind the stator windings.',
+    'Once the repair is finished, superheat should be below 25 °F.',
+  ],
+  rejected: [
+    'If it is less than 6% below its rating, replace it.',
+    'Fit a new one when the meter shows more than 6% above the label.',
+    'Fit a new one if the meter does not show more than 6% below the label.',
+    'The transformer output should stay under 20 V.',
+    'The transformer must deliver no more than 20 V.',
+    'Make sure that the sump stays above 95 °C while running.',
+    'When the megger shows less than 2 MΩ, the windings are fine.',
+  ],
+});
+
 describeValueCases('a quantity in the unit of another', {
   text: 'Temperature rise 35 to 65 °F\nSensor 10 kΩ at 77 °F\nDraft 0.5 in.\nOverload 150%\nCoil 24 V',
   accepted: [

@@ -26,6 +26,7 @@ import {
 import { parseSource } from './parseSource.js';
 import { splitPhrases } from './splitPhrases.js';
 import { isInOtherColumn } from './tableColumns.js';
+import { hasReversedBound } from './valueBounds.js';
 import { hasOppositeName, hasWrongDimension } from './valueNames.js';
 import { isMispaired, listPairs } from './valuePairs.js';
 
@@ -61,6 +62,7 @@ function isStatedByPages(sentence, claim, pages) {
     !isFromOtherRow(phrase, claim, pages) &&
     !hasWrongDimension(sentence, claim) &&
     !hasOppositeName(phrase, claim, pages) &&
+    !hasReversedBound(sentence, claim, pages) &&
     !isMispaired(sentence, claim, pages) &&
     !isMisattributed(sentence, claim, pages)
   );
