@@ -55,9 +55,18 @@ async function acquireClient(pool) {
   };
 }
 
+function createLoggedPool(logger, poolOptions) {
+  const pool = new pg.Pool(poolOptions);
+  const logConnectionError = error =>
+    logger.warn({ err: error }, 'PostgreSQL connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
 /** @param {object} [poolOptions] further options of pg.Pool */
-export function createPool(databaseUrl, logger, poolOptions) {
-  const pool = new pg.Pool({
+export const createPool = (databaseUrl, logger, poolOptions) =>
+  createLoggedPool(logger, {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
@@ -65,12 +74,10 @@ export function createPool(databaseUrl, logger, poolOptions) {
     types,
     ...poolOptions,
   });
-  const logConnectionError = error =>
-    logger.warn({ err: error }, 'PostgreSQL connection failed');
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
-  return pool;
-}
+
+/** Returns a pool for graphile-worker, which removes the error listener of its own pool before the connections are closed. */
+export const createQueuePool = (databaseUrl, logger) =>
+  createLoggedPool(logger, { connectionString: databaseUrl });
 
 /** Queries use camelCase names; timestamps are read as ISO 8601 strings. */
 export const createQueryBuilder = pool =>

@@ -9,7 +9,11 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../lifecycle/startup.js';
-import { connectDatabase, DatabaseUnavailableError } from './connection.js';
+import {
+  connectDatabase,
+  createQueuePool,
+  DatabaseUnavailableError,
+} from './connection.js';
 
 const provider = new FileMigrationProvider({
   fs,
@@ -81,7 +85,8 @@ export const migrateDatabase = (databaseUrl, logger) =>
   runWithDatabase(databaseUrl, logger, async database => {
     const pendingNames = await listPendingMigrations(database);
     // The task queue is first, so that a current application schema implies that the queue exists.
-    await runMigrations({ connectionString: databaseUrl });
+    const pgPool = createQueuePool(databaseUrl, logger);
+    await runMigrations({ pgPool }).finally(() => pgPool.end());
     const migrator = new Migrator({ db: database, provider });
     const { error } = await migrator.migrateToLatest();
     if (error) {

@@ -1,10 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { Logger, run } from 'graphile-worker';
+import { createQueuePool } from '../database/connection.js';
 import { startMaintenanceLoop } from './maintenanceLoop.js';
 
 /** Returns a graphile-worker pool that `start` starts again after it has shut itself down in a long database outage. */
 function createPool({ config, logger }, { concurrency, tasks }) {
   const events = new EventEmitter();
+  const pgPool = createQueuePool(config.databaseUrl, logger);
   let runner = null;
   const pool = {
     id: null,
@@ -13,7 +15,7 @@ function createPool({ config, logger }, { concurrency, tasks }) {
         return;
       }
       runner = await run({
-        connectionString: config.databaseUrl,
+        pgPool,
         concurrency,
         taskList: tasks,
         events,
@@ -31,7 +33,10 @@ function createPool({ config, logger }, { concurrency, tasks }) {
         logger.error({ err: error }, 'task pool stopped'),
       );
     },
-    stop: () => runner?.stop(),
+    async stop() {
+      await runner?.stop();
+      await pgPool.end();
+    },
   };
   events.on('pool:create', ({ workerPool }) => {
     pool.id = workerPool.id;
