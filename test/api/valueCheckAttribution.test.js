@@ -116,6 +116,31 @@ describeValueCases('parts with opposite names', {
   ],
 });
 
+for (const [name, separator] of [
+  ['one line', ' '],
+  ['a line break before each value', '\n'],
+]) {
+  describeValueCases(`prose with ${name}`, {
+    text: 'Short cycling is most often caused by a low refrigerant charge that opens the low-pressure switch at 50 psig. Connect gauges and confirm subcooling of 8 to 12 °F. If head pressure approaches 610 psig, clean the condenser coil. With a clean exchanger the return temperature settles near 70 °C. The boiler locks out on reaching 95 °C, and must be reset. The coil resistance of the gas valve is 40 ohms when cold. The igniter element should be 90 ohms when cold.'.replace(
+      / (?=\d)/g,
+      separator,
+    ),
+    accepted: [
+      'The likely cause is a low refrigerant charge that opens the low-pressure switch at 50 psig.',
+      'Clean the condenser coil if head pressure nears 610 psig.',
+      'The return temperature settles near 70 °C.',
+      'The igniter element should be 90 ohms.',
+    ],
+    rejected: [
+      'The likely cause is a low refrigerant charge that opens the low-pressure switch at 610 psig.',
+      'If head pressure approaches 50 psig, clean the condenser coil.',
+      'The return temperature settles near 95 °C.',
+      'The coil resistance of the gas valve is 90 ohms.',
+      'The igniter element should be 40 ohms.',
+    ],
+  });
+}
+
 describeValueCases('the direction of a limit', {
   text: 'Replace the capacitor if it bulges or reads more than 6% below\nits rating.\nMeasure R to C: at least 20 V.\nThe oil temperature must not exceed 95 °C.\nIf the insulation resistance is above 2 MΩ, the motor is good.\nRestricted valve: superheat is above 25 °F.',
   accepted: [

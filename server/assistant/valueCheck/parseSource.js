@@ -11,9 +11,19 @@ const UNIT_START_PATTERN = /(?<![\p{L}\d°])[\p{L}°%]/gu;
 const AMBIGUOUS_UNIT_PATTERN =
   /^(?:[a-z]|in|min|second|turns?|times|met(?:er|re)|foot|day|week|month|year)$/i;
 
-// A sentence continues in a line that starts in lower case or with a unit, and after a line that ends in a connector.
-const LINE_WRAP_PATTERN =
-  / ?\n ?(?=[a-z]{2}|(?:°[FC]|μ[AF]|V[AD]C|PSIG?|RPM|CFM)\b(?! ?[\d(-]))|(?<=,| (?:and|or|of|to|for|with|the|than|above|below|code)) ?\n ?(?=\w)(?!\d{1,2}[.)] )/g;
+const CONNECTORS =
+  'and|or|of|to|for|with|the|than|above|below|code|at|by|from|between|within|after|until|about|approximately|least|most|every|is|are|be|exceeds?|reach(?:es)?';
+
+// A sentence continues in a line that starts in lower case or with a unit, after a line that ends in a connector, and
+// from prose into a line that starts with the quantity that ends its clause.
+const LINE_WRAP_PATTERN = new RegExp(
+  [
+    ' ?\\n ?(?=[a-z]{2}|(?:°[FC]|μ[AF]|V[AD]C|PSIG?|RPM|CFM)\\b(?! ?[\\d(-]))',
+    `(?<=,| (?:${CONNECTORS})) ?\\n ?(?=\\w|-\\d)(?!\\d{1,2}[.)] )`,
+    '(?<=(?: [a-z-]+){3}) ?\\n ?(?=-?\\d+(?:[.,]\\d+)? ?(?!flash|blink|time)[A-Za-z°μΩ%]{1,7}[.,;](?! ?\\d))',
+  ].join('|'),
+  'g',
+);
 
 const ENTRY_PREFIX_PATTERN = /^ ?(?:(?:error|fault|alarm|status|code) ){0,2}$/i;
 const ENTRY_TITLE_PATTERN = /^[ :=[("-]{0,4}[A-Z\n]/;
