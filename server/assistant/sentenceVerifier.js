@@ -4,10 +4,10 @@ import { splitSentences } from './splitSentences.js';
 
 const LABEL_PATTERN = /^\s*(?:#+ .*|\*\*[^*.!\d]+\*\*|.*:\**)$/;
 
-// A model that has cited nothing by then is not going to, and may run on to its token limit.
+// An answer with this many sentences and no citation is rejected before the model reaches its token limit.
 const MAX_UNCITED_SENTENCE_COUNT = 4;
 
-function copiesPassage(sentence, { text, sectionTitle }) {
+function isPassageCopy(sentence, { text, sectionTitle }) {
   const { sentences, remainder } = splitSentences(text);
   return findRestatedSpan(
     sentence.replace(/^\s*\d+[.)] /, ''),
@@ -56,7 +56,7 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
       false,
     ) ?? findRejection([sentence], citedPassages, true);
 
-  const releaseThrough = sentence => ({
+  const releaseWithHeldSentences = sentence => ({
     released: [...heldSentences.splice(0), sentence],
   });
 
@@ -66,15 +66,15 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
         !draft.isEmpty() &&
         !findRejection([...heldSentences, sentence], draft.citedPassages, false)
       ) {
-        return releaseThrough(sentence);
+        return releaseWithHeldSentences(sentence);
       }
       const copiedIndex = passages.findIndex(
         passage =>
-          copiesPassage(sentence, passage) &&
+          isPassageCopy(sentence, passage) &&
           !findCitingRejection(sentence, [passage]),
       );
       if (copiedIndex >= 0) {
-        return releaseThrough(`${sentence} [${copiedIndex + 1}]`);
+        return releaseWithHeldSentences(`${sentence} [${copiedIndex + 1}]`);
       }
     }
     heldSentences.push(sentence);
@@ -104,7 +104,7 @@ export function createSentenceVerifier({ passages, valueCheck, draft }) {
         return { released: [] };
       }
       const rejection = findCitingRejection(sentence, citedPassages);
-      return rejection ? { rejection } : releaseThrough(sentence);
+      return rejection ? { rejection } : releaseWithHeldSentences(sentence);
     },
 
     /** Call at the end of the model's output. A label that nothing followed is dropped. */

@@ -215,7 +215,7 @@ describeValueCases('terminal and part numbers', {
   ],
 });
 
-it('compares a value with the rivals in every cited passage', () => {
+it('compares a value with the distractors in every cited passage', () => {
   const passages = [
     { text: 'The relief valve lifts at 90 psi.' },
     { text: 'Precharge the tank to 28 psi.' },

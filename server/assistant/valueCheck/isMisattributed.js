@@ -4,9 +4,9 @@ import { isSameKind, matchesValue } from './matchValues.js';
 const CONNECTOR_PATTERN = /^\W*(?:and|or|to|through|at)?\W*$/i;
 
 // The factors by which a phrase's weight falls with each step away from a value. A heading or a wrapped row can
-// support the claimed value from further away than it can support a rival.
+// support the claimed value from further away than it can support a distractor.
 const MATCH_DECAY = 0.9;
-const RIVAL_DECAY = 0.5;
+const DISTRACTOR_DECAY = 0.5;
 const SENTENCE_DECAY = 0.5;
 
 const TERM_WEIGHT = 1;
@@ -15,7 +15,7 @@ const VALUE_WEIGHT = 2;
 
 // One shared term is often a coincidence, unless it is in the title of an entry.
 const MIN_ENTRY_SCORE = TERM_WEIGHT;
-const MIN_RIVAL_SCORE = 1.25;
+const MIN_DISTRACTOR_SCORE = 1.25;
 const MIN_SCORE_MARGIN = 0.75;
 const MIN_SCORE_RATIO = 1.25;
 
@@ -79,7 +79,7 @@ const isAmbiguous = (phrase, claim) =>
     .slice(1)
     .some(value => !CONNECTOR_PATTERN.test(value.precedingText));
 
-/** Returns `{isMatch, minScore, features}` for each occurrence of `claim` on `page`, and for each of its rivals. */
+/** Returns `{isMatch, minScore, features}` for each occurrence of `claim` on `page`, and for each of its distractors. */
 function listCandidates(page, claim, selectors) {
   const [title] = addFeatures([{ terms: page.titleTerms, values: [] }], []);
   return listContexts(addFeatures(page.phrases, selectors), claim).map(
@@ -96,8 +96,11 @@ function listCandidates(page, claim, selectors) {
       };
       return {
         isMatch,
-        minScore: startsEntry ? MIN_ENTRY_SCORE : MIN_RIVAL_SCORE,
-        features: collectFeatures(context, isMatch ? MATCH_DECAY : RIVAL_DECAY),
+        minScore: startsEntry ? MIN_ENTRY_SCORE : MIN_DISTRACTOR_SCORE,
+        features: collectFeatures(
+          context,
+          isMatch ? MATCH_DECAY : DISTRACTOR_DECAY,
+        ),
       };
     },
   );
@@ -105,7 +108,7 @@ function listCandidates(page, claim, selectors) {
 
 /**
  * True when `claim` is on `pages` but under another name or in another row: the terms and values around it in
- * `sentence` are clearly closer to a rival, which is another value of its kind.
+ * `sentence` are clearly closer to a distractor, which is another value of its kind.
  */
 export function isMisattributed(sentence, claim, pages) {
   const selectors = listRowSelectors(sentence, claim, pages);

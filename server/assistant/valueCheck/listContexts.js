@@ -2,7 +2,7 @@ import { isSameKind, matchesValue } from './matchValues.js';
 
 const MAX_PHRASE_DISTANCE = 30;
 
-/** Marks the phrases that state `claim`, and the rivals, which state only other values of its kind. */
+/** Marks the phrases that state `claim`, and the distractors, which state only other values of its kind. */
 function classifyPhrases(phrases, claim) {
   return phrases.map(phrase => {
     const { values } = phrase;
@@ -10,7 +10,7 @@ function classifyPhrases(phrases, claim) {
     return {
       ...phrase,
       isMatch,
-      isRival: !isMatch && values.some(value => isSameKind(claim, value)),
+      isDistractor: !isMatch && values.some(value => isSameKind(claim, value)),
       startsEntry: values[0]?.isEntryKey && isSameKind(claim, values[0]),
     };
   });
@@ -24,7 +24,7 @@ function takeUntil(phrases, isEnd) {
 const addDistances = phrases =>
   phrases.map((phrase, index) => ({ phrase, distance: index + 1 }));
 
-function listNeighbors(phrases, index, rivalStatementIndexes) {
+function listNeighbors(phrases, index, distractorStatementIndexes) {
   const origin = phrases[index];
   const following = phrases.slice(index + 1, index + 1 + MAX_PHRASE_DISTANCE);
   if (origin.startsEntry) {
@@ -36,43 +36,47 @@ function listNeighbors(phrases, index, rivalStatementIndexes) {
   const preceding = phrases
     .slice(Math.max(0, index - MAX_PHRASE_DISTANCE), index)
     .reverse();
-  const belongsToRival = ({ statementIndex, isRival }) =>
+  const belongsToDistractor = ({ statementIndex, isDistractor }) =>
     statementIndex === origin.statementIndex
-      ? isRival
-      : rivalStatementIndexes.has(statementIndex);
+      ? isDistractor
+      : distractorStatementIndexes.has(statementIndex);
   return [
     ...addDistances(
       takeUntil(
         preceding,
         (phrase, offset) => preceding[offset - 1]?.startsEntry,
       ),
-    ).filter(({ phrase }) => !belongsToRival(phrase)),
+    ).filter(({ phrase }) => !belongsToDistractor(phrase)),
     ...addDistances(
       takeUntil(
         following,
-        phrase => phrase.startsEntry || belongsToRival(phrase),
+        phrase => phrase.startsEntry || belongsToDistractor(phrase),
       ),
     ),
   ];
 }
 
 /**
- * Returns `{origin, neighbors}` for each phrase that states `claim` or a rival. `neighbors` are the `{phrase, distance}`
+ * Returns `{origin, neighbors}` for each phrase that states `claim` or a distractor. `neighbors` are the `{phrase, distance}`
  * that can describe its value. For an entry key they are the rest of the entry. Otherwise they are the text before it,
- * which holds its headings, without that of rivals, and the text after it up to the next rival.
+ * which holds its headings, without that of distractors, and the text after it up to the next distractor.
  */
 export function listContexts(phrases, claim) {
   const classified = classifyPhrases(phrases, claim);
-  const rivalStatementIndexes = new Set(
+  const distractorStatementIndexes = new Set(
     classified
-      .filter(phrase => phrase.isRival)
+      .filter(phrase => phrase.isDistractor)
       .map(phrase => phrase.statementIndex),
   );
   return classified.flatMap((origin, index) =>
-    origin.isMatch || origin.isRival
+    origin.isMatch || origin.isDistractor
       ? {
           origin,
-          neighbors: listNeighbors(classified, index, rivalStatementIndexes),
+          neighbors: listNeighbors(
+            classified,
+            index,
+            distractorStatementIndexes,
+          ),
         }
       : [],
   );

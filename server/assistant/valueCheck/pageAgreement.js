@@ -66,7 +66,7 @@ export const isOutsideSeries = (claim, values) =>
 
 /**
  * True when `phrase` joins `claim` with one value of another kind, as in "M8 bolts take 13 N·m", and the rows of `pages`
- * join each of the two only with rivals of the other.
+ * join each of the two only with distractors of the other.
  */
 export function isFromOtherRow(phrase, claim, pages) {
   const rows = pages.flatMap(page => page.phrases.map(({ values }) => values));
@@ -106,7 +106,8 @@ export function isMislabelled(claim, page) {
     getLabel(value) &&
     getLabel(value) !== label &&
     value.line.values.some(
-      rival => getLabel(rival) === label && isSameKind(claim, rival),
+      distractor =>
+        getLabel(distractor) === label && isSameKind(claim, distractor),
     );
   return (
     Boolean(label) &&

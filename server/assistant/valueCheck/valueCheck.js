@@ -7,6 +7,7 @@ import {
   isWordedAsTolerance,
 } from './claimWording.js';
 import { extractValues, isClaim } from './extractValues.js';
+import { hasWrongDimension } from './hasWrongDimension.js';
 import { isMisattributed } from './isMisattributed.js';
 import {
   isDifferenceOf,
@@ -27,7 +28,7 @@ import { parseSource } from './parseSource.js';
 import { splitPhrases } from './splitPhrases.js';
 import { isInOtherColumn } from './tableColumns.js';
 import { hasReversedBound } from './valueBounds.js';
-import { hasOppositeName, hasWrongDimension } from './valueNames.js';
+import { hasOppositeName } from './valueNames.js';
 import { isMispaired, listPairs } from './valuePairs.js';
 
 const MAX_DIFFERENCE_READINGS = 12;
@@ -74,9 +75,11 @@ function isSupplied(
   claim,
   { pageValues, nameplateValues, suppliedValues, isCiting },
 ) {
-  const hasRivalOnPage = pageValues.some(value => isSameKind(claim, value));
+  const hasDistractorOnPage = pageValues.some(value =>
+    isSameKind(claim, value),
+  );
   const isOnNameplate = includesMatch(nameplateValues, claim);
-  if (isOnNameplate && (claim.key || !hasRivalOnPage)) {
+  if (isOnNameplate && (claim.key || !hasDistractorOnPage)) {
     return true;
   }
   if (!isOnNameplate && !includesMatch(suppliedValues, claim)) {
@@ -87,7 +90,7 @@ function isSupplied(
     claim.isCode ||
     claim.units[0]?.dimension === 'repetitionCount'
   ) {
-    return !isDefined(sentence, claim) && !(isCiting && hasRivalOnPage);
+    return !isDefined(sentence, claim) && !(isCiting && hasDistractorOnPage);
   }
   const isComparedWithPage = sentence.claims.some(
     other =>
@@ -122,15 +125,16 @@ function isDerivedDifference(
   const statedValues = sentence.claims.filter(
     other => other !== claim && includesMatch(sourceValues, other),
   );
-  const rivals = pageValues.filter(value => isSameKind(claim, value));
+  const distractors = pageValues.filter(value => isSameKind(claim, value));
   return (
     isDifferenceOf(claim, recentReadings, sourceValues) ||
     isDifferenceOf(claim, statedValues, statedValues) ||
-    ((rivals.length === 2 || DIFFERENCE_NOUN_PATTERN.test(sentence.text)) &&
-      rivals
+    ((distractors.length === 2 ||
+      DIFFERENCE_NOUN_PATTERN.test(sentence.text)) &&
+      distractors
         .slice(1)
         .some((value, index) =>
-          isDifferenceOf(claim, [rivals[index]], [value]),
+          isDifferenceOf(claim, [distractors[index]], [value]),
         ))
   );
 }

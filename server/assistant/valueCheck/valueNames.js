@@ -14,15 +14,6 @@ const QUALIFIED_NAME_PATTERNS = OPPOSITE_NAMES.map(
     ),
 );
 
-const QUANTITY_NAMES =
-  'pressure temperature voltage current resistance capacitance frequency torque'.split(
-    ' ',
-  );
-const QUANTITY_PATTERN = new RegExp(
-  `\\b(${QUANTITY_NAMES.join('|')})s? (?:is|are|of|(?:should|must) (?:be|read)) (?:(?:about|between|above|below|at least|at most) )?$`,
-  'i',
-);
-
 /** Returns `{key, isFirst}` for each name such as "low-pressure" in `phrases`. Opposite names have the same `key`. */
 function listQualifiedNames(phrases) {
   const text = phrases.map(phrase => phrase.text).join(' ');
@@ -36,20 +27,20 @@ function listQualifiedNames(phrases) {
   );
 }
 
-/** Returns the phrases of statement `statementIndex`, and of those before it back to the previous rival of `claim`. */
+/** Returns the phrases of statement `statementIndex`, and of those before it back to the previous distractor of `claim`. */
 function listNamingPhrases(page, statementIndex, claim) {
   const phrases = page.phrases.filter(
     phrase =>
       phrase.statementIndex <= statementIndex &&
       phrase.statementIndex >= statementIndex - MAX_STATEMENT_DISTANCE,
   );
-  const rival = phrases.findLast(
+  const distractor = phrases.findLast(
     phrase =>
       phrase.statementIndex < statementIndex &&
       phrase.values.some(value => isSameKind(claim, value)),
   );
   return phrases.filter(
-    phrase => phrase.statementIndex > (rival?.statementIndex ?? -1),
+    phrase => phrase.statementIndex > (distractor?.statementIndex ?? -1),
   );
 }
 
@@ -79,19 +70,6 @@ export function hasOppositeName(phrase, claim, pages) {
             includesName(pageNames, key, !isFirst) &&
             !includesName(pageNames, key, isFirst),
         ),
-    )
-  );
-}
-
-/** True when `sentence` states one quantity in the unit of another, as in "the pressure should be 35 °F". */
-export function hasWrongDimension({ text }, { startIndex, units }) {
-  const name = QUANTITY_PATTERN.exec(text.slice(0, startIndex))?.[1];
-  return (
-    Boolean(name) &&
-    units.length > 0 &&
-    units.every(
-      ({ dimension }) =>
-        QUANTITY_NAMES.includes(dimension) && dimension !== name.toLowerCase(),
     )
   );
 }
