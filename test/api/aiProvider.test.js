@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import wavefile from 'wavefile';
 import {
   buildContentChunk,
   respondWithCompletion,
@@ -230,86 +229,6 @@ describe('vision check', () => {
     assert.deepEqual(
       [fetchSpy.mock.callCount(), visionMock.requests.length],
       [3, 2],
-    );
-  });
-});
-
-describe('embeddings and reranking', () => {
-  const respondWithLengths = (response, { body }) =>
-    respondWithJson({
-      data: body.input
-        .map((text, index) => ({ index, embedding: [text.length] }))
-        .reverse(),
-    })(response);
-
-  it('embeds in batches, with the prefix, in input order', async () => {
-    mock.setResponses(respondWithLengths);
-    const embeddings = await mock
-      .createProvider(
-        {},
-        { AI_EMBEDDING_BATCH_SIZE: '2', AI_EMBEDDING_QUERY_PREFIX: 'q: ' },
-      )
-      .embedTexts({ texts: ['a', 'bb', 'ccc'], kind: 'query' });
-    assert.deepEqual(embeddings, [[4], [5], [6]]);
-    assert.equal(mock.requests.length, 2);
-  });
-
-  it('shortens input that the server rejects as too long', async () => {
-    mock.setResponses(
-      respondWithJson({ error: 'input is too large to process' }, 500),
-      respondWithLengths,
-    );
-    assert.deepEqual(
-      await provider.embedTexts({ texts: ['x'.repeat(5000)], kind: 'passage' }),
-      [[1200]],
-    );
-  });
-
-  it('returns one score per passage, or fails', async () => {
-    mock.setResponses(
-      respondWithJson({
-        results: [
-          { index: 1, relevance_score: 4 },
-          { index: 0, relevance_score: -2 },
-        ],
-      }),
-    );
-    assert.deepEqual(
-      await provider.rerankPassages({ query: 'q', passages: ['a', 'b'] }),
-      [-2, 4],
-    );
-    await assert.rejects(
-      provider.rerankPassages({ query: 'q', passages: ['a', 'b', 'c'] }),
-      UNAVAILABLE,
-    );
-  });
-});
-
-describe('audio', () => {
-  const file = new wavefile.WaveFile();
-  file.fromScratch(1, 16_000, '16', [1, 2, 3, 4]);
-  const wav = Buffer.from(file.toBuffer());
-
-  it('posts the recording with its vocabulary', async () => {
-    mock.setResponses(respondWithJson({ text: ' It shows E2.\n' }));
-    assert.equal(
-      await provider.transcribeAudio({ wav, vocabulary: ['Acme', 'E2'] }),
-      'It shows E2.',
-    );
-    const { body } = mock.requests[0];
-    assert.deepEqual([body.prompt, body.file.size], ['Acme, E2', wav.length]);
-  });
-
-  it('corrects the sizes of a streamed WAV file and rejects other formats', async () => {
-    mock.setResponses(
-      response =>
-        response.end(Buffer.from(wav).fill(0xff, 4, 8).fill(0xff, 40, 44)),
-      response => response.end('ID3'),
-    );
-    assert.deepEqual(await provider.synthesizeSpeech({ text: 'Hello' }), wav);
-    await assert.rejects(
-      provider.synthesizeSpeech({ text: 'Hello' }),
-      UNAVAILABLE,
     );
   });
 });

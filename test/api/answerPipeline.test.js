@@ -1,97 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
-import { seedManual } from '../../dev/seed/seedManual.js';
-import { estimateTokenCount } from '../../server/ai/promptData.js';
-import { createAssistantService } from '../../server/assistant/assistantService.js';
+import { PASSAGES, startAnswerPipeline } from '../support/answerPipeline.js';
 import {
   buildContentChunk,
-  respondWithCompletion,
   respondWithEvents,
-  respondWithStream,
-  startMockModelServer,
 } from '../support/mockModelServer.js';
-import {
-  createEquipment,
-  createJob,
-  createMessage,
-} from '../support/recordFactories.js';
-import { startTestBackend } from '../support/testBackend.js';
-
-const PASSAGES = [
-  'A dirty filter opens the limit switch at 180°F.',
-  'Set the manifold pressure to 3.5 in. w.c.\n1. Use a *digital* manometer.',
-  'The igniter gap is 1/8 in.',
-].map((text, index) => ({
-  page: 11 + index,
-  text,
-  excerpt: text,
-  rectangles: [],
-  score: 10 - index,
-  rerankScore: -index,
-}));
 
 const FIRST_QUOTE = `This is the closest passage in the manual:\n\n> ${PASSAGES[0].text} [1]`;
 
-const mock = await startMockModelServer();
-const backend = await startTestBackend({ isInMemory: true });
-const { technician } = backend;
-await seedManual(backend.admin);
-after(() => Promise.all([mock.close(), backend.close()]));
-
-/** Runs the pipeline on fixed passages. Each of `outputs` is the model's text, or a handler, for one request. */
-async function generateReply(
-  outputs,
-  {
-    unit,
-    text = 'no heat',
-    isRealtime,
-    frames,
-    passages = PASSAGES,
-    config,
-  } = {},
-) {
-  mock.setResponses(
-    ...outputs.map(output =>
-      typeof output === 'string' ? respondWithStream(output) : output,
-    ),
-  );
-  const queries = [];
-  const assistant = createAssistantService({
-    ...backend.services,
-    aiProvider: mock.createProvider(config),
-    retrieval: {
-      retrievePassages: async query => queries.push(query) && passages,
-    },
-  });
-  const { id: equipmentId, jobId } =
-    unit ?? (await createEquipment(technician, await createJob(technician)));
-  const question = { jobId, equipmentId, channel: 'text', text };
-  const events = [];
-  for await (const event of assistant.generateReply({
-    user: technician.user,
-    question,
-    frames,
-    isRealtime,
-  })) {
-    events.push(event);
-  }
-  const { reply } = events.at(-1);
-  const deltas = events.filter(event => event.type === 'delta');
-  assert.equal(deltas.map(delta => delta.text).join(''), reply.text);
-  assert.deepEqual(
-    deltas.flatMap(delta => delta.citations),
-    reply.citations,
-  );
-  assert.ok(deltas.every(delta => delta.grounded === reply.grounded));
-  return {
-    ...reply,
-    deltas,
-    query: queries[0],
-    pages: reply.citations.map(citation => citation.page),
-  };
-}
-
-const getLastPrompt = () => mock.requests.at(-1).body.messages.at(-1).content;
+const { mock, generateReply, getLastPrompt, close } =
+  await startAnswerPipeline();
+after(close);
 
 it('releases whole sentences and numbers only the passages that are cited', async () => {
   const reply = await generateReply([
@@ -282,100 +201,5 @@ it('asks one question back, and checks its values too', async () => {
   assert.match(
     (await generateReply(['CLARIFICATION\nIs it set to 9 psi?'])).text,
     /^\D+\?$/,
-  );
-});
-
-it("uses the unit's nameplate and its own conversation as context", async () => {
-  const job = await createJob(technician);
-  const unit = await createEquipment(technician, job, { serial: 'S-77' });
-  const otherUnit = await createEquipment(technician, job);
-  await createMessage(technician, job, {
-    equipmentId: unit.id,
-    text: 'manifold is at 2.9 inches',
-  });
-  await createMessage(technician, job, {
-    equipmentId: otherUnit.id,
-    text: 'belt squeals',
-  });
-
-  const text =
-    'You measured 2.9 in. w.c., so raise the manifold pressure by 0.6 in. w.c. [2].';
-  const { query } = await generateReply([text], {
-    unit,
-    text: 'is that right?',
-  });
-  assert.equal(mock.requests.length, 1);
-  assert.deepEqual(query.previousQueries, ['manifold is at 2.9 inches']);
-  assert.match(
-    getLastPrompt(),
-    /serial: S-77[^]*Technician: manifold is at 2\.9/,
-  );
-  assert.doesNotMatch(getLastPrompt(), /belt/);
-});
-
-it("gives the model the findings of the unit's earlier visits", async () => {
-  const earlierJob = await createJob(technician, {
-    createdAt: '2026-03-15T12:00:00Z',
-  });
-  await createEquipment(technician, earlierJob, { serial: 'H-1001' });
-  await backend.services.repositories.records.transact(
-    technician.user.id,
-    transaction =>
-      transaction.put('findings', earlierJob.id, {
-        id: 'finding',
-        createdAt: earlierJob.createdAt,
-        summary: 'Limit trips.',
-        probableCause: 'Dirty filter',
-      }),
-  );
-  const unit = await createEquipment(technician, await createJob(technician), {
-    serial: 'h1001',
-  });
-
-  const text = 'As on the visit in March 2026, check for a dirty filter [1].';
-  assert.equal((await generateReply([text], { unit })).text, text);
-  assert.match(
-    getLastPrompt(),
-    /March 2026: Limit trips\. Cause: Dirty filter/,
-  );
-});
-
-it('retrieves with what the model reads from images', async () => {
-  const description = {
-    observation: 'A thermometer in the duct.',
-    readings: '195°F',
-  };
-  const text =
-    'The photo shows 195°F, and the limit switch opens at 180°F [1].';
-  const reply = await generateReply(
-    [respondWithCompletion(description), text],
-    { text: '', frames: [Buffer.from('jpeg')] },
-  );
-  assert.equal(reply.query.query, '195°F\nA thermometer in the duct.');
-  assert.deepEqual([reply.text, reply.photoDescription], [text, description]);
-});
-
-it('keeps a long question, conversation and passages within the context', async () => {
-  const job = await createJob(technician);
-  const unit = await createEquipment(technician, job);
-  const text = `no heat ${'and 12 more readings '.repeat(370)} what next?`;
-  await Promise.all(
-    Array.from({ length: 15 }, () => createMessage(technician, job, { text })),
-  );
-  const passages = Array(10).fill({
-    ...PASSAGES[0],
-    text: PASSAGES[0].text.repeat(25),
-  });
-
-  await generateReply(['Check the filter [10].'], { unit, text, passages });
-  const { messages, max_tokens: maxTokens } = mock.requests[1].body;
-  assert.ok(
-    estimateTokenCount(messages.map(message => message.content).join()) +
-      maxTokens <=
-      4096,
-  );
-  assert.match(
-    getLastPrompt(),
-    /\[2\] A dirty[^]*<question>\nno heat [^]* what next\?/,
   );
 });

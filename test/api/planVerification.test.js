@@ -2,35 +2,10 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { createValueCheck } from '../../server/assistant/valueCheck/valueCheck.js';
-import {
-  extractWarnings,
-  formatWarning,
-} from '../../server/plans/manualWarnings.js';
-import { selectLines } from '../../server/plans/passageLines.js';
+import { extractWarnings } from '../../server/plans/manualWarnings.js';
 import { retrievePlanPassages } from '../../server/plans/planPassages.js';
 import { verifyPlan } from '../../server/plans/verifyPlan.js';
-
-/** An empty string in `lines` is a vertical gap. */
-function buildPassage(page, sectionTitle, lines) {
-  const text = lines.filter(Boolean).join('\n');
-  const rectangles = lines
-    .map((line, index) => ({
-      x: 0.1,
-      y: index * 0.02,
-      width: line.length / 100,
-      height: 0.015,
-    }))
-    .filter(({ width }) => width > 0);
-  return {
-    manualId: 'manual',
-    manualTitle: 'Pump manual',
-    page,
-    sectionTitle,
-    text,
-    excerpt: text,
-    rectangles,
-  };
-}
+import { buildPassage } from '../support/passageFactories.js';
 
 const SEAL_WARNING =
   'Hot liquid can scald. Close both valves and let the pump cool.';
@@ -247,43 +222,6 @@ it('warns to isolate the unit unless the manual does, and fails without steps', 
   );
   assert.match(verifyOutput({}, []).warnings[0].text, /lock out/);
   assert.throws(() => verifyStep('[1]', 1), { code: 'assistant_unavailable' });
-});
-
-it('ends a warning at a gap or the next signal word, and ignores other uses of the word', () => {
-  const passage = buildPassage(1, '', [
-    'Warning light flashes when the tank is empty.',
-    '! CAUTION',
-    '',
-    'The casing stays hot after the pump',
-    'has stopped.',
-    '',
-    'The pump is now ready for service.',
-    'WARNING Keep hands clear of the shaft.',
-    'Danger! Vent the casing before you open it.',
-  ]);
-  assert.deepEqual(extractWarnings(passage).map(formatWarning), [
-    'The casing stays hot after the pump has stopped.',
-    'Keep hands clear of the shaft.',
-    'Vent the casing before you open it.',
-  ]);
-});
-
-it('joins a signal word to the text below it in any reading order, and skips its definition', () => {
-  const passage = buildPassage(1, '', [
-    'CAUTION: Indicates a risk of minor injury.',
-    '',
-    'WARNING',
-    'SCALDING AND PRESSURE',
-    'HAZARD',
-    'Vent the casing first.',
-    'AVERTISSEMENT',
-  ]);
-  assert.deepEqual(
-    extractWarnings(selectLines(passage, [2, 3, 4, 5, 0, 1])).map(
-      formatWarning,
-    ),
-    ['SCALDING AND PRESSURE HAZARD\nVent the casing first.'],
-  );
 });
 
 it('follows a procedure onto the next page, which keeps its warning', async () => {
